@@ -1,0 +1,25 @@
+export const PART_OF_SPEECH_NAMES = {
+  noun: "nom",
+  verb: "verbe",
+  adjective: "adjectif",
+  adverb: "adverbe",
+  pronoun: "pronom",
+  preposition: "préposition",
+  conjunction: "conjonction",
+  determiner: "déterminant",
+  interjection: "interjection",
+  phrase: "locution",
+} as const;
+
+const GENDER_NAMES = { masculine: "masculin", feminine: "féminin", both: "masculin ou féminin" };
+
+export const REGISTER_LABELS = { familiar: "familier", formal: "soutenu" };
+
+export type PartOfSpeech = keyof typeof PART_OF_SPEECH_NAMES;
+
+export type Gender = keyof typeof GENDER_NAMES;
+
+export function formatGrammar(partOfSpeech: PartOfSpeech, gender?: Gender): string {
+  const name = PART_OF_SPEECH_NAMES[partOfSpeech];
+  return partOfSpeech === "noun" && gender ? `${name} ${GENDER_NAMES[gender]}` : name;
+}

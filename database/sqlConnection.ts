@@ -1,0 +1,18 @@
+export type SqlValue = string | number | null;
+
+/** Positional values for `?`, or named values for `$name`. */
+export type SqlParameters = SqlValue[] | Record<`$${string}`, SqlValue>;
+
+/** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export type SqlConnection = {
+  getAllAsync<Row>(sql: string, parameters: SqlParameters): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, parameters: SqlParameters): Promise<Row | null>;
+  runAsync(sql: string, parameters: SqlParameters): Promise<{ changes: number }>;
+  execAsync(script: string): Promise<void>;
+  closeAsync(): Promise<void>;
+};
+
+export async function readUserVersion(connection: SqlConnection): Promise<number> {
+  const row = await connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version", []);
+  return row?.user_version ?? 0;
+}

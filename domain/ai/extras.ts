@@ -1,0 +1,1 @@
+export type AiExtras = { englishName?: string };

@@ -1,0 +1,1 @@
+export type GeographyExtras = { country?: { flagAsset: string } };
