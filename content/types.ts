@@ -46,6 +46,7 @@ export type PackContent = {
   /** The most frequent first. */
   entries: EntryDraft[];
   sources: PackSource[];
+  notice?: PackDetails["notice"];
   lists?: ListDraft[];
   /** Figures for `content stats`, beyond those that every pack has. */
   counts?: Record<string, number>;

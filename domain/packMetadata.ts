@@ -2,6 +2,8 @@ import type { DictId } from "./dictionary";
 import type { Level } from "./level";
 import type { QuizType } from "./quizItem";
 
+export type LocalizedText = { fr: string; en: string };
+
 export type PackSource = {
   id: string;
   title: string;
@@ -18,12 +20,14 @@ export type FeedPool = Pool & { isAuthored: boolean };
 export type QuizPool = Pool & { type: QuizType; domain: string };
 
 /** A browsable list of entries. The list of a domain has that domain as its `id`. */
-export type ListMetadata = { id: string; title: { fr: string; en: string }; count: number };
+export type ListMetadata = { id: string; title: LocalizedText; count: number };
 
 export type PackDetails = {
   dataset: "base" | "full";
   counts: Record<string, number>;
   sources: PackSource[];
+  /** A caution shown under every entry, such as the date of the law described. */
+  notice?: LocalizedText;
   lists: ListMetadata[];
   feedPools: FeedPool[];
   quizPools: QuizPool[];

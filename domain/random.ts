@@ -51,3 +51,16 @@ export function shuffleItems<Item>(items: readonly Item[], random: Random): Item
     .sort((left, right) => left.sortKey - right.sortKey)
     .map(({ item }) => item);
 }
+
+/** A Fisher-Yates shuffle of [0, count) that swaps on demand, so its cost follows the values taken. */
+export function* iterateShuffledIndexes(
+  count: number,
+  random: Random
+): Generator<number, undefined> {
+  const swappedIndexes = new Map<number, number>();
+  for (let lastIndex = count - 1; lastIndex >= 0; lastIndex--) {
+    const index = pickIndex(lastIndex + 1, random);
+    yield swappedIndexes.get(index) ?? index;
+    swappedIndexes.set(index, swappedIndexes.get(lastIndex) ?? lastIndex);
+  }
+}

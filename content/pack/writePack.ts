@@ -53,7 +53,8 @@ function writeTables(database: Database.Database, input: PackInput, images: Pack
 
   const tables = { lists, feedPools, quizPools: quiz.pools };
   const counts = { ...countContent(index.entries, tables), forms, ...content.counts };
-  const details: PackDetails = { dataset, counts, sources: content.sources, ...tables };
+  const { sources, notice } = content;
+  const details: PackDetails = { dataset, counts, sources, notice, ...tables };
   database
     .prepare("INSERT INTO metadata VALUES (?, ?, ?, ?, ?)")
     .run(dictId, version, JSON.stringify(details), entryDictionary, quiz.dictionary);

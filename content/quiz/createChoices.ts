@@ -1,4 +1,4 @@
-import { pickIndex, type Random, shuffleItems } from "../../domain/random";
+import { iterateShuffledIndexes, type Random, shuffleItems } from "../../domain/random";
 
 export const DISTRACTOR_COUNT = 3;
 
@@ -21,19 +21,6 @@ export function createOrdering(
   return { choices, answer: orderedChoices.map((choice) => choices.indexOf(choice)) };
 }
 
-/** A Fisher-Yates shuffle that does its swaps on demand, so its cost follows the items taken. */
-function* iterateShuffled<Item>(items: readonly Item[], random: Random): Generator<Item> {
-  const swappedIndexes = new Map<number, number>();
-  for (let lastIndex = items.length - 1; lastIndex >= 0; lastIndex--) {
-    const index = pickIndex(lastIndex + 1, random);
-    const item = items[swappedIndexes.get(index) ?? index];
-    swappedIndexes.set(index, swappedIndexes.get(lastIndex) ?? lastIndex);
-    if (item !== undefined) {
-      yield item;
-    }
-  }
-}
-
 /**
  * Picks DISTRACTOR_COUNT random candidates that `isAllowed` accepts beside those already picked.
  * Returns undefined when there are too few: the item must then not be emitted.
@@ -44,8 +31,9 @@ export function pickDistractors<Candidate>(
   random: Random
 ): Candidate[] | undefined {
   const picked: Candidate[] = [];
-  for (const candidate of iterateShuffled(candidates, random)) {
-    if (isAllowed(candidate, picked)) {
+  for (const index of iterateShuffledIndexes(candidates.length, random)) {
+    const candidate = candidates[index];
+    if (candidate !== undefined && isAllowed(candidate, picked)) {
       picked.push(candidate);
     }
     if (picked.length === DISTRACTOR_COUNT) {

@@ -1,1 +1,9 @@
-export type AiExtras = { englishName?: string };
+export type Reference = { author: string; title: string; year: number };
+
+export type AiExtras = {
+  englishName?: string;
+  acronym?: string;
+  /** Unicode mathematics, one statement per line. Shown at the expert reading level. */
+  formalism?: string;
+  references?: Reference[];
+};
