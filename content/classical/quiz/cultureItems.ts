@@ -1,0 +1,55 @@
+import { type Level, listLevelTexts } from "../../../domain/level";
+import { createRandom } from "../../../domain/random";
+import { createChoices, pickDistractors } from "../../quiz/createChoices";
+import type { EntryDraft, QuizItemDraft } from "../../types";
+import { CULTURE_DOMAIN } from "../culture";
+import { createPeerLookup, getHeadword, hasCommonItem, listWordStems } from "./quizEntry";
+
+/** Distractors may be slightly harder than the question, since some categories are small. */
+const MAX_LEVEL_GAP = 2;
+
+function getFirstSentence(text: string): string {
+  return text.split(/(?<=(?:\p{L}{3}|[\d»)]|J\.-C)\.) (?!J\.-C)(?=\p{Lu})/u)[0] ?? text;
+}
+
+export function createCultureItems(entries: EntryDraft[], languageName: string): QuizItemDraft[] {
+  const cultureEntries = entries.filter(({ domain }) => domain === CULTURE_DOMAIN);
+  const listPeers = createPeerLookup(cultureEntries, ({ grammar }) => grammar);
+
+  function createItem(entry: EntryDraft, textLevel: Level, prompt: string): QuizItemDraft[] {
+    const minLevel = textLevel > entry.minLevel ? textLevel : entry.minLevel;
+    const promptStems = listWordStems(prompt);
+    const isNamed = (candidate: EntryDraft): boolean =>
+      hasCommonItem(listWordStems(getHeadword(candidate)), promptStems);
+    const random = createRandom(`${entry.id}culture${textLevel}`);
+    const distractors = pickDistractors(
+      listPeers(entry),
+      (candidate) =>
+        candidate !== entry &&
+        candidate.minLevel <= minLevel + MAX_LEVEL_GAP &&
+        !isNamed(candidate),
+      random
+    );
+    if (!distractors || isNamed(entry)) {
+      return [];
+    }
+    return [
+      {
+        type: "culture",
+        entryId: entry.id,
+        variant: String(textLevel),
+        minLevel,
+        instruction: "De qui ou de quoi s’agit-il ?",
+        prompt,
+        ...createChoices(getHeadword(entry), distractors.map(getHeadword), random),
+        explanation: `« ${getHeadword(entry)} » se dit en ${languageName} « ${entry.extras?.originalName} ».`,
+      },
+    ];
+  }
+
+  return cultureEntries.flatMap((entry) =>
+    listLevelTexts(entry.senses[0]?.textByLevel ?? {}).flatMap(({ level, text }) =>
+      createItem(entry, level, level === 1 ? text : getFirstSentence(text))
+    )
+  );
+}
