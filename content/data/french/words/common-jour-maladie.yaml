@@ -186,7 +186,7 @@
     6: Principe d'attribution du dû. La tradition aristotélicienne distingue la justice distributive, proportionnée au mérite, de la justice corrective, qui rétablit une égalité arithmétique.
     7: Définie par le droit romain comme la volonté constante de rendre à chacun son droit, elle devient rectitude devant Dieu en latin chrétien, et pouvoir de juger dans la langue féodale.
   childExample: Zorro défend les faibles et se bat pour la justice.
-  example: Le procès s'ouvre demain au palais de justice.
+  example: Révolté par les inégalités, il milite pour la justice sociale.
   otherSenses:
     - { minLevel: 2, text: "Ensemble des tribunaux et des personnes qui font appliquer les lois." }
   plainEtymology: Vient d'un mot latin qui veut dire « respect du droit ».
@@ -334,7 +334,7 @@
     6: En pédagogie, séance organisée autour d'une notion ; la « leçon de choses » de l'école républicaine partait de l'observation d'un objet familier.
     7: D'abord lecture faite à l'office, puis texte lu et commenté par le maître, d'où enseignement. Les philologues gardent le sens ancien en nommant ainsi ce que porte un manuscrit.
   childExample: Ce soir, je dois apprendre ma leçon de grammaire.
-  example: Espérons que cet échec lui servira de leçon.
+  example: Elle prend une leçon particulière de piano chaque mardi.
   otherSenses:
     - { minLevel: 2, text: "Ce qu'une erreur ou une aventure nous apprend." }
   plainEtymology: Vient d'un mot latin qui veut dire « lecture ».

@@ -95,7 +95,7 @@
     6: En économie, lieu réel ou abstrait où se confrontent l'offre et la demande d'un bien et où se forme son prix.
     7: De la place où l'on vend, le mot s'est élevé à un principe de coordination sociale ; Polanyi a soutenu que le marché autorégulateur fut une construction politique du XIXe siècle.
   childExample: Le samedi, nous achetons nos légumes sur la place du marché.
-  example: Les jeunes diplômés arrivent sur le marché du travail.
+  example: Les jours de marché, les maraîchers dressent leurs étals dès l'aube.
   otherSenses:
     - { minLevel: 2, text: "Accord conclu entre deux personnes." }
     - { minLevel: 2, text: "« Bon marché », qui ne coûte pas cher." }
@@ -474,7 +474,7 @@
     5: Mettre ensemble ; au figuré, impliquer quelqu'un. Plus littéraire que « mélanger », il convient aux voix et aux sentiments mieux qu'aux ingrédients.
     6: Unir l'hétérogène ; en poétique, le drame romantique entend mêler le sublime et le grotesque, que la doctrine classique tenait séparés.
     7: Verbe ancien du mélange, il disait aussi la querelle et le combat, d'où « mêlée » et « démêlés » ; « mélanger » lui a pris la plupart de ses emplois concrets.
-  childExample: Arrête de te mêler de mes affaires !
+  childExample: Le peintre va mêler le bleu au jaune sur sa palette.
   example: Le fugitif réussit à se mêler à la foule.
   otherSenses:
     - { minLevel: 2, text: "« Se mêler de », s'occuper d'une affaire, souvent sans y être invité." }

@@ -98,7 +98,7 @@
     4: Haut relief, perçu comme un obstacle, un refuge ou un lieu de dépassement de soi.
     5: Grande élévation de terrain ; au figuré, amas ou difficulté énorme. C'est le terme courant, « mont » s'employant surtout devant un nom propre.
     6: En géomorphologie, relief de forte dénivellation né de la tectonique ou du volcanisme, et dont l'altitude résulte de la concurrence entre soulèvement et érosion.
-    7: Ancien adjectif qui a supplanté « mont », le mot évoqua longtemps des hauteurs jugées affreuses, avant que le siècle de Rousseau et de Saussure n'y découvrît le sublime.
+    7: Ancien adjectif qui a supplanté « mont », le mot évoqua longtemps des hauteurs jugées affreuses, avant que le siècle de Rousseau n'y découvrît le sublime.
   childExample: En hiver, nous allons skier à la montagne.
   example: Un guide de haute montagne les conduira sur le glacier.
   otherSenses:
@@ -672,7 +672,7 @@
     6: Attribuer un nom ; en taxinomie, on nomme une espèce par un binôme latin, le premier nom validement publié ayant en principe priorité.
     7: Donner un nom est un acte d'autorité, celui d'Adam sur les animaux dans la Genèse ; dès le latin, le verbe vaut aussi pour la désignation à une charge.
   childExample: Sais-tu nommer les cinq doigts de la main ?
-  example: Il revient au président de nommer le Premier ministre.
+  example: Il accuse un collègue, mais refuse de le nommer.
   otherSenses:
     - { minLevel: 2, text: "Choisir quelqu'un pour occuper une fonction." }
     - { minLevel: 2, text: "« Se nommer », s'appeler." }
