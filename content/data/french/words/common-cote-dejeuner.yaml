@@ -603,7 +603,7 @@
     5: Accès aigu d'un mal et, par extension, phase périlleuse d'une évolution ; à la différence du « déclin », elle est brusque et appelle un dénouement.
     6: En économie, point de retournement du cycle, où l'expansion cède à la contraction ; au sens large, toute la dépression qui suit, comme après 1929.
     7: Dans la médecine hippocratique, moment où la maladie se juge, vers la guérison ou la mort ; étendu à l'histoire, le mot a fini par nommer un trouble durable, sans décision.
-  childExample: Nina a fait une crise d'asthme pendant le sport.
+  childExample: Le pays traverse une crise, beaucoup de gens perdent leur travail.
   example: La crise économique de 1929 a mis des millions de gens au chômage.
   otherSenses:
     - { minLevel: 2, text: "Manifestation brusque et violente d'une maladie." }

@@ -163,7 +163,7 @@
     6: Faire vite, expédier. Dans l'administration d'Ancien Régime, c'est envoyer courriers et ordres, d'où le Conseil des dépêches, chargé des affaires intérieures du royaume.
     7: Antonyme d'« empêcher », le verbe a signifié « délivrer », puis « en finir vite » avec une affaire, voire un ennemi ; la hâte seule demeure dans le pronominal.
   childExample: Il faut se dépêcher, le bus va partir !
-  example: Le ministre vient de dépêcher un émissaire sur place.
+  example: Il va falloir te dépêcher de finir, le guichet ferme dans cinq minutes.
   otherSenses:
     - { minLevel: 4, text: "Envoyer quelqu'un en hâte pour une mission." }
   plainEtymology: C'était le contraire d'« empêcher », enlever ce qui retient.
@@ -842,7 +842,7 @@
     6: S'affronter en paroles. Dans l'université médiévale, débattre une question selon des règles, par objections et réponses, avant que le maître ne donne sa solution.
     7: Le verbe signifiait « débattre », sens laissé à « discuter » ; à partir du XVIIe siècle, il glisse de la controverse savante à la rivalité et à la querelle.
   childExample: Arrêtez de vous disputer et faites la paix !
-  example: Les deux équipes vont disputer la finale dimanche.
+  example: Ces deux frères ne peuvent parler de l'héritage sans se disputer.
   otherSenses:
     - { minLevel: 2, text: "Participer à un match ou à une course pour gagner." }
     - { minLevel: 1, register: familiar, text: "Gronder quelqu'un." }
