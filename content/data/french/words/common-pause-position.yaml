@@ -315,7 +315,7 @@
     3: Privation d'un bien, d'une faculté ou d'un être cher.
     4: Disparition de ce à quoi l'on tenait, ressentie comme un dommage ou un vide.
     5: Fait d'être dépossédé et, par métonymie, ce qui a disparu. Suppose une possession antérieure, que « manque » n'implique pas.
-    6: En comptabilité, appauvrissement constaté quand les charges d'un exercice dépassent ses produits ; il vient diminuer les capitaux propres.
+    6: Privation de ce qu'on possédait ; en comptabilité, excédent des charges d'un exercice sur ses produits, qui vient diminuer les capitaux propres.
     7: Ancien participe de perdere, le nom dit la privation subie, mais garde dans « courir à sa perte » l'idée de ruine, que « perdition » a portée sur le plan religieux.
   childExample: Tom a cherché partout, il ne se console pas de la perte de son doudou.
   example: En cas de perte ou de vol de votre carte, prévenez la banque.
@@ -502,7 +502,7 @@
     3: Capturer au moyen d'un dispositif dissimulé ; mettre par ruse dans une situation sans issue.
     4: Amener une proie ou un adversaire à se prendre lui-même, en exploitant sa confiance.
     5: Prendre une bête par un engin et, au figuré, acculer quelqu'un par surprise. Ajoute à « tromper » l'impossibilité de se dégager.
-    6: En physique, confiner des particules dans une région réduite, par exemple des ions par des champs électriques ou des atomes froids par des lasers.
+    6: Prendre et retenir captif ; en physique, confiner des particules dans une région réduite, par exemple des ions par des champs électriques ou des atomes froids par des lasers.
     7: Terme de chasse signifiant prendre par un engin caché, le verbe a gagné la guerre, où son objet devient la chose minée, puis les sciences, où toute ruse disparaît.
   childExample: Le fermier cache une cage près du poulailler pour piéger le renard.
   example: L'inspecteur cherche à piéger le suspect par une question d'apparence anodine.
@@ -567,7 +567,7 @@
     3: Voie ou surface réservée à une activité, comme la course, la danse ou l'atterrissage.
     4: Tracé délimité où l'on évolue, et dont on ne sort pas sans risque.
     5: Voie marquée par le passage ou aménagée pour un usage ; au figuré, direction de recherche. Contrairement à la route, elle ne relie pas forcément deux lieux.
-    6: En aéronautique, aire rectangulaire de décollage et d'atterrissage, numérotée d'après son orientation magnétique exprimée en dizaines de degrés.
+    6: Terrain aménagé pour un type de déplacement ; en aéronautique, aire rectangulaire de décollage et d'atterrissage, numérotée d'après son orientation magnétique exprimée en dizaines de degrés.
     7: Terme de manège pris à l'italien, le mot nomme d'abord la ligne que foulent les chevaux ; de là viennent à la fois la trace suivie et le parcours aménagé.
   childExample: L'avion roule sur la piste avant de décoller.
   example: Seuls les skieurs confirmés se risquent sur cette piste noire.
@@ -611,7 +611,7 @@
     3: Portion d'espace qu'une personne ou une chose occupe ou peut occuper.
     4: Endroit qui revient à quelqu'un ou à quelque chose dans un ordre établi.
     5: Espace assigné et, au figuré, rang ou emploi. À la différence du lieu, elle se définit par son occupant et peut se prendre, se céder ou rester vacante.
-    6: Dans l'analyse des interactions, position qu'un locuteur occupe par rapport à l'autre, haute ou basse, et que chaque prise de parole confirme ou renégocie.
+    6: Endroit ou rang que l'on occupe ; dans l'analyse des interactions, position haute ou basse d'un locuteur face à l'autre, que chaque prise de parole confirme ou renégocie.
     7: Partie de la large rue grecque, puis de l'espace public découvert, la notion s'est généralisée à tout espace occupé, au point de concurrencer « lieu » dans « à la place de ».
   childExample: Remets ce livre à sa place, sur l'étagère.
   example: Dans le bus, il a cédé sa place à une dame âgée.

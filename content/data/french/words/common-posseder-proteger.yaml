@@ -116,7 +116,7 @@
     3: Suivre de près et avec obstination pour atteindre ou saisir.
     4: S'attacher aux pas de quelqu'un sans lui laisser de répit, souvent dans une intention hostile.
     5: Chercher à atteindre un fuyard ou, au figuré, un idéal. La proie est en vue, alors que « traquer » suppose qu'on la cerne dans ses refuges.
-    6: En procédure pénale, exercer l'action publique contre l'auteur présumé d'une infraction pour le faire juger ; le parquet français en apprécie l'opportunité.
+    6: Chercher à atteindre qui se dérobe ; en procédure pénale, exercer l'action publique contre l'auteur présumé d'une infraction pour le faire juger, démarche dont le parquet français apprécie l'opportunité.
     7: Suivre jusqu'au bout, selon la valeur ancienne du préfixe ; le verbe cumule ainsi la chasse du latin persequi et la continuation de prosequi.
   childExample: Le chien se met à poursuivre le chat qui s'enfuit.
   example: Les gendarmes ont dû poursuivre le fuyard sur dix kilomètres.
@@ -371,7 +371,7 @@
     3: Ensemble des publications périodiques et des professionnels qui diffusent l'information.
     4: Les journaux, considérés comme une force qui informe, forme l'opinion et surveille le pouvoir.
     5: Par métonymie de la machine à imprimer, les périodiques et leurs rédacteurs. Reste attachée à l'écrit et au journalisme, quand « médias » englobe tout canal de diffusion.
-    6: En droit français, activité de publication dont la loi du 29 juillet 1881 garantit la liberté, sans autorisation préalable, tout en réprimant la diffamation et l'injure.
+    6: En droit français, publication de journaux et d'informations, dont la loi du 29 juillet 1881 garantit la liberté, sans autorisation préalable, tout en réprimant la diffamation et l'injure.
     7: Le mot a nommé la foule serrée, puis la machine qui serre, enfin les journaux qui en sortent ; ce dernier sens survit à l'imprimé lui-même.
   childExample: Papi achète son journal à la maison de la presse.
   example: Le ministre répondra aux journalistes lors d'une conférence de presse.
@@ -508,7 +508,7 @@
     3: Informer quelqu'un d'un fait pour qu'il puisse agir à temps.
     4: Informer d'avance, par égard, par prudence ou sur un ton de menace.
     5: Devancer un événement, soit en l'annonçant, soit en l'empêchant. Dans le premier sens, il est moins solennel qu'« avertir » et moins pressant qu'« alerter ».
-    6: En santé publique, agir en amont d'une maladie pour en éviter l'apparition, la dépister tôt ou en limiter les suites, selon trois niveaux dits primaire, secondaire et tertiaire.
+    6: Devancer un événement en avertissant ou en agissant ; en santé publique, éviter l'apparition d'une maladie, la dépister tôt ou en limiter les suites.
     7: Venir avant, donc devancer, sens courant à l'âge classique ; celui d'informer est plus récent, et l'idée d'un jugement formé d'avance survit dans « prévention ».
   childExample: Si tu vois de la fumée, il faut vite prévenir un adulte.
   example: Il est arrivé à l'improviste, sans prévenir personne.
@@ -955,7 +955,7 @@
     3: Paroles tenues sur un sujet ; s'emploie surtout au pluriel.
     4: Paroles considérées dans leur teneur, que l'on rapporte, juge ou reproche à leur auteur.
     5: Ce qu'on dit et, au singulier, ce qu'on entend démontrer. Plus libre que le discours, il n'a pas le caractère officiel de la déclaration.
-    6: En linguistique, ce que l'énoncé dit de son thème, c'est-à-dire son apport d'information, appelé aussi rhème ou commentaire.
+    6: Paroles tenues sur un sujet ; en linguistique, ce que l'énoncé dit de son thème, c'est-à-dire son apport d'information, appelé aussi rhème ou commentaire.
     7: D'abord résolution, comme dans « ferme propos », puis sujet et enfin paroles échangées ; Alain a fait du mot le nom d'un genre bref de réflexion.
   childExample: Tes propos ont blessé ta sœur, retire ce que tu as dit.
   example: Le ministre nie avoir tenu de tels propos.

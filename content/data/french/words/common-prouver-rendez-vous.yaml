@@ -242,7 +242,7 @@
     3: Conduire de nouveau une personne ou un animal à son point de départ.
     4: Faire revenir, en le guidant, celui qui s'était éloigné ou égaré.
     5: Reconduire et, au figuré, rétablir un état. L'usage soigné le réserve à ce qui se meut, et emploie « rapporter » pour ce que l'on porte.
-    6: En mathématiques, reconduire un problème à un cas déjà résolu ou plus simple, par exemple au moyen d'un changement de variable.
+    6: Faire revenir à un point connu ; en mathématiques, réduire un problème à un cas déjà résolu ou plus simple, par exemple au moyen d'un changement de variable.
     7: Faire revenir en conduisant ; sa base, « mener », vient du verbe latin de la menace, appliqué aux bouviers qui poussaient leurs bêtes à grands cris.
   childExample: Après la fête, la maman de Zoé va me ramener à la maison.
   example: Un car viendra ramener les voyageurs à leur point de départ.
@@ -355,7 +355,7 @@
     3: Apporter un objet à son lieu d'origine, à son propriétaire ou au retour d'un voyage.
     4: Revenir chargé de quelque chose, que l'on restitue ou dont on fait profiter les autres.
     5: Porter au retour un objet et, au figuré, une nouvelle ou un gain. Se dit de ce qu'on porte, « ramener » de ce qu'on conduit.
-    6: En linguistique, transporter dans son propre discours les paroles d'autrui, sur le mode direct, indirect ou indirect libre.
+    6: Apporter ce qu'on a recueilli ailleurs ; en linguistique, insérer dans son propre discours les paroles d'autrui, sur le mode direct, indirect ou indirect libre.
     7: Porter en retour ; cette formation française a retrouvé presque tous les sens du latin referre, restituer, relater et mettre en relation, que « référer » ne couvre qu'en partie.
   childExample: J'ai appris à mon chien à rapporter la balle.
   example: Pensez à rapporter ces livres à la bibliothèque avant samedi.
@@ -399,7 +399,7 @@
     3: Remplir de joie ou d'admiration.
     4: Causer un plaisir si vif qu'il transporte ; la politesse en affaiblit souvent le sens.
     5: Proprement, enlever de force ; au figuré, transporter de joie. Dit un effet plus intense que « plaire » et plus soudain que « charmer ».
-    6: En théologie mystique, arracher l'âme à ses sens pour l'élever dans l'extase, à l'exemple de saint Paul emporté jusqu'au troisième ciel.
+    6: Transporter de joie, hors de soi-même ; en théologie mystique, arracher l'âme à ses sens pour l'élever dans l'extase, à l'exemple de saint Paul emporté jusqu'au troisième ciel.
     7: Du rapt à l'extase, puis au simple contentement, le verbe a perdu sa violence ; « ravisseur » et « ravissant » conservent les deux extrémités de ce parcours.
   childExample: Ce joli bouquet va ravir mamie, elle qui adore les fleurs.
   example: Cette robe vous va à ravir.
@@ -420,7 +420,7 @@
     3: Rendre effectif un projet, mener à bien un ouvrage.
     4: Donner corps à une idée ou à un désir, avec le sentiment d'un accomplissement.
     5: Faire passer du projet au fait. Met l'accent sur le résultat obtenu, tandis qu'« exécuter » souligne la conformité à un ordre ou à un modèle.
-    6: En finance, rendre effective une valeur en convertissant un actif en argent ; la plus-value, jusque-là latente, se trouve alors acquise.
+    6: Rendre effectif ce qui n'était que virtuel ; en finance, convertir un actif en argent, de sorte que la plus-value, jusque-là latente, se trouve acquise.
     7: Rendre réel, d'abord dans la langue du droit ; le sens de « se rendre compte », calqué sur l'anglais, s'est imposé malgré la longue résistance des puristes.
   childExample: En nageant avec les dauphins, Inès va réaliser son rêve.
   example: Il leur a fallu dix ans pour réaliser ce projet, de l'esquisse à l'inauguration.
@@ -513,7 +513,7 @@
     3: S'efforcer avec méthode de découvrir une personne, un objet ou une cause.
     4: Poursuivre avec persévérance ce qui se dérobe ou ce à quoi l'on attache du prix.
     5: Tâcher de découvrir et, au figuré, d'obtenir. Enchérit sur « chercher » par la méthode et la durée, sans admettre comme lui un infinitif.
-    6: En analyse médicale, soumettre un prélèvement à un test pour y déceler un agent ou une substance, sans nécessairement en mesurer la quantité.
+    6: S'appliquer à découvrir ; en analyse médicale, soumettre un prélèvement à un test pour y déceler un agent ou une substance, sans nécessairement en mesurer la quantité.
     7: Chercher avec insistance, le préfixe marquant l'intensité plutôt que la répétition ; la langue classique l'employait aussi pour briguer la main de quelqu'un.
   childExample: Les sauveteurs partent rechercher les promeneurs perdus dans la forêt.
   example: Les experts devront rechercher les causes de l'incendie.
@@ -603,7 +603,7 @@
     3: Rentrer en possession d'un bien dont on était séparé.
     4: Reprendre ce qui risquait d'être perdu, pour en retrouver l'usage.
     5: Ravoir un bien ou ses forces et, péjorativement, détourner une cause. Courant et concret, il laisse à « recouvrer » la santé, la liberté et les créances.
-    6: En physiologie de l'effort, retrouver ses capacités après l'exercice, par reconstitution des réserves énergétiques, réhydratation et réparation des fibres musculaires.
+    6: Rentrer en possession de ce qu'on a perdu ; en physiologie de l'effort, retrouver ses capacités par reconstitution des réserves énergétiques, réhydratation et réparation des fibres musculaires.
     7: Doublet savant de « recouvrer », le verbe de la reprise s'est étendu aux déchets avec l'industrie, puis, autour de 1968, à la contestation neutralisée par le pouvoir.
   childExample: Je sonne chez le voisin pour récupérer mon ballon.
   example: Les passagers sont invités à récupérer leurs bagages sur le tapis numéro trois.
@@ -649,7 +649,7 @@
     3: Exécuter une nouvelle fois ce qui a déjà été accompli.
     4: Reprendre entièrement un ouvrage, en général parce que le premier résultat ne satisfait plus.
     5: Faire à nouveau, à l'identique ou tout autrement, comme on le dit de sa vie ou du monde. Va plus loin que « retoucher » et « réparer ».
-    6: En linguistique historique, remodeler une forme héritée, par analogie ou d'après son étymon ; ainsi « il aime » a imposé son radical à l'ancien « nous amons ».
+    6: Faire de nouveau, sur un autre modèle ; en linguistique historique, remodeler une forme héritée, comme l'ancien « nous amons », aligné par analogie sur « il aime ».
     7: Faire une seconde fois, ou remettre en état, selon les deux valeurs du préfixe ; le latin reficere disait aussi la restauration des forces, d'où « réfectoire ».
   childExample: Mon lacet est défait, je dois refaire le nœud.
   example: Le total est faux, il faut refaire tous les calculs.
@@ -828,7 +828,7 @@
     3: Aller retrouver ou rattraper ceux dont on était séparé.
     4: Combler la distance qui sépare des autres, pour être de nouveau avec eux.
     5: Parvenir auprès de quelqu'un et, au figuré, s'accorder avec lui. N'implique pas la poursuite que suppose « rattraper ».
-    6: En hydrographie, atteindre un autre cours d'eau et y mêler ses eaux en un confluent, comme la Saône le fait avec le Rhône à Lyon.
+    6: Aller s'unir à ce dont on était séparé ; en hydrographie, atteindre un autre cours d'eau et y mêler ses eaux en un confluent, comme la Saône le fait avec le Rhône à Lyon.
     7: Le verbe signifiait d'abord réunir des parties séparées, tels les bords d'une plaie ; le sujet est ensuite devenu l'une des parties, qui va vers l'autre.
   childExample: Partez devant, je vais vous rejoindre au parc.
   example: Elle a quitté Paris pour rejoindre son mari à Montréal.
@@ -983,7 +983,7 @@
     3: Garnir ou occuper entièrement un espace vide.
     4: Ne laisser aucun vide dans un contenant, une durée ou un cœur.
     5: Rendre plein et, au figuré, satisfaire à une obligation. Part d'une capacité à occuper, tandis que « combler » part d'un creux ou d'un manque.
-    6: Dans la phénoménologie de Husserl, donner à une visée vide le contenu intuitif qui lui correspond, comme la perception vient confirmer une simple attente.
+    6: Donner un contenu à ce qui était vide ; chez Husserl, fournir à une visée l'intuition qui lui correspond, comme la perception vient confirmer une simple attente.
     7: D'abord emplir de nouveau, le composé a perdu sa valeur itérative et relégué le verbe simple dans la langue littéraire, comme « ralentir » l'a fait d'« alentir ».
   childExample: Je vais remplir mon seau de sable jusqu'au bord.
   example: Il faut deux jours pour remplir d'eau cette piscine.
@@ -1006,7 +1006,7 @@
     3: Se trouver en présence de quelqu'un ; faire sa connaissance.
     4: Croiser le chemin d'une personne, événement souvent fortuit qui peut marquer une vie.
     5: Trouver sur sa route un être ou, au figuré, un obstacle. Suppose un contact, alors que l'on peut « croiser » quelqu'un sans s'arrêter.
-    6: En géométrie, avoir au moins un point commun avec une autre figure ; deux droites distinctes d'un plan euclidien le font si elles ne sont pas parallèles.
+    6: Trouver sur son chemin ; en géométrie, avoir au moins un point commun avec une autre figure, comme deux droites non parallèles d'un même plan.
     7: Venir face à quelqu'un, souvent les armes à la main dans l'ancienne langue ; l'hostilité de « contre » s'est effacée, sauf dans le vocabulaire sportif.
   childExample: Dans la forêt, le Petit Chaperon rouge va rencontrer le loup.
   example: On m'a tant parlé de vous que je suis ravi de vous rencontrer enfin.

@@ -31,7 +31,7 @@
     3: Entrer de nouveau quelque part, en particulier à son domicile.
     4: Regagner le lieu que l'on tient pour sien, au terme d'une sortie ou d'un exil.
     5: Revenir dedans et, au figuré, retrouver un état, ses droits ou ses frais. Suppose un point d'attache, que « retourner » n'exige pas.
-    6: En astronautique, pénétrer de nouveau dans l'atmosphère au retour de l'espace, phase où la compression de l'air échauffe violemment le véhicule.
+    6: Revenir dans le lieu d'où l'on est sorti ; en astronautique, pénétrer de nouveau dans l'atmosphère, phase où la compression de l'air échauffe violemment le véhicule.
     7: Entrer de nouveau ; par usure du préfixe, le verbe concurrence depuis longtemps le simple « entrer », malgré les grammairiens, surtout quand il y a effort ou choc.
   childExample: La nuit tombe, il est l'heure de rentrer à la maison.
   example: Après vingt ans d'exil, il a enfin pu rentrer chez lui.
@@ -54,7 +54,7 @@
     3: Faire retourner quelqu'un ou quelque chose à son point de départ.
     4: Faire repartir ce que l'on ne veut ou ne doit pas garder.
     5: Envoyer en retour et, par extension, chasser ou adresser ailleurs. Pour un salarié, il évoque la sanction, alors que « licencier » est le terme juridique neutre.
-    6: En procédure, adresser une affaire à une autre juridiction, notamment après cassation, ou en reporter l'examen à une audience ultérieure.
+    6: Faire repartir vers son origine ou vers un autre destinataire ; en procédure, adresser une affaire à une autre juridiction, notamment après cassation, ou en reporter l'examen à une audience ultérieure.
     7: Remettre sur la voie, selon l'étymologie ; du lecteur adressé à un autre passage, le verbe est passé au signe, dont il exprime le rapport à ce qu'il désigne.
   childExample: Au tennis, il faut renvoyer la balle à son adversaire.
   example: L'adresse étant fausse, la poste va renvoyer le colis à l'expéditeur.
@@ -100,7 +100,7 @@
     3: Reprendre sa route après une halte ou un séjour.
     4: Se remettre en mouvement, souvent avec un élan retrouvé après un arrêt ou un échec.
     5: Partir de nouveau et, au figuré, reprendre vigueur, comme un feu ou une plante. Regarde le lieu quitté, alors que « retourner » regarde la destination.
-    6: En analyse de la conjoncture, recommencer à progresser après un creux ou un palier, en parlant de la production, de l'emploi ou des prix.
+    6: Se remettre en marche ; en analyse de la conjoncture, recommencer à progresser après un creux ou un palier, en parlant de la production, de l'emploi ou des prix.
     7: Le verbe du nouveau départ repose sur « partir », jadis « partager » ; de ce sens ancien relèvent « répartir » et, par l'idée de rendre sa part, « repartie ».
   childExample: Le train s'arrête deux minutes en gare avant de repartir.
   example: À peine arrivé, il parlait déjà de repartir.
@@ -211,10 +211,10 @@
     3: Délasser le corps ou l'esprit par l'arrêt de l'effort.
     4: Procurer une détente réparatrice, par l'inaction ou par un simple changement d'activité.
     5: Délasser et, sans complément, demeurer immobile, jusque dans la mort. Répond à la fatigue, alors que « détendre » répond à la tension.
-    6: En agronomie, se dit d'une terre qu'on laisse sans récolte pour qu'elle reconstitue sa fertilité, image trompeuse puisque la jachère ancienne était labourée plusieurs fois.
+    6: Rendre des forces par l'inaction ; en agronomie, laisser une terre sans récolte pour rétablir sa fertilité, image trompeuse puisque la jachère ancienne était labourée plusieurs fois.
     7: Deux verbes se confondent sous cette forme, l'héritier de repausare, qui garde le sens latin de l'arrêt délassant, et un composé plus récent signifiant « poser de nouveau ».
   childExample: Tu es fatigué, va te reposer un peu sur le canapé.
-  example: Laissez reposer la pâte une heure avant de faire les crêpes.
+  example: Épuisée, elle est partie se reposer quelques jours à la campagne.
   otherSenses:
     - { minLevel: 1, text: "Remettre à sa place un objet que l'on avait soulevé." }
     - { minLevel: 2, text: "Poser une question une nouvelle fois." }
@@ -328,7 +328,7 @@
     3: Traiter avec égard ; ne pas porter atteinte à quelqu'un ou à quelque chose.
     4: Reconnaître à autrui une valeur qui impose des limites à notre conduite, même sans l'approuver.
     5: Avoir des égards pour un être et, par extension, observer une règle. Accorde une valeur à son objet, alors que « tolérer » se borne à le supporter.
-    6: En droit international des droits humains, s'abstenir d'entraver l'exercice d'un droit, première obligation de l'État, avant celles de le protéger et de le mettre en œuvre.
+    6: S'abstenir de porter atteinte à une personne et à ses droits ; c'est, en droit international, la première obligation de l'État, avant celles de protéger et de mettre en œuvre.
     7: Doublet savant de l'ancien respitier, épargner, dont la famille a laissé « répit », le verbe unit la déférence envers les personnes à l'abstention qui laisse les choses intactes.
   childExample: Ne te moque pas de tes camarades, tu dois les respecter.
   example: Sans jamais élever la voix, elle sait se faire respecter.
@@ -551,7 +551,7 @@
     3: Écart entre le moment attendu et le moment, plus tardif, où une chose se produit.
     4: Décalage par rapport à un horaire ou à un rythme, généralement perçu comme un manquement.
     5: Dépassement du moment fixé et, au figuré, moindre avancement. Il se constate ou se subit, alors que le délai s'accorde.
-    6: En harmonie, note d'un accord prolongée dans le suivant, où elle diffère l'arrivée de la note attendue et crée une dissonance qui doit se résoudre.
+    6: Arrivée après le moment prévu ; en harmonie, prolongation d'une note dans l'accord suivant, qui diffère la note attendue et crée une dissonance à résoudre.
     7: Ce nom du temps dépassé a supplanté le classique « retardement » ; appliqué aux sociétés, il suppose une histoire unique où chacune occuperait un rang.
   childExample: Dépêche-toi, nous allons être en retard à l'école !
   example: En raison d'une panne, le train aura vingt minutes de retard.
@@ -571,7 +571,7 @@
     3: Maintenir en place ou garder ce qui tend à s'échapper.
     4: Opposer une résistance à un départ ou à un élan, par la force ou par la persuasion.
     5: Empêcher de partir et, au figuré, garder en mémoire ou après un tri. Laisse subsister l'élan contrarié, alors qu'« arrêter » y met fin.
-    6: En droit des sûretés, garder la chose d'autrui jusqu'au paiement de ce qui est dû, comme peut le faire le garagiste dont la facture reste impayée.
+    6: Ne pas laisser partir ; en droit des sûretés, garder la chose d'autrui jusqu'au paiement de ce qui est dû, comme peut le faire le garagiste dont la facture reste impayée.
     7: Tenir en arrière, donc garder ; le verbe disait aussi l'engagement d'un homme par son seigneur, d'où l'anglais retinue, l'escorte, quand « retenue » évoluait vers la maîtrise de soi.
   childExample: Je tire sur la laisse pour retenir mon chien.
   example: Émue, elle n'a pas pu retenir ses larmes.
@@ -598,7 +598,7 @@
     6: En droit administratif, faire disparaître un acte avec effet rétroactif, comme s'il n'avait jamais existé, tandis que l'abroger ne vaut que pour l'avenir.
     7: Tirer en arrière ; le verbe a évincé l'ancien retraire, dont il a pourtant adopté les dérivés « retrait » et « retraite » comme noms d'action.
   childExample: Maman prend une pince pour retirer l'écharde de mon doigt.
-  example: Je passe au distributeur retirer de l'argent.
+  example: Les visiteurs sont priés de retirer leurs chaussures avant d'entrer dans le temple.
   otherSenses:
     - { minLevel: 2, text: "Aller chercher de l'argent à la banque ou un colis à un guichet." }
     - { minLevel: 3, text: "Obtenir un avantage de quelque chose." }
@@ -642,7 +642,7 @@
     3: Se rendre une nouvelle fois quelque part, ou regagner son point de départ.
     4: Reprendre le chemin d'un lieu ou d'un état antérieur, par habitude, par devoir ou par attachement.
     5: Aller de nouveau et, transitivement, mettre à l'envers. Il est à « revenir » ce qu'« aller » est à « venir », un mouvement qui éloigne du locuteur.
-    6: En programmation, rendre la main au code appelant à la fin d'une fonction et, par calque de l'anglais, lui transmettre une valeur.
+    6: Regagner son point de départ ; en programmation, rendre la main au code appelant à la fin d'une fonction et, par calque de l'anglais, lui transmettre une valeur.
     7: De l'idée de tourner en sens inverse sont nés le trajet refait et le renversement ; la langue les distingue par l'auxiliaire, « être » pour l'un, « avoir » pour l'autre.
   childExample: J'ai adoré le zoo, je veux y retourner !
   example: Elle n'a jamais voulu retourner là-bas, dans la ville de son enfance.
@@ -665,7 +665,7 @@
     3: Avoir de nouveau ce qui était égaré, oublié ou éloigné.
     4: Rentrer en possession de ce qui manquait, avec le soulagement de le reconnaître.
     5: Remettre la main sur un objet et, au figuré, regagner un état. Porte sur du déjà connu, alors que « découvrir » porte sur du nouveau.
-    6: En sciences de l'information, extraire d'un fonds les documents pertinents pour une requête, opération que l'on évalue par le rappel et la précision.
+    6: Localiser ce qui était perdu ou enfoui ; en sciences de l'information, extraire d'un fonds les documents pertinents pour une requête, opération que l'on évalue par le rappel et la précision.
     7: Trouver ce qui fut sien ; Platon définit ainsi tout savoir par la réminiscence, et Proust clôt son œuvre sur le participe de ce verbe, opposé au temps perdu.
   childExample: J'ai perdu mon bonnet, aide-moi à le retrouver.
   example: Après des mois d'insomnie, il a fini par retrouver le sommeil.
@@ -711,7 +711,7 @@
     3: Mettre ensemble des éléments séparés pour former un groupe ou un tout.
     4: Rapprocher ce qui était dispersé ou divisé, en vue d'une fin commune.
     5: Rassembler et, au figuré, posséder à la fois plusieurs qualités. Les éléments restent distincts, tandis qu'« unir » les lie et que « fondre » les confond.
-    6: En chirurgie, rapprocher et maintenir au contact les bords d'une plaie, afin d'obtenir une cicatrisation dite de première intention.
+    6: Mettre ensemble ce qui était séparé ; en chirurgie, maintenir au contact les bords d'une plaie, afin d'obtenir une cicatrisation dite de première intention.
     7: D'abord unir de nouveau, un domaine à la Couronne ou des amis brouillés, le verbe ne présuppose plus d'unité antérieure et dit le simple rassemblement.
   childExample: Pour Noël, mamie veut réunir toute la famille autour de sa table.
   example: Le conseil municipal doit se réunir au moins une fois par trimestre.
@@ -799,7 +799,7 @@
     3: Porter à la connaissance d'autrui un fait secret ou ignoré.
     4: Mettre au jour une vérité dont la découverte change le regard que l'on portait sur les choses.
     5: Faire connaître un secret et, pour un indice, laisser paraître. Insiste sur le passage du caché au connu, « divulguer » sur l'ampleur de la diffusion.
-    6: En photographie argentique, rendre visible l'image latente, en réduisant en argent métallique les cristaux d'halogénure que la lumière a touchés.
+    6: Faire apparaître ce qui était caché ; en photographie argentique, rendre visible l'image latente, en réduisant en argent métallique les cristaux d'halogénure que la lumière a touchés.
     7: Ôter le voile ; le latin chrétien traduit ainsi le verbe grec d'où vient « apocalypse », et le mot s'est dit de Dieu avant de s'étendre aux secrets profanes.
   childExample: Le magicien refuse de révéler son secret.
   example: Un journaliste n'est pas tenu de révéler ses sources.
