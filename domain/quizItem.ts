@@ -31,6 +31,8 @@ export const QUIZ_TYPES = {
 
 export type QuizType = (typeof QUIZ_TYPES)[DictId][number];
 
+export const ALL_QUIZ_TYPES: QuizType[] = [...new Set(Object.values(QUIZ_TYPES).flat())];
+
 /** `description` is read by screen readers, so it must not name the answer. */
 export type QuizImage = { name: string; description: string };
 

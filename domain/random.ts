@@ -45,13 +45,6 @@ export function pickWeightedItem<Item>(
   return items.at(-1);
 }
 
-export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
-  return items
-    .map((item) => ({ item, sortKey: random() }))
-    .sort((left, right) => left.sortKey - right.sortKey)
-    .map(({ item }) => item);
-}
-
 /** A Fisher-Yates shuffle of [0, count) that swaps on demand, so its cost follows the values taken. */
 export function* iterateShuffledIndexes(
   count: number,
@@ -63,4 +56,18 @@ export function* iterateShuffledIndexes(
     yield swappedIndexes.get(index) ?? index;
     swappedIndexes.set(index, swappedIndexes.get(lastIndex) ?? lastIndex);
   }
+}
+
+/** An inside-out Fisher-Yates shuffle. */
+export function shuffleItems<Item extends NonNullable<unknown>>(
+  items: readonly Item[],
+  random: Random
+): Item[] {
+  const shuffledItems: Item[] = [];
+  for (const item of items) {
+    const index = pickIndex(shuffledItems.length + 1, random);
+    shuffledItems.push(shuffledItems[index] ?? item);
+    shuffledItems[index] = item;
+  }
+  return shuffledItems;
 }

@@ -29,6 +29,7 @@ export function createNodeConnection(database: Database): SqlConnection {
     execAsync: async (script) => {
       database.exec(script);
     },
+    isInTransactionAsync: async () => database.inTransaction,
     closeAsync: async () => {
       database.close();
     },

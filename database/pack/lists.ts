@@ -1,5 +1,6 @@
 import type { Level } from "../../domain/level";
 import type { EntryReference } from "../../domain/search/types";
+import { readColumn } from "../sqlConnection";
 import {
   createEntryReference,
   getVisibilityParameters,
@@ -43,15 +44,15 @@ export async function readListPage(
   }));
 }
 
-export async function listEntryIdsOfList(
+export function listEntryIdsOfList(
   pack: Pack,
   listId: string,
   profileLevel: Level
 ): Promise<string[]> {
-  const rows = await pack.connection.getAllAsync<{ id: string }>(
-    `SELECT id FROM list_entries CROSS JOIN entries USING (rank)
+  return readColumn(
+    pack.connection,
+    `SELECT id AS value FROM list_entries CROSS JOIN entries USING (rank)
      WHERE list_id = $listId AND ${IS_VISIBLE} ORDER BY position`,
     { $listId: listId, ...getVisibilityParameters(profileLevel) }
   );
-  return rows.map((row) => row.id);
 }
