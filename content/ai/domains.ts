@@ -1,0 +1,15 @@
+export const DOMAIN_TITLES = {
+  mathematics: { fr: "Mathématiques", en: "Mathematics" },
+  "machine-learning": { fr: "Apprentissage automatique", en: "Machine learning" },
+  "deep-learning": { fr: "Apprentissage profond", en: "Deep learning" },
+  language: { fr: "Langage et modèles de langage", en: "Language and language models" },
+  vision: { fr: "Vision par ordinateur", en: "Computer vision" },
+  speech: { fr: "Parole et audio", en: "Speech and audio" },
+  reinforcement: { fr: "Apprentissage par renforcement", en: "Reinforcement learning" },
+  symbolic: { fr: "IA symbolique et fondements", en: "Symbolic AI and foundations" },
+  robotics: { fr: "Robotique", en: "Robotics" },
+  evaluation: { fr: "Évaluation", en: "Evaluation" },
+  hardware: { fr: "Matériel et outils", en: "Hardware and tools" },
+  safety: { fr: "Sûreté et éthique", en: "Safety and ethics" },
+  regulation: { fr: "Réglementation", en: "Regulation" },
+} as const;
