@@ -1,16 +1,47 @@
+import type { Inflection } from "../../domain/form";
 import { readCollection } from "../authored/readCollection";
 import { AUTHORED_SOURCE } from "../sources/sources";
-import type { BuildContext, DictionaryBuilder, PackContent } from "../types";
-import { createAuthoredEntry } from "./createAuthoredEntry";
+import type { BuildContext, DictionaryBuilder, EntryDraft, PackContent } from "../types";
+import { createAuthoredLexemes } from "./authoredLexemes";
+import { listDeclinedForms } from "./declension";
+import type { Lexeme } from "./lexeme";
+import { LEFFF_SOURCE } from "./sources/lefff";
+import { VERB_CORRECTION_COLLECTION } from "./verbs/corrections";
+import { createVerbLexicon, type VerbLexicon } from "./verbs/verbLexicon";
 import { WORD_COLLECTION } from "./wordCollection";
+import { WORD_LIST_COLLECTION } from "./wordLists";
+
+function addVerbGrammar({ headword, entry, verbUsage }: Lexeme, verbs: VerbLexicon): EntryDraft {
+  const verb = verbUsage && verbs.findGrammar(headword, verbUsage);
+  return verb ? { ...entry, extras: { ...entry.extras, verb } } : entry;
+}
 
 function loadContent(context: BuildContext): PackContent {
   const words = readCollection(WORD_COLLECTION, context.dataDirectory);
+  const lexemes = createAuthoredLexemes(words);
+  const verbs = createVerbLexicon(context.dataDirectory);
+  const lexemeById = new Map(lexemes.map((lexeme) => [lexeme.entry.id, lexeme]));
+
+  function listFormGroups({ id, extras }: EntryDraft): Inflection[][] {
+    const lexeme = lexemeById.get(id);
+    if (!lexeme) {
+      return [];
+    }
+    return [
+      extras?.verb ? verbs.listForms(lexeme.headword) : [],
+      lexeme.declension ? listDeclinedForms(lexeme.headword, lexeme.declension) : [],
+    ];
+  }
+
   return {
-    entries: words.map(createAuthoredEntry),
-    sources: [AUTHORED_SOURCE],
+    entries: lexemes.map((lexeme) => addVerbGrammar(lexeme, verbs)),
+    sources: [AUTHORED_SOURCE, LEFFF_SOURCE],
+    listFormGroups,
     createQuizItems: () => [],
   };
 }
 
-export const FRENCH_BUILDER: DictionaryBuilder = { collections: [WORD_COLLECTION], loadContent };
+export const FRENCH_BUILDER: DictionaryBuilder = {
+  collections: [WORD_COLLECTION, WORD_LIST_COLLECTION, VERB_CORRECTION_COLLECTION],
+  loadContent,
+};

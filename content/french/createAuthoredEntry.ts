@@ -2,21 +2,34 @@ import { AUTHORED_SOURCE_ID, type SenseBody } from "../../domain/entry";
 import { createEntryId } from "../../domain/entryId";
 import { createLinks } from "../links";
 import type { EntryDraft } from "../types";
-import { formatGrammar, REGISTER_LABELS } from "./grammar";
+import {
+  formatGrammar,
+  type Gender,
+  type PartOfSpeech,
+  PRONOMINAL_VERB_GRAMMAR,
+  REGISTER_LABELS,
+} from "./grammar";
 import type { AuthoredWord } from "./wordCollection";
 
+function formatSenseGrammar(
+  word: AuthoredWord,
+  partOfSpeech: PartOfSpeech = word.partOfSpeech,
+  gender: Gender | undefined = word.gender
+): string {
+  return partOfSpeech === "verb" && word.isPronominal
+    ? PRONOMINAL_VERB_GRAMMAR
+    : formatGrammar(partOfSpeech, gender);
+}
+
 function createSenses(word: AuthoredWord): SenseBody[] {
-  const mainGrammar = formatGrammar(word.partOfSpeech, word.gender);
+  const mainGrammar = formatSenseGrammar(word);
   const mainSense: SenseBody = {
     labels: word.register && [REGISTER_LABELS[word.register]],
     textByLevel: word.levels,
     exampleByLevel: { 1: word.childExample, 3: word.example },
   };
   const otherSenses = word.otherSenses.map((sense): SenseBody => {
-    const grammar = formatGrammar(
-      sense.partOfSpeech ?? word.partOfSpeech,
-      sense.gender ?? word.gender
-    );
+    const grammar = formatSenseGrammar(word, sense.partOfSpeech, sense.gender);
     return {
       grammar: grammar === mainGrammar ? undefined : grammar,
       labels: sense.register && [REGISTER_LABELS[sense.register]],
@@ -32,7 +45,7 @@ export function createAuthoredEntry(word: AuthoredWord): EntryDraft {
     domain: "general",
     minLevel: word.minLevel,
     sourceIds: [AUTHORED_SOURCE_ID],
-    grammar: formatGrammar(word.partOfSpeech, word.gender),
+    grammar: formatSenseGrammar(word),
     senses: createSenses(word),
     etymology: word.etymology,
     plainEtymology: word.plainEtymology,

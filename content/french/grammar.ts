@@ -11,6 +11,8 @@ export const PART_OF_SPEECH_NAMES = {
   phrase: "locution",
 } as const;
 
+export const PRONOMINAL_VERB_GRAMMAR = "verbe pronominal";
+
 const GENDER_NAMES = { masculine: "masculin", feminine: "féminin", both: "masculin ou féminin" };
 
 export const REGISTER_LABELS = { familiar: "familier", formal: "soutenu" };
