@@ -83,7 +83,8 @@ export function createFormAnalysisItems(word: QuizWord, forms: Inflection[]): Qu
       ({ morph, level }) => level <= minLevel && !validMorphs.includes(morph),
       random
     );
-    if (!distractors) {
+    // A variant spelling has no analysis, so any distractor could be a valid reading of it.
+    if (!distractors || validMorphs.includes("")) {
       return [];
     }
     return {

@@ -1,0 +1,74 @@
+import { VOCABULARY_DOMAIN } from "../../../domain/classical/extras";
+import { groupBy } from "../../../domain/collections";
+import { createEntryId } from "../../../domain/entryId";
+import { LATIN_SEARCH_RULES } from "../../../domain/search/latinRules";
+import { getRankLevel } from "../../classical/createWordEntry";
+import { createMeaningAliases, formatGloss } from "../../classical/glosses";
+import { formatGrammar } from "../../classical/grammar";
+import type { LatinWord } from "../authoredWords";
+import { formatInflectionClass, formatPrincipalParts } from "../morphology/describeLemma";
+import { formatPronunciation } from "../pronunciation";
+import { convertLemma, findGender, findPartOfSpeech } from "./convertLemma";
+import { applyCorpusEvidence } from "./corpusEvidence";
+import { parseGloss } from "./parseGloss";
+import type { CollatinusLemma } from "./readCollatinus";
+import type { CorpusToken } from "./readCorpus";
+
+/** The glosses have no usage labels, and word sexual senses in these terms. */
+const RESTRICTED_GLOSS =
+  /prostitu|lupanar|sodomi|pénis|membre viril|parties sexuelles|obscène|érotique|lubrique|(?<!\p{L})(?:cul|pisser)(?!\p{L})/iu;
+
+/** The obscene words whose gloss is a euphemism. */
+const RESTRICTED_HEADWORD = /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo)$/;
+
+/**
+ * `sourceLemmas` are in frequency order. The most frequent of several homographs has no suffix in its
+ * id, so that a link by headword leads to it.
+ */
+export function createImportedWords(
+  sourceLemmas: CollatinusLemma[],
+  tokens: CorpusToken[]
+): LatinWord[] {
+  const homographs = groupBy(sourceLemmas, ({ headword }) => headword);
+  const tokensByLemma = groupBy(tokens, ({ lemmaKey }) => lemmaKey);
+
+  return sourceLemmas.flatMap((source, index): LatinWord[] => {
+    const { headword } = source;
+    const convertedLemma = convertLemma(source);
+    const partOfSpeech = findPartOfSpeech(source, convertedLemma);
+    const glosses = parseGloss(source.gloss);
+    if (!partOfSpeech || glosses.length === 0) {
+      return [];
+    }
+    const lemmaTokens = tokensByLemma.get(LATIN_SEARCH_RULES.normalize(headword)) ?? [];
+    const lemma = applyCorpusEvidence(convertedLemma, partOfSpeech, lemmaTokens);
+    const isMostFrequent = homographs.get(headword)?.[0] === source;
+    const isNoun = partOfSpeech === "noun" || partOfSpeech === "properNoun";
+    const senses = glosses.map((gloss) => ({
+      textByLevel: { 3: formatGloss(gloss) },
+      isRestricted: RESTRICTED_HEADWORD.test(headword) || RESTRICTED_GLOSS.test(gloss) || undefined,
+    }));
+    const rank = index + 1;
+    const entry = {
+      id: createEntryId(
+        "latin",
+        headword,
+        isMostFrequent ? undefined : String(source.homographNumber)
+      ),
+      domain: VOCABULARY_DOMAIN,
+      minLevel: getRankLevel(rank),
+      sourceIds: ["collatinus"],
+      grammar: formatGrammar(
+        partOfSpeech,
+        isNoun ? findGender(source) : undefined,
+        formatInflectionClass(lemma)
+      ),
+      pronunciation: formatPronunciation(headword),
+      senses,
+      extras: { principalParts: formatPrincipalParts(lemma) },
+      isRestricted: senses.every((sense) => sense.isRestricted),
+      aliases: createMeaningAliases(glosses.filter((gloss) => !RESTRICTED_GLOSS.test(gloss))),
+    };
+    return [{ entry, lemma, rank }];
+  });
+}
