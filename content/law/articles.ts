@@ -37,7 +37,7 @@ const articleNumberSchema = z
 /** Expands "cja L521-2" to « Code de justice administrative, art. L. 521-2 ». */
 export const articleSchema = z
   .string()
-  .transform((reference) => reference.split(/ (.*)/, 2))
+  .transform((reference): unknown => reference.split(/ (.*)/, 2))
   .pipe(z.tuple([createKeySchema(CODE_TITLES), articleNumberSchema]))
   .transform(
     ([code, number]) => `${CODE_TITLES[code]}, art.\u00A0${number.replace(/^[LRD]/, "$&.\u00A0")}`

@@ -1,23 +1,39 @@
 import { readCollection } from "../authored/readCollection";
 import { createDomainLists } from "../domainLists";
 import { createDefinitionItems } from "../quiz/definitionItems";
-import { AUTHORED_SOURCE } from "../sources/sources";
+import { AUTHORED_SOURCE, getPackSource } from "../sources/sources";
 import type { BuildContext, DictionaryBuilder, PackContent } from "../types";
 import { addRulingLinks, createRulingsList } from "./caseLaw";
 import { createRulingEntry } from "./createRulingEntry";
 import { createTermEntry } from "./createTermEntry";
 import { DOMAIN_TITLES } from "./domains";
 import { LICENCE_LEVEL } from "./levels";
+import { mergeImportedSenses } from "./mergeImportedSenses";
 import { createChronologyItems } from "./quiz/chronologyItems";
 import { createDistinctionItems } from "./quiz/distinctionItems";
 import { createRulingItems } from "./quiz/rulingItems";
 import { RULING_COLLECTION } from "./rulingCollection";
+import { readFranceTermeSenses } from "./sources/franceTerme";
+import type { ImportedSense } from "./sources/importedSense";
+import { readServicePublicSenses } from "./sources/servicePublic";
+import { readWiktionnaireSenses } from "./sources/wiktionnaire";
 import { TERM_COLLECTION } from "./termCollection";
 
 const NOTICE = {
   fr: "Dictionnaire rédigé en janvier 2027. Une réforme récente peut y manquer. Il sert à apprendre et ne constitue pas un conseil juridique.",
   en: "Dictionary written in January 2027. A recent reform may be missing. It is a study aid, not legal advice.",
 };
+
+function readImportedSenses({ dataset, sourcesDirectory }: BuildContext): ImportedSense[] {
+  if (dataset === "base") {
+    return [];
+  }
+  return [
+    ...readServicePublicSenses(sourcesDirectory),
+    ...readFranceTermeSenses(sourcesDirectory),
+    ...readWiktionnaireSenses(sourcesDirectory),
+  ];
+}
 
 function loadContent(context: BuildContext): PackContent {
   const terms = readCollection(TERM_COLLECTION, context.dataDirectory);
@@ -26,12 +42,14 @@ function loadContent(context: BuildContext): PackContent {
   const centralTerms = terms.filter((term) => term.master);
   const otherTerms = terms.filter((term) => !term.master);
   const authoredEntries = [...centralTerms, ...otherTerms].map(createTermEntry);
-  const termEntries = authoredEntries;
+  const importedSenses = readImportedSenses(context);
+  const sourceNames = new Set(importedSenses.map(({ sourceId }) => sourceId));
+  const termEntries = mergeImportedSenses(authoredEntries, importedSenses);
   const rulingEntries = rulings.map(createRulingEntry);
   const entries = [...termEntries.map((entry) => addRulingLinks(entry, rulings)), ...rulingEntries];
   return {
     entries,
-    sources: [AUTHORED_SOURCE],
+    sources: [AUTHORED_SOURCE, ...Array.from(sourceNames, getPackSource)],
     notice: NOTICE,
     lists: [createRulingsList(rulings), ...createDomainLists(entries, DOMAIN_TITLES)],
     counts: {
