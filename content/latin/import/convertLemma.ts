@@ -23,6 +23,7 @@ const SOURCE_CLASSES: [ModelName, string][] = [
   ["arcus", "acus lacus"],
   ["domus", "domus"],
   ["cornu", "cornu"],
+  ["dies", "res dies"],
   ["res", "res dies"],
   ["epitome", "cybele"],
   ["Anchises", "cometes"],
@@ -123,7 +124,8 @@ function findNumber({ headword, model, notes }: CollatinusLemma, name: ModelName
     return "plural";
   }
   // In the 5th declension, only res and dies have a whole plural.
-  const lacksPlural = name === "res" || (name in NOUN_MODELS && isCapitalized(headword));
+  const lacksPlural =
+    name === "res" || name === "dies" || (name in NOUN_MODELS && isCapitalized(headword));
   return lacksPlural ? "singular" : undefined;
 }
 

@@ -12,13 +12,12 @@ export function inflectLemma(lemma: Lemma): Inflection[][] {
     throw new Error(`headword=${lemma.headword} does not end like model=${lemma.model}`);
   }
   const regularGroups = isVerb(lemma) ? conjugateVerb(lemma, stem) : declineWord(lemma, stem);
-  const irregularForms = Object.entries(lemma.forms ?? {}).flatMap(([morph, cell]) =>
-    parseCell(cell, formatMorph(parseMorph(morph)))
+  const irregularCells = new Map(
+    Object.entries(lemma.forms ?? {}).map(([tags, cell]) => [formatMorph(parseMorph(tags)), cell])
   );
-  const irregularMorphs = new Set(irregularForms.map(({ morph }) => morph));
   return [
-    ...regularGroups.map((forms) => forms.filter(({ morph }) => !irregularMorphs.has(morph))),
-    irregularForms,
+    ...regularGroups.map((forms) => forms.filter(({ morph }) => !irregularCells.has(morph))),
+    [...irregularCells].flatMap(([morph, cell]) => parseCell(cell, morph)),
     (lemma.variants ?? []).map((form) => ({ form, morph: "" })),
   ].filter((forms) => forms.length > 0);
 }

@@ -37,8 +37,8 @@ export const morphologySchema = z.strictObject({
   supine: spellingSchema.optional(),
   passive: z.enum(["impersonal", "perfectOnly", "none"]).optional(),
   isSemiDeponent: z.boolean().optional(),
-  /** Irregular cells, by analysis. */
-  forms: z.record(morphSchema, spellingSchema).optional(),
+  /** Irregular cells, by analysis. `-` removes the cell. */
+  forms: z.record(morphSchema, spellingSchema.or(z.literal("-"))).optional(),
   /** Spellings that search finds and tables do not show. */
   variants: z.array(spellingSchema).optional(),
 });

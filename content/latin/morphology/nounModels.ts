@@ -23,6 +23,7 @@ export const NOUN_MODELS = {
   domus: createModel(4, "us us um ūs uī ō~ū | ūs ūs ōs/ūs uum/ōrum ibus ibus"),
   cornu: createModel(4, "u u u ūs uī/ū ū | ua ua ua uum ibus ibus"),
   res: createModel(5, "ēs ēs em eī eī ē | ēs ēs ēs ērum ēbus ēbus"),
+  dies: createModel(5, "iēs iēs iem iēī iēī iē | iēs iēs iēs iērum iēbus iēbus"),
   // Nouns that keep Greek endings in the singular.
   epitome: createModel(1, "ē ē ēn~am ēs ae ē | ae ae ās ārum īs īs"),
   Anchises: createModel(1, "ēs ē~a ēn~am~em ae ae ē/ā | ae ae ās ārum~um īs īs"),

@@ -50,7 +50,7 @@ export const PRONOUN_MODELS = {
   quisque: createQuiModel("quis", "quae", "quid/quod~quic"),
   quidam: createQuiModel("quī", "quae", "quid/quod"),
   aliqui: createQuiModel("quī", "qua", "quod"),
-  aliquis: createQuiModel("quis", "qua", "quid"),
+  aliquis: createQuiModel("quis", "qua", "quid/quod"),
   quisquam: createModel(
     "quis - quem cujus cui quō | - - - - - -",
     "quis - quem cujus cui quō | - - - - - -",

@@ -1,7 +1,7 @@
 import type { InflectionModel } from "./endingTable";
 import { createPersonRow, createPresentEndings, type PresentSystem } from "./presentSystem";
 
-const IRREGULAR = "irrégulier";
+export const IRREGULAR = "irrégulier";
 
 function createModel(label: string, system: PresentSystem): InflectionModel {
   return { label, endings: createPresentEndings(system) };
