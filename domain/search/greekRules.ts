@@ -6,6 +6,10 @@ import type { SearchRules } from "./types";
 const SPELLING_REPLACEMENTS: Replacement[] = [
   [/[ςϲ]/g, "σ"],
   [/ϐ/g, "β"],
+  [/ϑ/g, "θ"],
+  [/ϕ/g, "φ"],
+  // Editions mark an elision with a koronis or a spacing breathing as often as with an apostrophe.
+  [/[\u1FBD\u1FBF]|[,·;]/g, ""],
   [/y/g, "u"],
   [/k/g, "c"],
   [/rh/g, "r"],
@@ -21,9 +25,18 @@ const PHONETIC_REPLACEMENTS: Replacement[] = [
   [/(.)\1+/g, "$1"],
 ];
 
+const LEADING_ARTICLE = /^(?:[οη]|[οα]ι|τ(?:[οαηω]|[οηω]ν|ου|(?:[αη]|ου|[οα]ι)ς))$/;
+
+/** A noun is often copied with its article: « ὁ λόγος ». */
+function listReducedQueries(query: string): string[] {
+  const [firstWord = "", ...otherWords] = query.split(" ");
+  const hasArticle = otherWords.length > 0 && LEADING_ARTICLE.test(foldText(firstWord));
+  return hasArticle ? [otherWords.join(" ")] : [];
+}
+
 export const GREEK_SEARCH_RULES: SearchRules = {
   normalize: (text) => applyReplacements(foldText(text), SPELLING_REPLACEMENTS),
-  listReducedQueries: () => [],
+  listReducedQueries,
   createPhoneticKey: (key) => applyReplacements(key, PHONETIC_REPLACEMENTS),
   alphabet: "αβγδεζηθικλμνξοπρστυφχψω",
 };

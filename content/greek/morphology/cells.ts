@@ -1,0 +1,36 @@
+import { formatMorph, type Inflection, type MorphTag } from "../../../domain/form";
+import { formatSpelling, parseSpelling } from "./accents";
+
+/** The spellings of one table cell, the standard Attic one first. Empty when the form is absent. */
+export type Cell = string[];
+
+const CASES = ["nominative", "vocative", "accusative", "genitive", "dative"] as const;
+
+/** The ten cells of a declension row: five singular cases, then five plural cases. */
+export const CASE_TAGS = (["singular", "plural"] as const).flatMap((number) =>
+  CASES.map((caseName) => [caseName, number] as const)
+);
+
+/** Parses cells separated by spaces. `/` separates variants, `(ν)` is movable and `-` is no form. */
+export function parseCells(row: string): Cell[] {
+  return parseSpelling(row)
+    .split(" ")
+    .map((cell) => (cell === "-" ? [] : cell.replace(/([^/]*)\(ν\)/g, "$1/$1ν").split("/")));
+}
+
+/** Labels the cell at each index with `rowTags` and the `cellTags` at that index. */
+export function labelCells(
+  cells: Cell[],
+  cellTags: readonly (readonly MorphTag[])[],
+  rowTags: MorphTag[]
+): Inflection[] {
+  return cells.flatMap((cell, index) => {
+    const morph = formatMorph([...rowTags, ...(cellTags[index] ?? [])]);
+    return cell.map((spelling) => ({ form: formatSpelling(spelling), morph }));
+  });
+}
+
+/** Adds `prefix` to each spelling of a row written for `parseCells`. */
+export function prefixRow(prefix: string, row: string): string {
+  return row.replace(/(?<=^|[ /])(?=\p{L})/gu, prefix);
+}
