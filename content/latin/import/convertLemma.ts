@@ -6,7 +6,10 @@ import { NOUN_MODELS } from "../morphology/nounModels";
 import { PRONOUN_MODELS } from "../morphology/pronounModels";
 import type { CollatinusLemma } from "./readCollatinus";
 
-/** Our models, each with the Collatinus classes it may serve. The first that fits is used. */
+/**
+ * Our models, each with the Collatinus classes it may serve. The first that fits is used. A class
+ * that is not listed takes the model of the same name, if there is one.
+ */
 const SOURCE_CLASSES: [ModelName, string][] = [
   ["rosa", "uita roma epulae dea leda"],
   ["dominus", "lupus filius deus liberi samus delos"],
@@ -15,14 +18,9 @@ const SOURCE_CLASSES: [ModelName, string][] = [
   ["vulgus", "virus"],
   ["consul", "miles opes aer honor dos thales apis"],
   ["civis", "ciuis manes nauis"],
-  ["turris", "turris"],
-  ["corpus", "corpus"],
   ["mare", "mare animal moenia"],
   ["vis", "uis"],
-  ["manus", "manus"],
   ["arcus", "acus lacus"],
-  ["domus", "domus"],
-  ["cornu", "cornu"],
   ["dies", "res dies"],
   ["res", "res dies"],
   ["epitome", "cybele"],
@@ -31,45 +29,33 @@ const SOURCE_CLASSES: [ModelName, string][] = [
   ["Lesbos", "delos samus"],
   ["Pelion", "ilion"],
   ["Orpheus", "perseus"],
-  ["bonus", "doctus aureus nonus deni meus multus plerique quantuscumque"],
+  ["bonus", "doctus aureus nonus deni meus multus plerique quantuscumque artios"],
   ["pulcher", "pulcher miser"],
   ["melior", "deterior diues fortis"],
   ["fortis", "fortis facilis qualiscumque"],
-  ["acer", "acer"],
   ["ingens", "fortis infans"],
   ["vetus", "uetus"],
   ["inops", "diues"],
   ["alius", "unus"],
   ["solus", "unus uter alter uterque ipse"],
   ["duo", "duo deni"],
-  ["ille", "ille"],
   ["aliqui", "qui siquis"],
   ["aliquis", "quis siquis"],
   ["qui", "quicumque quinam"],
   ["quis", "quisnam"],
   ["quisque", "quisque quispiam"],
   ["quidam", "quidam quilibet quiuis"],
-  ["quisquam", "quisquam"],
-  ["quisquis", "quisquis"],
-  ["unusquisque", "unusquisque"],
-  ["nemo", "nemo"],
   ["vos", "uos"],
   ["amo", "amo imitor"],
   ["moneo", "moneo uereor licet"],
   ["lego", "lego sequor dico edo"],
   ["capio", "capio patior morior facio"],
   ["audio", "audio potior scio"],
-  ["fero", "fero"],
-  ["eo", "eo"],
-  ["fio", "fio"],
   ["sum", "sum absum"],
-  ["prosum", "prosum"],
-  ["nolo", "nolo"],
-  ["malo", "malo"],
   ["memini", "lego capio"],
 ];
 
-const PLURAL_CLASSES = /^(?:epulae|liberi|castra|manes|opes|moenia|deni|duo|plerique|uos)$/;
+const PLURAL_CLASSES = /^(?:epulae|liberi|castra|manes|opes|moenia|deni|duo|plerique|nos|uos)$/;
 const SUFFIXED_CLASSES = /(?:cumque|que|nam|piam|dam|libet|quiuis|quam)$/;
 const SUFFIX = /(?:cumque|que|nam|piam|dam|libet|vis|quam)$/;
 
@@ -82,7 +68,7 @@ const HEADWORD_PATTERNS: Partial<Record<ModelName, RegExp>> = {
 
 const PART_OF_SPEECH_PATTERNS: [PartOfSpeech, RegExp][] = [
   ["preposition", /^(?:prép|\+ acc)/],
-  ["conjunction", /^conj/],
+  ["conjunction", /^(?:\(.*\) )?conj|^\+ subj/],
   ["adverb", /\badv/],
   ["interjection", /interj|excl/],
   ["numeral", /\bnum\./],
@@ -152,19 +138,25 @@ function hasKnownStem(lemma: Lemma): boolean {
   return needsStem ? lemma.stem !== undefined : findStem(lemma) !== undefined;
 }
 
+function listCandidateModels(sourceClass: string): ModelName[] {
+  const rows = SOURCE_CLASSES.filter(([, classes]) => ` ${classes} `.includes(` ${sourceClass} `));
+  return rows.length === 0 && isModelName(sourceClass)
+    ? [sourceClass]
+    : rows.map(([model]) => model);
+}
+
 /** The result has no `model` when the word is invariable or none of ours fits it. */
 export function convertLemma(source: CollatinusLemma): Lemma {
   const { headword, variants } = source;
-  const lemma = SOURCE_CLASSES.filter(([, classes]) => classes.split(" ").includes(source.model))
-    .filter(([model]) => HEADWORD_PATTERNS[model]?.test(headword) ?? true)
-    .map(([model]) =>
+  const lemma = listCandidateModels(source.model)
+    .filter((model) => HEADWORD_PATTERNS[model]?.test(headword) ?? true)
+    .map((model) =>
       isVerb({ headword, model }) ? convertVerb(source, model) : convertNominal(source, model)
     )
     .find(hasKnownStem);
   return { headword, ...lemma, variants };
 }
 
-/** Returns undefined for what is not a word of its own: a contraction or an abbreviation. */
 export function findPartOfSpeech(source: CollatinusLemma, lemma: Lemma): PartOfSpeech | undefined {
   const model = lemma.model ?? "";
   const noted = PART_OF_SPEECH_PATTERNS.find(([, pattern]) => pattern.test(source.notes))?.[0];

@@ -85,7 +85,7 @@ function listAttestedCells({ headword }: Lemma, tokens: CorpusToken[]): Record<s
  */
 export function applyCorpusEvidence(
   lemma: Lemma,
-  partOfSpeech: PartOfSpeech,
+  partOfSpeech: PartOfSpeech | undefined,
   tokens: CorpusToken[]
 ): Lemma {
   if (isVerb(lemma)) {

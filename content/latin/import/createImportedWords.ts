@@ -21,6 +21,9 @@ const RESTRICTED_GLOSS =
 /** The obscene words whose gloss is a euphemism. */
 const RESTRICTED_HEADWORD = /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo)$/;
 
+/** The initials of first names: C, Cn, Sp. */
+const ABBREVIATION = /^[A-Z][^aeiouy]?$/;
+
 /**
  * `sourceLemmas` are in frequency order. The most frequent of several homographs has no suffix in its
  * id, so that a link by headword leads to it.
@@ -37,7 +40,7 @@ export function createImportedWords(
     const convertedLemma = convertLemma(source);
     const partOfSpeech = findPartOfSpeech(source, convertedLemma);
     const glosses = parseGloss(source.gloss);
-    if (!partOfSpeech || glosses.length === 0) {
+    if (glosses.length === 0 || ABBREVIATION.test(headword)) {
       return [];
     }
     const lemmaTokens = tokensByLemma.get(LATIN_SEARCH_RULES.normalize(headword)) ?? [];
@@ -58,11 +61,13 @@ export function createImportedWords(
       domain: VOCABULARY_DOMAIN,
       minLevel: getRankLevel(rank),
       sourceIds: ["collatinus"],
-      grammar: formatGrammar(
-        partOfSpeech,
-        isNoun ? findGender(source) : undefined,
-        formatInflectionClass(lemma)
-      ),
+      grammar:
+        partOfSpeech &&
+        formatGrammar(
+          partOfSpeech,
+          isNoun ? findGender(source) : undefined,
+          formatInflectionClass(lemma)
+        ),
       pronunciation: formatPronunciation(headword),
       senses,
       extras: { principalParts: formatPrincipalParts(lemma) },

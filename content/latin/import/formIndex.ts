@@ -12,14 +12,19 @@ export type FormIndex = (spelling: string) => LatinWord[];
 /** How often a form of one word must be lemmatized as another to lead there too: minime, parum. */
 const MIN_SHARED_FORM_COUNT = 5;
 
-/** Indexes only the forms that occur in `tokens`, a twentieth of all forms. */
+function getKey({ lemma }: LatinWord): string {
+  return normalize(lemma.headword);
+}
+
+/** Indexes only the lemmas and forms that occur in `tokens`. */
 export function createFormIndex(words: LatinWord[], tokens: CorpusToken[]): FormIndex {
   const spellings = new Set(tokens.map(({ text }) => text));
   const wordsByKey = new Map(
     Array.from(spellings, (text) => [normalize(text), new Set<LatinWord>()])
   );
-  for (const word of words) {
-    wordsByKey.get(normalize(word.lemma.headword))?.add(word);
+  const lemmaKeys = new Set(tokens.map(({ lemmaKey }) => lemmaKey));
+  for (const word of words.filter((candidate) => lemmaKeys.has(getKey(candidate)))) {
+    wordsByKey.get(getKey(word))?.add(word);
     for (const { form } of inflectLemma(word.lemma).flat()) {
       wordsByKey.get(normalize(form))?.add(word);
     }
@@ -33,7 +38,6 @@ export function findAttestedVariants(
   tokens: CorpusToken[],
   listWords: FormIndex
 ): Map<string, string[]> {
-  const getKey = ({ lemma }: LatinWord): string => normalize(lemma.headword);
   const wordsByKey = new Map(deduplicateBy(words, getKey).map((word) => [getKey(word), word]));
   const variants = new Map<string, string[]>();
   for (const [spelling, occurrences] of groupBy(tokens, ({ text }) => text.toLowerCase())) {

@@ -6,7 +6,7 @@ const GLOSS_REPLACEMENTS: Replacement[] = [
   [/\]/g, ")"],
   [/\bqqn\b\.?/g, "quelqu’un"],
   [/\bqqc?h?\b\.?/g, "quelque chose"],
-  [/oe(?=uf|uvr|ur|ud|il)/g, "œ"],
+  [/oe(?=u|il)/g, "œ"],
   [/(?:^| -? ?)\d\. /g, " ; "],
   [/^= ?/, "autre forme de "],
   [/ ?([;:]) ?/g, " $1 "],

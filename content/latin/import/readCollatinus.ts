@@ -33,6 +33,14 @@ const glossLineSchema = z.tuple([z.string().min(1), z.string()]);
 /** The first line of the glosses, which names their language. */
 const GLOSS_FILE_TITLE = "Français";
 
+/** The lemmas that schoolbooks cite in another form than Collatinus. */
+const SCHOOL_HEADWORDS = new Map([
+  ["coepio", "coepi"],
+  ["oporteo", "oportet"],
+  ["pudeo", "pudet"],
+  ["salvos", "salvus"],
+]);
+
 /** Collatinus writes a short y with the Cyrillic letter ў. */
 function removeLengthMarks(text: string): string {
   return text
@@ -82,7 +90,7 @@ export function readCollatinus(sourcesDirectory: string): CollatinusLemma[] {
       }
       return [
         {
-          headword,
+          headword: SCHOOL_HEADWORDS.get(headword) ?? headword,
           homographNumber: Number(homographNumber || 1),
           variants: splitSpellings(spellings).filter((spelling) => spelling !== headword),
           model,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { foldText } from "../../../domain/search/foldText";
 import { readTsvFile } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
 import type { EntryDraft } from "../../types";
@@ -21,7 +22,7 @@ export function readDerivations(
   return readTsvFile(file, rowSchema, ["base", "derived", "categories", "affix"]).flatMap((row) => {
     const [baseId, derivedId] = [findId(row.base), findId(row.derived)];
     return baseId && derivedId && baseId !== derivedId
-      ? { baseId, derivedId, affix: row.affix }
+      ? { baseId, derivedId, affix: row.affix.replace(/\p{L}+/gu, foldText) }
       : [];
   });
 }

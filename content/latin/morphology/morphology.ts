@@ -12,6 +12,10 @@ const MODELS = { ...NOUN_MODELS, ...ADJECTIVE_MODELS, ...PRONOUN_MODELS, ...VERB
 
 export type ModelName = keyof typeof MODELS;
 
+export function isModelName(name: string): name is ModelName {
+  return name in MODELS;
+}
+
 export function getModel(name: ModelName | undefined): InflectionModel {
   return name ? MODELS[name] : { endings: [] };
 }
