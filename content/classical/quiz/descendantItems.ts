@@ -1,18 +1,18 @@
 import { clampLevel } from "../../../domain/level";
 import { createRandom } from "../../../domain/random";
-import { foldText } from "../../../domain/search/foldText";
 import { createChoices } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
-import { type QuizVocabulary, type QuizWord, sharesRoot } from "./quizWord";
+import { type QuizVocabulary, type QuizWord, resemblesGloss, sharesRoot } from "./quizWord";
 
 const MAX_ITEMS_PER_WORD = 3;
 /** Descendants are listed from the most familiar, so only the first suits primary school. */
 const MIN_LEVEL_OF_LATER_DESCENDANTS = 3;
 
+/** `formatPrompt` returns undefined when the prompt would give the answer away. */
 function createDescendantItems(
   vocabulary: QuizVocabulary,
   type: "derivative" | "etymon",
-  formatPrompt: (word: QuizWord, descendant: string) => string,
+  formatPrompt: (word: QuizWord, descendant: string) => string | undefined,
   formatChoice: (word: QuizWord, descendantIndex: number) => string
 ): QuizItemDraft[] {
   return vocabulary.words.flatMap((word) =>
@@ -23,9 +23,9 @@ function createDescendantItems(
         [spelling, ...descendants].every(
           (other) => !sharesRoot(other, descendant) && !sharesRoot(other, word.spelling)
         );
-      const isLoanword = foldText(descendant) === foldText(word.headword);
-      const distractors = !isLoanword && vocabulary.pickUnrelatedWords(word, random, isAllowed);
-      if (!distractors) {
+      const prompt = formatPrompt(word, descendant);
+      const distractors = prompt && vocabulary.pickUnrelatedWords(word, random, isAllowed);
+      if (!prompt || !distractors) {
         return [];
       }
       const lowestLevel = index === 0 ? 1 : MIN_LEVEL_OF_LATER_DESCENDANTS;
@@ -35,7 +35,7 @@ function createDescendantItems(
         entryId: word.entry.id,
         variant: descendant,
         minLevel: clampLevel(Math.max(word.entry.minLevel, lowestLevel)),
-        prompt: formatPrompt(word, descendant),
+        prompt,
         ...createChoices(formatChoice(word, index), wrongChoices, random),
         explanation: `« ${descendant} » remonte à « ${word.headword} », qui signifie « ${word.gloss} ».`,
       };
@@ -50,7 +50,14 @@ export function createDerivativeItems(
   return createDescendantItems(
     vocabulary,
     "derivative",
-    ({ headword }) => `Quel mot français vient du ${languageName} « ${headword} » ?`,
+    ({ headword, gloss }, descendant) => {
+      if (!sharesRoot(headword, descendant)) {
+        return `Quel mot français vient du ${languageName} « ${headword} » ?`;
+      }
+      return resemblesGloss(descendant, gloss)
+        ? undefined
+        : `Quel mot vient du mot ${languageName} qui signifie « ${gloss} » ?`;
+    },
     ({ descendants }, descendantIndex) => descendants[descendantIndex] ?? ""
   );
 }
@@ -62,7 +69,10 @@ export function createEtymonItems(
   return createDescendantItems(
     vocabulary,
     "etymon",
-    (_, descendant) => `De quel mot ${languageName} vient « ${descendant} » ?`,
+    ({ headword }, descendant) =>
+      sharesRoot(headword, descendant)
+        ? undefined
+        : `De quel mot ${languageName} vient « ${descendant} » ?`,
     ({ headword }) => headword
   );
 }

@@ -39,6 +39,8 @@ export type QuizVocabulary = {
 
 /** Grammatical words overlap too much in meaning to have exactly one defensible translation. */
 const QUIZ_PART_OF_SPEECH = /^(?:nom(?! propre)|verbe|adjectif|adverbe)/;
+/** Rarer words occur two or three times in all of literature: no reader could know them. */
+const MAX_WORD_RANK = 14_000;
 const MAX_TRANSLATION_COUNT = 2;
 const MAX_GLOSS_LENGTH = 45;
 const ROOT_LENGTH = 4;
@@ -90,9 +92,15 @@ export function sharesRoot(left: string, right: string): boolean {
   );
 }
 
+/** Tells whether a word of `gloss` looks like `word`, so that either gives the other away. */
+export function resemblesGloss(word: string, gloss: string): boolean {
+  return listWordStems(gloss).some((stem) => sharesRoot(word, stem));
+}
+
 export function createQuizVocabulary(entries: EntryDraft[]): QuizVocabulary {
   const words = entries
     .filter(({ domain }) => domain === VOCABULARY_DOMAIN)
+    .slice(0, MAX_WORD_RANK)
     .filter(({ isRestricted, senses }) => !isRestricted && !senses[0]?.isRestricted)
     .flatMap(createQuizWord);
   const listPeers = createPeerLookup(

@@ -1,14 +1,7 @@
 import { createRandom } from "../../../domain/random";
-import { foldText } from "../../../domain/search/foldText";
 import { createChoices } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
-import { type QuizVocabulary, type QuizWord, sharesRoot } from "./quizWord";
-
-/** A translation that looks like the word (« fortuna », « fortune ») gives the answer away. */
-function isTransparent({ spelling, gloss }: QuizWord): boolean {
-  const glossWords = foldText(gloss).match(/\p{L}{4,}/gu) ?? [];
-  return glossWords.some((glossWord) => sharesRoot(spelling, glossWord));
-}
+import { type QuizVocabulary, type QuizWord, resemblesGloss } from "./quizWord";
 
 function createTranslationItems(
   vocabulary: QuizVocabulary,
@@ -18,7 +11,8 @@ function createTranslationItems(
 ): QuizItemDraft[] {
   return vocabulary.words.flatMap((word) => {
     const random = createRandom(word.entry.id + type);
-    const distractors = !isTransparent(word) && vocabulary.pickUnrelatedWords(word, random);
+    const distractors =
+      !resemblesGloss(word.spelling, word.gloss) && vocabulary.pickUnrelatedWords(word, random);
     if (!distractors) {
       return [];
     }

@@ -1,7 +1,7 @@
 import type { Gender, PartOfSpeech } from "../../classical/grammar";
 import { ADJECTIVE_MODELS } from "../morphology/adjectiveModels";
 import { findStem } from "../morphology/findStem";
-import { isVerb, type Lemma, type ModelName } from "../morphology/morphology";
+import { isModelName, isVerb, type Lemma, type ModelName } from "../morphology/morphology";
 import { NOUN_MODELS } from "../morphology/nounModels";
 import { PRONOUN_MODELS } from "../morphology/pronounModels";
 import type { CollatinusLemma } from "./readCollatinus";

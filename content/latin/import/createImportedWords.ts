@@ -19,7 +19,7 @@ const RESTRICTED_GLOSS =
   /prostitu|lupanar|sodomi|pénis|membre viril|parties sexuelles|obscène|érotique|lubrique|(?<!\p{L})(?:cul|pisser)(?!\p{L})/iu;
 
 /** The obscene words whose gloss is a euphemism. */
-const RESTRICTED_HEADWORD = /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo)$/;
+const RESTRICTED_HEADWORD = /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo|caco)$/;
 
 /** The initials of first names: C, Cn, Sp. */
 const ABBREVIATION = /^[A-Z][^aeiouy]?$/;
