@@ -1,17 +1,8 @@
-import { z } from "zod";
-
-import { parseSourceRecord } from "../../sources/readSourceFile";
-import { visitXmlElements } from "../../sources/readXmlFile";
+import { createIssueError } from "../../contentError";
+import { visitXmlElements, type XmlElement } from "../../sources/readXmlFile";
 import { getSourcePath } from "../../sources/sources";
 
-/** Words that the editor deleted have an empty form and no analysis. */
-const tokenSchema = z.object({
-  form: z.string(),
-  lemma: z.string().default(""),
-  postag: z.string().default(""),
-});
-
-export type CorpusToken = z.infer<typeof tokenSchema>;
+export type CorpusToken = { form: string; lemma: string; postag: string };
 
 export type CorpusSentence = { passage?: string; tokens: CorpusToken[] };
 
@@ -23,6 +14,15 @@ const PASSAGE_ATTRIBUTES = [
   "div_section",
   "div_fabula",
 ];
+
+/** Words that the editor deleted have an empty form and no analysis. */
+function parseToken(file: string, { line, attributes }: XmlElement): CorpusToken {
+  const { form, lemma = "", postag = "" } = attributes;
+  if (form === undefined) {
+    throw createIssueError([{ file, line, field: "form", message: "expected an attribute" }]);
+  }
+  return { form, lemma, postag };
+}
 
 /** The corpus writes οὐδέ as « οὐ -δέ », and repeats the first word of a crasis: « κα- κἀγώ ». */
 function rejoinTokens(tokens: CorpusToken[]): CorpusToken[] {
@@ -46,11 +46,7 @@ export function readCorpusSentences(sourcesDirectory: string, workId: string): C
     const words = children.filter(({ attributes }) => !attributes.artificial);
     sentences.push({
       passage: PASSAGE_ATTRIBUTES.map((name) => words[0]?.attributes[name]).find(Boolean),
-      tokens: rejoinTokens(
-        words.map(({ line, attributes }) =>
-          parseSourceRecord({ file, line }, tokenSchema, attributes)
-        )
-      ),
+      tokens: rejoinTokens(words.map((word) => parseToken(file, word))),
     });
   });
   return sentences;

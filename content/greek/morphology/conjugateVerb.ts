@@ -6,6 +6,7 @@ import { conjugateSystem, createFiniteForm } from "./conjugateSystem";
 import type { Morphology } from "./morphologySchema";
 import { PREVERBS } from "./preverbs";
 import {
+  FULL_CONTRACTION_RULES,
   FUTURE_MIDDLE,
   type PartRules,
   PRESENT_RULES,
@@ -19,6 +20,7 @@ type PrincipalPart = { form: string; stem?: string };
 /** `slots` holds the alternatives of each of the six principal parts. */
 type Verb = { preverbs: string[]; slots: PrincipalPart[][] };
 
+const FUTURE_SLOT = 1;
 const FIRST_PASSIVE_SLOT = 4;
 
 function parseVerb(parts: string): Verb {
@@ -75,12 +77,17 @@ function resolveStems(system: TenseSystem, part: PrincipalPart, present: string)
   return { ...system, stem: bareStem, augmentedStem: stem };
 }
 
-function listSystems({ slots }: Verb, hasMiddle: boolean): TenseSystem[] {
+function listSystems({ slots }: Verb, morphology: Morphology): TenseSystem[] {
   const present = slots[0]?.[0]?.form ?? "";
+  // The passive aorist of a deponent (ἐβουλήθην) implies no passive future.
+  const { hasMiddle, isFullyContracted, hasPassiveFuture = !present.endsWith("μαι") } = morphology;
   const hasPassive = slots.slice(FIRST_PASSIVE_SLOT).flat().length > 0;
   const systems = PRINCIPAL_PART_RULES.flatMap((rules, index) =>
     (slots[index] ?? []).flatMap((part) => {
-      const partSystems = listPartSystems(part.form, rules);
+      const partSystems = listPartSystems(
+        part.form,
+        isFullyContracted && index === 0 ? FULL_CONTRACTION_RULES : rules
+      );
       if (partSystems.length === 0) {
         throw new ContentError(`no ${rules.tense} conjugation fits ${formatSpelling(part.form)}`);
       }
@@ -90,9 +97,8 @@ function listSystems({ slots }: Verb, hasMiddle: boolean): TenseSystem[] {
         .map((system) => resolveStems(system, part, present));
     })
   );
-  // The passive aorist of a deponent (ἐβουλήθην) implies no passive future.
   const passiveFutures = systems
-    .filter(({ voice }) => voice === "passive" && !present.endsWith("μαι"))
+    .filter(({ voice }) => voice === "passive" && hasPassiveFuture)
     .map(({ stem }): TenseSystem => {
       return { tense: "future", voice: "passive", stem: `${stem}ησ`, endings: FUTURE_MIDDLE };
     });
@@ -100,12 +106,13 @@ function listSystems({ slots }: Verb, hasMiddle: boolean): TenseSystem[] {
 }
 
 /** Returns the forms of each tense system. Throws a ContentError when a part fits no rule. */
-export function conjugateVerb({ parts, hasMiddle = false, imperfect }: Morphology): Inflection[][] {
-  const verb = parseVerb(parts ?? "");
+export function conjugateVerb(morphology: Morphology): Inflection[][] {
+  const { parts = "", imperfect } = morphology;
+  const verb = parseVerb(parts);
   const imperfectStem =
     imperfect &&
     removeAccents(parseSpelling(imperfect)).replace(/(?:ου|[οω])(?:ν|μην)$|υ\u0304?ν$/, "");
-  return listSystems(verb, hasMiddle).map((system) => {
+  return listSystems(verb, morphology).map((system) => {
     const isOverridden = imperfectStem && system.tense === "present";
     const augmentedStem = isOverridden ? imperfectStem : system.augmentedStem;
     return conjugateSystem({ ...system, augmentedStem }, verb.preverbs);
@@ -129,8 +136,10 @@ export function listPrincipalParts(parts: string): string[] {
   const { preverbs, slots } = parseVerb(parts);
   return slots.flatMap((slot, index) => {
     const forms = slot.map(({ form }) => {
-      const keepsAccent = preverbs.length === 0 || index === 1;
-      return createFiniteForm(preverbs, keepsAccent ? form : removeAccents(form), index > 1);
+      const isFuture = index === FUTURE_SLOT;
+      return preverbs.length === 0
+        ? form
+        : createFiniteForm(preverbs, isFuture ? form : removeAccents(form), index > FUTURE_SLOT);
     });
     return forms.length > 0 ? [formatSpelling(forms.join(" ou "))] : [];
   });

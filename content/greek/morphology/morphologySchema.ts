@@ -16,6 +16,8 @@ export const morphologySchema = z.preprocess(
   z.strictObject({
     parts: greekTextSchema.optional(),
     hasMiddle: z.boolean().optional(),
+    hasPassiveFuture: z.boolean().optional(),
+    isFullyContracted: z.boolean().optional(),
     imperfect: greekTextSchema.optional(),
     number: z.enum(["singular", "plural"]).optional(),
     comparative: greekTextSchema.optional(),

@@ -61,6 +61,12 @@ export const PRESENT_RULES: PartRules = {
   ],
 };
 
+/** δέω, « lier », contracts throughout, unlike the other stems of one syllable. */
+export const FULL_CONTRACTION_RULES: PartRules = {
+  ...PRESENT_RULES,
+  conjugations: [createContractPresent("ε", "epsilon")],
+};
+
 const FUTURE_RULES: PartRules = {
   tense: "future",
   activeVoice: "active",
