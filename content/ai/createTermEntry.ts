@@ -6,7 +6,7 @@ import type { EntryDraft } from "../types";
 import { DOMAIN_TITLES } from "./domains";
 import { type AuthoredTerm, getTermId } from "./termCollection";
 
-export function listAliases(term: AuthoredTerm): Alias[] {
+function listAliases(term: AuthoredTerm): Alias[] {
   const aliases: Alias[] = [
     { kind: "english", text: term.english },
     ...term.aliases.map((text): Alias => ({ kind: "otherName", text })),
