@@ -386,7 +386,7 @@
     Programme qui part d'un brouillard de points et le nettoie peu à peu jusqu'à faire apparaître une image.
     Système qui apprend à retirer le bruit ajouté à des images, puis en crée de nouvelles en nettoyant pas à pas un bruit tiré au hasard.
     Modèle génératif qui apprend à inverser un processus de bruitage progressif des données. Un réseau prédit le bruit à chaque niveau ; l'échantillonnage l'applique de façon répétée, éventuellement guidé par un texte.
-    Prédire le bruit revient à estimer le score des lois bruitées, qui définit une équation différentielle stochastique rétrograde et un flot déterministe de mêmes marginales. L'entraînement est stable et couvre bien les modes, mais l'échantillonnage exige de nombreuses évaluations, que réduit la distillation.
+    Prédire le bruit revient à estimer le score des lois bruitées, qui définit une équation différentielle stochastique en temps inversé et un flot déterministe de mêmes marginales. L'entraînement est stable et couvre bien les modes, mais l'échantillonnage exige de nombreuses évaluations, que réduit la distillation.
   formalism: |
     xₜ = √ᾱₜ x₀ + √(1 − ᾱₜ) ε, ε ∼ N(0, I)
     L = E[‖ε − f(xₜ, t)‖²]

@@ -117,7 +117,7 @@
   minLevel: 5
   texts: |
     Un seul petit calcul, addition ou multiplication, que l'on compte pour mesurer le travail d'un ordinateur.
-    Calcul élémentaire, comme une addition de deux nombres décimaux, qui sert d'unité pour chiffrer le travail demandé par l'entraînement d'une IA.
+    Calcul élémentaire, comme une addition de deux nombres non entiers, qui sert d'unité pour chiffrer le travail demandé par l'entraînement d'une IA.
     Calcul arithmétique élémentaire sur des réels représentés par un signe, une mantisse et un exposant. Leur nombre total mesure un coût, à ne pas confondre avec leur nombre par seconde, qui mesure un débit.
     Une multiplication-accumulation compte par convention pour deux. Le décompte ignore la précision et les mouvements de données, si bien qu'il prédit mal durée et énergie ; l'arrondi rend l'addition non associative, d'où des résultats variables selon l'ordre des réductions parallèles.
   formalism: |
@@ -148,7 +148,7 @@
   aliases: [intelligence artificielle embarquée, edge AI]
   minLevel: 4
   texts: |
-    Programme malin qui fonctionne directement dans une montre ou un téléphone, même sans Internet.
+    Programme « intelligent » qui fonctionne directement dans une montre ou un téléphone, même sans Internet.
     Fonctionnement d'un modèle directement dans un appareil, comme un téléphone ou une voiture, sans envoyer les informations à un serveur lointain.
     Exécution de modèles sur le terminal qui recueille les données, sous de fortes contraintes de mémoire et d'énergie. Elle réduit la latence, fonctionne hors connexion et limite la circulation d'informations personnelles.
     Les accès à la mémoire externe coûtent bien plus d'énergie que l'arithmétique, d'où une conception conjointe du réseau et du matériel, avec quantification, élagage et distillation. L'hétérogénéité des puces complique le déploiement, et des poids stockés chez l'utilisateur sont exposés à l'extraction.

@@ -8,7 +8,7 @@
     Grande loi commune à vingt-sept pays, qui dit ce que les machines « intelligentes » ont le droit de faire.
     Loi de l'Union adoptée en 2024, qui interdit certains usages des systèmes intelligents et encadre les autres d'autant plus strictement qu'ils sont dangereux.
     Texte de l'Union de 2024 qui gradue les obligations selon le risque : pratiques interdites, systèmes à haut risque, devoirs de transparence. Il ajoute un régime propre aux modèles à usage général et s'applique par étapes.
-    Bâti sur le droit de la sécurité des produits, il combine exigences essentielles, normes harmonisées et surveillance du marché, et atteint les opérateurs de pays tiers dont les sorties sont utilisées dans l'Union. Les pratiques interdites exposent à 35 millions d'euros d'amende ou 7 % du chiffre d'affaires mondial.
+    Bâti sur le droit de la sécurité des produits, il combine exigences essentielles, normes harmonisées et surveillance du marché, et atteint les opérateurs de pays tiers dont les sorties sont utilisées dans l'Union. Les pratiques interdites exposent à une amende pouvant atteindre 35 millions d'euros ou 7 % du chiffre d'affaires mondial.
   references: |
     Parlement européen et Conseil | Règlement (UE) 2024/1689 établissant des règles harmonisées concernant l'intelligence artificielle | 2024
   related: [système d'IA à haut risque, modèle d'IA à usage général, pratique d'IA interdite, approche fondée sur les risques]
@@ -47,7 +47,7 @@
     Loi d'Europe qui empêche d'utiliser n'importe comment ton nom, ton adresse ou tes photos.
     Loi européenne appliquée depuis 2018, qui encadre l'usage des informations sur les personnes et permet à chacun de les consulter, corriger ou faire effacer.
     Texte de l'Union de 2016 qui soumet les traitements d'informations personnelles à une base légale et à des principes de finalité, de minimisation et de sécurité. Il vaut pour l'entraînement comme pour l'usage d'une IA.
-    Il substitue largement aux formalités préalables une responsabilité démontrable, et s'étend aux acteurs étrangers qui ciblent ou suivent des personnes dans l'Union. Réutilisation de corpus et effacement dans un modèle en éprouvent les principes ; les amendes atteignent 20 millions d'euros ou 4 % du chiffre d'affaires mondial.
+    Il substitue largement aux formalités préalables une responsabilité démontrable, et s'étend aux acteurs étrangers qui ciblent ou suivent des personnes dans l'Union. Réutilisation de corpus et effacement dans un modèle en éprouvent les principes ; les amendes peuvent atteindre 20 millions d'euros ou 4 % du chiffre d'affaires mondial.
   references: |
     Parlement européen et Conseil | Règlement (UE) 2016/679 | 2016
   related: [donnée à caractère personnel, CNIL, loi Informatique et Libertés, base légale]

@@ -82,7 +82,7 @@
     On ajuste un modèle multilocuteur, ou on le conditionne sans réentraînement par un plongement ou un extrait audio placé en préfixe. Timbre, prosodie et conditions d'enregistrement se séparent imparfaitement ; les détecteurs généralisent mal aux synthétiseurs absents de leur entraînement.
   references: |
     Arik et al. | Neural Voice Cloning with a Few Samples | 2018
-  related: [synthèse vocale, conversion de voix, usurpation vocale, hypertrucage]
+  related: [synthèse vocale, conversion de voix, usurpation vocale, hypertrucage, IA générative]
 - headword: reconnaissance du locuteur
   english: speaker recognition
   domain: speech
