@@ -48,11 +48,15 @@ export function createDictInstall(dictId: DictId): DictInstall {
   return { dictId, state: "notInstalled", version: 0, sizeBytes: 0, progress: 0, everUsed: false };
 }
 
-function getIdleState({ version, release }: DictInstall): InstallState {
-  if (version === 0) {
+export function hasUpdate({ version, release }: DictInstall): boolean {
+  return version > 0 && release !== undefined && release.version > version;
+}
+
+function getIdleState(install: DictInstall): InstallState {
+  if (install.version === 0) {
     return "notInstalled";
   }
-  return release && release.version > version ? "updateAvailable" : "installed";
+  return hasUpdate(install) ? "updateAvailable" : "installed";
 }
 
 function enterIdleState(install: DictInstall): DictInstall {

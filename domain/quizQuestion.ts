@@ -7,13 +7,10 @@ export type QuizQuestion = {
   choiceOrder: number[];
 };
 
-/** The choice indexes that a right answer selects, in order. */
-export function listExpectedIndexes(item: QuizItem): number[] {
-  return [item.answer].flat();
-}
+export type ChoiceState = "available" | "selected" | "correct" | "incorrect" | "unused";
 
 export function isAnswerCorrect(item: QuizItem, selectedIndexes: number[]): boolean {
-  return listExpectedIndexes(item).join() === selectedIndexes.join();
+  return [item.answer].flat().join() === selectedIndexes.join();
 }
 
 /** Shuffles the choices. An ordering question never starts out solved. */
@@ -23,4 +20,23 @@ export function createQuestion(item: QuizItem, random: Random): QuizQuestion {
     item,
     choiceOrder: isAnswerCorrect(item, choiceOrder) ? choiceOrder.reverse() : choiceOrder,
   };
+}
+
+export function getChoiceState(
+  item: QuizItem,
+  index: number,
+  selectedIndexes: number[],
+  isAnswered: boolean
+): ChoiceState {
+  const isSelected = selectedIndexes.includes(index);
+  if (!isAnswered) {
+    return isSelected ? "selected" : "available";
+  }
+  const isRight = Array.isArray(item.answer)
+    ? item.answer.indexOf(index) === selectedIndexes.indexOf(index)
+    : item.answer === index;
+  if (isRight) {
+    return "correct";
+  }
+  return isSelected ? "incorrect" : "unused";
 }

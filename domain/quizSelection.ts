@@ -24,11 +24,13 @@ export function filterQuizPools(
   );
 }
 
-/** Returns the lowest level that has enough items for a whole quiz. */
+/** Tells whether there are enough items for a whole quiz. */
+export function isQuizPlayable(pools: QuizPool[], filter: QuizFilter, level: Level): boolean {
+  return sumBy(filterQuizPools(pools, filter, level), ({ count }) => count) >= QUESTION_COUNT;
+}
+
 export function findOpeningLevel(pools: QuizPool[], filter: QuizFilter): Level | undefined {
-  return LEVELS.find(
-    (level) => sumBy(filterQuizPools(pools, filter, level), ({ count }) => count) >= QUESTION_COUNT
-  );
+  return LEVELS.find((level) => isQuizPlayable(pools, filter, level));
 }
 
 /** Draws up to `sampleSize` distinct positions: types equally often, higher levels more often. */

@@ -1,7 +1,8 @@
 import { groupBy } from "../../domain/collections";
+import { listMorphs, removeLengthMarks, selectInflections } from "../../domain/formAnalyses";
 import type { Level } from "../../domain/level";
 import { SEARCH_RULES } from "../../domain/search/searchRules";
-import type { AliasKind, SearchMatch } from "../../domain/search/types";
+import type { AliasKind, SearchMatch, SearchRules } from "../../domain/search/types";
 import {
   createEntryReference,
   getVisibilityParameters,
@@ -72,14 +73,15 @@ function createMatch(row: MatchRow, query: string): SearchMatch {
   };
 }
 
-/** Merges the analyses of one entry. Typing « mangé » leaves out those of « mange ». */
-function createFormMatch(rows: [FormRow, ...FormRow[]], query: string, key: string): SearchMatch {
-  const spelling = query.toLowerCase();
-  const exactRows = rows.filter((row) => row.form === spelling);
-  const matchedRows = exactRows.length > 0 && spelling !== key ? exactRows : rows;
-  const morphs = [...new Set(matchedRows.map((row) => row.morph))];
-  const { form } = exactRows[0] ?? rows[0];
-  return { ...createMatch(rows[0], query), formOf: { form, morphs } };
+/** Merges the analyses of one entry. */
+function createFormMatch(
+  rows: [FormRow, ...FormRow[]],
+  query: string,
+  rules: SearchRules
+): SearchMatch {
+  const inflections = selectInflections(query, rows, rules);
+  const form = removeLengthMarks((inflections[0] ?? rows[0]).form);
+  return { ...createMatch(rows[0], query), formOf: { form, morphs: listMorphs(inflections) } };
 }
 
 /** Lists the entries whose headword, inflected form or alias matches `query`, unsorted. */
@@ -88,7 +90,8 @@ export async function listMatches(
   query: string,
   profileLevel: Level
 ): Promise<SearchMatch[]> {
-  const key = SEARCH_RULES[pack.metadata.dictId].normalize(query);
+  const rules = SEARCH_RULES[pack.metadata.dictId];
+  const key = rules.normalize(query);
   if (key === "") {
     return [];
   }
@@ -103,7 +106,7 @@ export async function listMatches(
   return [
     ...headwordRows.map((row) => createMatch(row, query)),
     ...Array.from(groupBy(formRows, (row) => row.rank).values(), (rows) =>
-      createFormMatch(rows, query, key)
+      createFormMatch(rows, query, rules)
     ),
     ...aliasRows.map((row) => ({
       ...createMatch(row, query),

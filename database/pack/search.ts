@@ -8,6 +8,9 @@ import type { Pack } from "./pack";
 import { MAX_SEARCH_RESULTS } from "./schema";
 import { listSuggestions } from "./suggestions";
 
+/** Nearly every shorter string is a word of some dictionary. */
+const MIN_EXACT_MATCH_LENGTH = 3;
+
 /** Tries the whole query first, and its reductions only when it is not a common word. */
 async function listRankedMatches(
   pack: Pack,
@@ -53,4 +56,21 @@ export async function lookUpWord(
 ): Promise<SearchResult | null> {
   const [bestMatch] = await listRankedMatches(pack, cleanQuery(word), profileLevel);
   return bestMatch && !bestMatch.isPrefixMatch ? bestMatch : null;
+}
+
+/** Returns the best entry that `input` spells in full. A translation of the entry does not count. */
+export async function findExactMatch(
+  pack: Pack,
+  input: string,
+  profileLevel: Level
+): Promise<SearchResult | null> {
+  const query = cleanQuery(input);
+  if (query.length < MIN_EXACT_MATCH_LENGTH) {
+    return null;
+  }
+  const matches = await listMatches(pack, query, profileLevel);
+  const exactMatches = matches.filter(
+    (match) => !match.isPrefixMatch && match.alias?.kind !== "meaning"
+  );
+  return rankMatches(exactMatches)[0] ?? null;
 }

@@ -6,6 +6,7 @@ import {
   type ReviewSchedule,
   scheduleReview,
 } from "../../domain/scheduleReview";
+import { readColumn } from "../sqlConnection";
 import type { ProfileScope } from "./profileScope";
 
 export type ReviewCard = ReviewSchedule & { entryId: string; addedAt: string };
@@ -22,37 +23,37 @@ export function findReviewCard(
   );
 }
 
-/** Inserts one card per entry, all in the same state. An existing card keeps its schedule. */
+/** Inserts one card per entry, and returns the ids of the new ones. An existing card is kept. */
 export async function insertReviewCards(
   { connection, profileId }: ProfileScope,
   entryIds: string[],
   { addedAt, reps, interval, ease, due, lastGrade }: Omit<ReviewCard, "entryId">
-): Promise<number> {
+): Promise<string[]> {
   const words = entryIds.map((entryId) => ({ entryId, ...parseEntryId(entryId) }));
-  const { changes } = await connection.runAsync(
+  return readColumn(
+    connection,
     `INSERT OR IGNORE INTO review_cards
        (entry_id, dict_id, headword, profile_id, added_at, reps, interval, ease, due, last_grade)
      SELECT value ->> 'entryId', value ->> 'dictId', value ->> 'headword', ?, ?, ?, ?, ?, ?, ?
-     FROM json_each(?)`,
+     FROM json_each(?) RETURNING entry_id AS value`,
     [profileId, addedAt, reps, interval, ease, due, lastGrade, JSON.stringify(words)]
   );
-  return changes;
 }
 
-/** Adds cards that are due today, and returns how many were new. */
-export function addReviewCards(scope: ProfileScope, entryIds: string[]): Promise<number> {
+/** Adds cards that are due today, and returns the entry ids of the new ones. */
+export function addReviewCards(scope: ProfileScope, entryIds: string[]): Promise<string[]> {
   const schedule = createReviewSchedule(getLocalDate(scope.now));
   return insertReviewCards(scope, entryIds, { ...schedule, addedAt: scope.now.toISOString() });
 }
 
-export async function deleteReviewCard(
+export async function deleteReviewCards(
   { connection, profileId }: ProfileScope,
-  entryId: string
+  entryIds: string[]
 ): Promise<void> {
-  await connection.runAsync("DELETE FROM review_cards WHERE profile_id = ? AND entry_id = ?", [
-    profileId,
-    entryId,
-  ]);
+  await connection.runAsync(
+    "DELETE FROM review_cards WHERE profile_id = ? AND entry_id IN (SELECT value FROM json_each(?))",
+    [profileId, JSON.stringify(entryIds)]
+  );
 }
 
 /** A graded card is no longer due, so a repeated call on the same day changes nothing. */

@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.blockList = [
+  ...[config.resolver.blockList].flat(),
+  /[\\/]content[\\/]\.sources[\\/]/,
+  /[\\/]server[\\/]node_modules[\\/]/,
+];
+
+module.exports = config;

@@ -1,0 +1,88 @@
+import { saveInstallStatus } from "../../database/user/dictInstalls";
+import type { InstallRefusal, ManifestEntry } from "../../domain/dictInstall";
+import type { DictId } from "../../domain/dictionary";
+import { InstallError, type InstallerContext } from "./installerContext";
+import { installTemporaryFile } from "./installPackFile";
+import { refreshManifest } from "./manifest";
+import { getTemporaryFileName } from "./packFiles";
+import { transferPack } from "./transferPack";
+
+/** SHA-256 is computed over one buffer, so a pack must fit in memory. */
+export const MAX_PACK_BYTES = 192_000_000;
+
+export type Refusal = { reason: InstallRefusal; sizeBytes?: number };
+
+async function discardDownload(
+  { packStorage, store, userDatabase }: InstallerContext,
+  release: ManifestEntry
+): Promise<void> {
+  const { dictId } = release;
+  store.dispatchEvent(dictId, { type: "downloadCancelled" });
+  await packStorage.deleteFile(getTemporaryFileName(release));
+  const { everUsed, state } = store.getInstall(dictId);
+  if (everUsed && state === "notInstalled") {
+    // A cancelled automatic download must not start again at the next launch.
+    await userDatabase.write((connection) => saveInstallStatus(connection, dictId, "deleted"));
+  }
+}
+
+async function installRelease(
+  context: InstallerContext,
+  release: ManifestEntry,
+  cancelSignal: AbortSignal
+): Promise<void> {
+  try {
+    await transferPack(context, release, cancelSignal);
+    if (!cancelSignal.aborted) {
+      await installTemporaryFile(context, release);
+    }
+  } catch (error) {
+    if (cancelSignal.aborted) {
+      return;
+    }
+    const failure = error instanceof InstallError ? error.failure : "storage";
+    context.store.dispatchEvent(release.dictId, { type: "failed", failure });
+    // Only an interrupted transfer is worth resuming.
+    if (failure !== "interrupted") {
+      await context.packStorage.deleteFile(getTemporaryFileName(release));
+    }
+  }
+}
+
+/** Installs the newest release of `dictId`. A failure is a state; a refusal is the return value. */
+export async function downloadPack(
+  context: InstallerContext,
+  dictId: DictId,
+  cancelSignal: AbortSignal
+): Promise<Refusal | undefined> {
+  const { packStorage, store } = context;
+  const outcome = await refreshManifest(context);
+  if (outcome === "offline") {
+    return { reason: "offline" };
+  }
+  if (outcome === "serverError") {
+    store.dispatchEvent(dictId, { type: "failed", failure: "server" });
+    return undefined;
+  }
+  const { release, version } = store.getInstall(dictId);
+  if (!release) {
+    return { reason: "notPublished" };
+  }
+  if (release.version <= version) {
+    store.dispatchEvent(dictId, { type: "downloadCancelled" });
+    return undefined;
+  }
+  const { sizeBytes } = release;
+  if (sizeBytes > MAX_PACK_BYTES) {
+    return { reason: "tooLarge", sizeBytes };
+  }
+  const receivedBytes = await packStorage.getFileSize(getTemporaryFileName(release));
+  if ((await packStorage.getFreeBytes()) < sizeBytes - receivedBytes) {
+    return { reason: "insufficientStorage", sizeBytes };
+  }
+  await installRelease(context, release, cancelSignal);
+  if (cancelSignal.aborted) {
+    await discardDownload(context, release);
+  }
+  return undefined;
+}

@@ -1,0 +1,43 @@
+import { BUNDLED_DICT_ID } from "../../domain/dictionary";
+import type { InstallerContext } from "./installerContext";
+import { installTemporaryFile } from "./installPackFile";
+import { getTemporaryFileName } from "./packFiles";
+
+async function copyBundledPack({ packStorage }: InstallerContext, fileName: string): Promise<void> {
+  const { sizeBytes } = packStorage.bundledPack;
+  const freeBytes = await packStorage.getFreeBytes();
+  if (freeBytes < sizeBytes) {
+    throw new Error(`The bundled pack needs sizeBytes=${sizeBytes}, but freeBytes=${freeBytes}`);
+  }
+  await packStorage.copyBundledPack(fileName);
+  const copiedBytes = await packStorage.getFileSize(fileName);
+  if (copiedBytes !== sizeBytes) {
+    throw new Error(
+      `Incomplete copy of the bundled pack: expected ${sizeBytes} bytes, received ${copiedBytes}`
+    );
+  }
+}
+
+/** Installs the pack shipped in the app, unless the same or a newer version is in use. */
+export async function installBundledPack(context: InstallerContext): Promise<void> {
+  const { packStorage, store } = context;
+  const packVersion = {
+    dictId: BUNDLED_DICT_ID,
+    version: packStorage.bundledPack.version,
+  } as const;
+  const { version, state } = store.getInstall(BUNDLED_DICT_ID);
+  if (version >= packVersion.version || state === "downloading") {
+    return;
+  }
+  const fileName = getTemporaryFileName(packVersion);
+  store.dispatchEvent(BUNDLED_DICT_ID, { type: "downloadProgressed", progress: 0 });
+  try {
+    // An interrupted copy leaves a partial file under this name.
+    await packStorage.deleteFile(fileName);
+    await copyBundledPack(context, fileName);
+    await installTemporaryFile(context, packVersion);
+  } catch {
+    store.dispatchEvent(BUNDLED_DICT_ID, { type: "failed", failure: "storage" });
+    await packStorage.deleteFile(fileName);
+  }
+}
