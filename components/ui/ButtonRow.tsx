@@ -1,0 +1,18 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+
+/** Buttons that share one line, or stack when their labels do not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+import { AppText } from "./AppText";
+
+export function Footnote({ children }: PropsWithChildren): ReactNode {
+  return (
+    <AppText variant="detail" color="textMuted" align="center" style={styles.footnote}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { paddingHorizontal: SPACING.sm } });

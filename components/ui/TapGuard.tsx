@@ -1,0 +1,14 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useHasElapsed } from "../../hooks/elapsed";
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Keeps the second tap of a double tap from reaching controls that the first one made appear. */
+export function TapGuard({ children }: PropsWithChildren): ReactNode {
+  const isEnabled = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  return <View style={!isEnabled && styles.inert}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ inert: { pointerEvents: "none" } });

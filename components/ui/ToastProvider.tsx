@@ -1,0 +1,49 @@
+import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "../../constants/layout";
+import { type Toast, ToastContext } from "../../contexts/toast";
+import { ToastView } from "./ToastView";
+
+/** Toasts appear at the top, because the main actions of each screen are at the bottom. */
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const [toasts, setToasts] = useState<(Toast & { id: number })[]>([]);
+  const lastId = useRef(0);
+
+  // Both callbacks are stable: every screen consumes the first, and a timer depends on the second.
+  const showToast = useCallback((toast: Toast) => {
+    const id = ++lastId.current;
+    setToasts((current) => [
+      ...current.filter(({ kind }) => kind !== toast.kind),
+      { ...toast, id },
+    ]);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }, []);
+  const dismissToast = useCallback((toast: Toast) => {
+    setToasts((current) => current.filter((candidate) => candidate !== toast));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <View style={[styles.overlay, { top: top + SPACING.xs }]}>
+        {toasts.map((toast) => (
+          <ToastView key={toast.id} toast={toast} onDismiss={dismissToast} />
+        ))}
+      </View>
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: "center",
+    gap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+});
