@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+
+import { useServices } from "../../../contexts/services";
+
+export default function TabsLayout(): ReactNode {
+  const { TabLayout } = useServices();
+  return <TabLayout />;
+}

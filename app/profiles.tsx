@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProfileGrid } from "../components/profiles/ProfileGrid";
+import { Footnote } from "../components/ui/Footnote";
+import { Screen, ScreenContent } from "../components/ui/Screen";
+import { ScreenTitle } from "../components/ui/ScreenTitle";
+import { useEnterProfile } from "../hooks/profiles";
+
+export default function ProfilesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const enterProfile = useEnterProfile();
+  return (
+    <Screen>
+      <ScreenContent>
+        <ScreenTitle text={t("profiles.pick")} />
+        <ProfileGrid onSelect={enterProfile} onAdd={() => router.push("/new-profile")} />
+        <Footnote>{t("profiles.pickNote")}</Footnote>
+      </ScreenContent>
+    </Screen>
+  );
+}

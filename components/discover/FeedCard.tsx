@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
+import { useProfile } from "../../contexts/profile";
+import { useToday } from "../../contexts/today";
+import { useFormatters } from "../../hooks/formatters";
+import { EntryLoader } from "../entry/EntryLoader";
+import { AppText } from "../ui/AppText";
+import { GradientCard } from "../ui/Card";
+import { FeedCardBody } from "./FeedCardBody";
+import { VerdictButtons } from "./VerdictButtons";
+
+type Props = { entryId: string; isDailyWord: boolean; onAdvance: () => void; onReturn: () => void };
+
+export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const date = formatDate(useToday(), "d MMMM");
+  const [level, setLevel] = useState(useProfile().level);
+
+  return (
+    <GradientCard style={styles.card}>
+      <View style={styles.labels}>
+        <AppText
+          variant="label"
+          color="textMuted"
+          maxScale={COMPACT_MAX_TEXT_SCALE}
+          style={styles.kind}
+        >
+          {isDailyWord ? t("discover.dailyWord", { date }) : t("discover.nextWord")}
+        </AppText>
+        <AppText variant="label" color="textMuted" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          {t(`levels.names.${level}`)}
+        </AppText>
+      </View>
+      <EntryLoader
+        entryId={entryId}
+        missingAction={{ label: t("discover.advance"), onPress: onAdvance }}
+      >
+        {(entry) => (
+          <>
+            <FeedCardBody entry={entry} level={level} onAdvance={onAdvance} />
+            <VerdictButtons
+              entry={entry}
+              level={level}
+              onSimplify={setLevel}
+              onAdvance={onAdvance}
+              onReturn={onReturn}
+            />
+          </>
+        )}
+      </EntryLoader>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, paddingBottom: SPACING.lg },
+  labels: { flexDirection: "row", gap: SPACING.md, marginBottom: SPACING.lg },
+  kind: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
+import { useProfile } from "../../contexts/profile";
+import { useStreak } from "../../hooks/progress";
+import { AppText } from "../ui/AppText";
+import { Avatar } from "../ui/Avatar";
+import { FittedText } from "../ui/FittedText";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Screen } from "../ui/Screen";
+import { Touchable } from "../ui/Touchable";
+
+function StreakButton(): ReactNode {
+  const { t } = useTranslation();
+  const streak = useStreak();
+  const color = streak > 0 ? "accent" : "textMuted";
+  return (
+    <Touchable
+      aria-label={t("progress.streakLabel", { count: streak })}
+      onPress={() => router.navigate("/progress")}
+      style={styles.control}
+    >
+      <Icon name="streak" color={color} size={22} />
+      <AppText font="semibold" color={color} maxScale={1}>
+        {streak}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  const { t } = useTranslation();
+  const { name } = useProfile();
+  return (
+    <Screen edges={["top", "bottom"]}>
+      <View style={styles.header}>
+        <FittedText
+          text={title}
+          variant="title"
+          maxScale={COMPACT_MAX_TEXT_SCALE}
+          containerStyle={styles.title}
+        />
+        <StreakButton />
+        <Touchable
+          aria-label={t("profiles.switchLabel", { name })}
+          onPress={() => router.push("/profiles")}
+          style={styles.control}
+        >
+          <Avatar name={name} />
+        </Touchable>
+        <IconButton
+          icon="settings"
+          label={t("settings.title")}
+          onPress={() => router.push("/settings")}
+        />
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  title: { flex: 1 },
+  control: { flexDirection: "row", alignItems: "center", gap: 2 },
+});

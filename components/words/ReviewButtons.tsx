@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
+import type { WordFilter } from "../../database/user/wordLists";
+import { useWordCount } from "../../hooks/wordLists";
+import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
+import { ScreenFooter } from "../ui/Screen";
+
+export function ReviewButtons({ filter }: { filter: WordFilter }): ReactNode {
+  const { t } = useTranslation();
+  const listCount = useWordCount(filter);
+  const dueCount = useWordCount({ ...filter, list: "due" });
+  if (listCount + dueCount === 0) {
+    return null;
+  }
+  return (
+    <ScreenFooter>
+      <ButtonRow>
+        {listCount > 0 && (
+          <Button
+            variant={dueCount > 0 ? "secondary" : "primary"}
+            label={t("review.practice")}
+            maxTextScale={COMPACT_MAX_TEXT_SCALE}
+            onPress={() => router.push({ pathname: "/practice", params: filter })}
+          />
+        )}
+        {dueCount > 0 && (
+          <Button
+            label={t("review.start", { count: dueCount })}
+            maxTextScale={COMPACT_MAX_TEXT_SCALE}
+            onPress={() => router.push({ pathname: "/review", params: { dictId: filter.dictId } })}
+          />
+        )}
+      </ButtonRow>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,2 @@
+export const SERVER_PORT = 3000;
+export const PREVIEW_PORT = 8081;
