@@ -1,3 +1,4 @@
+import { countMatches } from "./countMatches";
 import { createAuthoredEntry } from "./createAuthoredEntry";
 import { classifyForms } from "./declension";
 import type { PartOfSpeech } from "./grammar";
@@ -36,22 +37,15 @@ function createLexeme(word: AuthoredWord): Lexeme {
   };
 }
 
-function countTokens(words: AuthoredWord[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const text of words.flatMap(listTexts)) {
-    for (const token of text.toLowerCase().match(/[\p{L}-]+/gu) ?? []) {
-      counts.set(token, (counts.get(token) ?? 0) + 1);
-    }
-  }
-  return counts;
-}
-
 /**
  * Returns the lexemes by estimated frequency, for the dataset that has no corpus: the auxiliaries,
  * then the words that the authored texts use most, weighted toward the lowest `minLevel`.
  */
 export function createAuthoredLexemes(words: AuthoredWord[]): Lexeme[] {
-  const tokenCounts = countTokens(words);
+  const tokenCounts = new Map<string, number>();
+  for (const text of words.flatMap(listTexts)) {
+    countMatches(tokenCounts, text.toLowerCase(), /[\p{L}-]+/gu);
+  }
   const estimateFrequency = ({ headword, minLevel }: AuthoredWord): number =>
     AUXILIARIES.has(headword)
       ? Number.MAX_SAFE_INTEGER

@@ -4,9 +4,11 @@ import { AUTHORED_SOURCE } from "../sources/sources";
 import type { BuildContext, DictionaryBuilder, EntryDraft, PackContent } from "../types";
 import { createAuthoredLexemes } from "./authoredLexemes";
 import { listDeclinedForms } from "./declension";
+import { addImportedLexemes, IMPORTED_SOURCES } from "./imported/addImportedLexemes";
 import type { Lexeme } from "./lexeme";
 import { LEFFF_SOURCE } from "./sources/lefff";
 import { VERB_CORRECTION_COLLECTION } from "./verbs/corrections";
+import { readImportedVerbs } from "./verbs/importedVerbs";
 import { createVerbLexicon, type VerbLexicon } from "./verbs/verbLexicon";
 import { WORD_COLLECTION } from "./wordCollection";
 import { WORD_LIST_COLLECTION } from "./wordLists";
@@ -18,8 +20,13 @@ function addVerbGrammar({ headword, entry, verbUsage }: Lexeme, verbs: VerbLexic
 
 function loadContent(context: BuildContext): PackContent {
   const words = readCollection(WORD_COLLECTION, context.dataDirectory);
-  const lexemes = createAuthoredLexemes(words);
-  const verbs = createVerbLexicon(context.dataDirectory);
+  const isFull = context.dataset === "full";
+  const verbs = createVerbLexicon(
+    context.dataDirectory,
+    isFull ? readImportedVerbs(context.sourcesDirectory) : new Map()
+  );
+  const authoredLexemes = createAuthoredLexemes(words);
+  const lexemes = isFull ? addImportedLexemes(authoredLexemes, context) : authoredLexemes;
   const lexemeById = new Map(lexemes.map((lexeme) => [lexeme.entry.id, lexeme]));
 
   function listFormGroups({ id, extras }: EntryDraft): Inflection[][] {
@@ -35,7 +42,7 @@ function loadContent(context: BuildContext): PackContent {
 
   return {
     entries: lexemes.map((lexeme) => addVerbGrammar(lexeme, verbs)),
-    sources: [AUTHORED_SOURCE, LEFFF_SOURCE],
+    sources: [AUTHORED_SOURCE, LEFFF_SOURCE, ...(isFull ? IMPORTED_SOURCES : [])],
     listFormGroups,
     createQuizItems: () => [],
   };

@@ -25,3 +25,19 @@ export function formatGrammar(partOfSpeech: PartOfSpeech, gender?: Gender): stri
   const name = PART_OF_SPEECH_NAMES[partOfSpeech];
   return partOfSpeech === "noun" && gender ? `${name} ${GENDER_NAMES[gender]}` : name;
 }
+
+const WORD_CLASS_PATTERNS = [
+  ["name", /^(?:nom propre|nom de famille|prénom|patronyme)/],
+  ["noun", /^(?:locution )?nom/],
+  ["pronominalVerb", /^verbe pronominal/],
+  ["verb", /^(?:locution )?verb/],
+  ["adjective", /^(?:locution )?adjecti/],
+  ["adverb", /^(?:locution )?adverb/],
+] as const;
+
+/** A part of speech coarse enough for all sources to agree on. */
+export type WordClass = (typeof WORD_CLASS_PATTERNS)[number][0] | "other";
+
+export function getWordClass(grammar: string): WordClass {
+  return WORD_CLASS_PATTERNS.find(([, pattern]) => pattern.test(grammar))?.[0] ?? "other";
+}

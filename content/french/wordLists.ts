@@ -18,6 +18,7 @@ const wordListSchema = z.strictObject({
     "impersonal",
     "thirdPersonOnly",
     "restrictedWords",
+    "restrictedHeadwords",
     "restrictedKeywords",
     "allowedWords",
   ]),

@@ -6,11 +6,9 @@ import { readWordLists, type WordListGetter } from "../wordLists";
 import { addVariants } from "./addVariants";
 import { conjugateByAnalogy } from "./analogy";
 import { applyCorrections, VERB_CORRECTION_COLLECTION } from "./corrections";
+import type { ImportedVerb } from "./importedVerbs";
 import { createVerbGrammar, type VerbUsage } from "./verbGrammar";
 import { isParticiple, listVerbInflections, mapVerbTable, type VerbTable } from "./verbTable";
-
-/** `parseTable` is absent when the source has no conjugation. */
-export type ImportedVerb = { usage: VerbUsage; parseTable?: () => VerbTable };
 
 export type VerbLexicon = {
   /** Returns undefined for a verb that cannot be conjugated, such as a phrase or « bédave ». */
@@ -42,7 +40,7 @@ function removeUnusedPersons(
 /** Takes the forms of a verb from corrected Lefff, else from `importedVerbs`, else by analogy. */
 export function createVerbLexicon(
   dataDirectory: string,
-  importedVerbs: ReadonlyMap<string, ImportedVerb> = new Map()
+  importedVerbs: ReadonlyMap<string, ImportedVerb>
 ): VerbLexicon {
   const getWordList = readWordLists(dataDirectory);
   const tables = applyCorrections(

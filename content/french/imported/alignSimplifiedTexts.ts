@@ -1,0 +1,48 @@
+import { foldText } from "../../../domain/search/foldText";
+
+const STEM_LENGTH = 5;
+const STOP_STEMS = new Set(
+  "dans pour avec sans quelq chose perso autre etre fait faire plus tres dont cette leur celui celle souve gener".split(
+    " "
+  )
+);
+
+/** Breaks near ties: both lists put the most common sense first. */
+const ORDER_WEIGHT = 0.15;
+
+function listStems(text: string): Set<string> {
+  const words = foldText(text).match(/\p{L}{4,}/gu) ?? [];
+  const stems = words.map((word) => word.replace(/[sx]$/, "").slice(0, STEM_LENGTH));
+  return new Set(stems.filter((stem) => !STOP_STEMS.has(stem) && !STOP_STEMS.has(`${stem}s`)));
+}
+
+function calculateSimilarity(left: Set<string>, right: Set<string>): number {
+  const sharedCount = [...left].filter((stem) => right.has(stem)).length;
+  return sharedCount === 0 ? 0 : sharedCount / Math.sqrt(left.size * right.size);
+}
+
+/**
+ * Returns, by index of `definitions`, the simplified text that rewords it. A simplified text that
+ * shares no word with a definition is dropped, unless both are the first of their list.
+ */
+export function alignSimplifiedTexts(
+  definitions: string[],
+  simplifiedTexts: string[]
+): Map<number, string> {
+  const definitionStems = definitions.map(listStems);
+  const pairs = simplifiedTexts.flatMap((text, textIndex) => {
+    const textStems = listStems(text);
+    return definitionStems.flatMap((stems, index) => {
+      const similarity = calculateSimilarity(textStems, stems);
+      const score = similarity + ORDER_WEIGHT / (1 + Math.abs(index - textIndex));
+      return similarity > 0 || index + textIndex === 0 ? [{ text, index, score }] : [];
+    });
+  });
+  const textByIndex = new Map<number, string>();
+  for (const { text, index } of pairs.sort((left, right) => right.score - left.score)) {
+    if (!textByIndex.has(index) && ![...textByIndex.values()].includes(text)) {
+      textByIndex.set(index, text);
+    }
+  }
+  return textByIndex;
+}

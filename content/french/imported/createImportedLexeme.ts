@@ -1,0 +1,116 @@
+import { mapLinks } from "../../../domain/entry";
+import { createEntryId } from "../../../domain/entryId";
+import { type Level, MAX_LEVEL } from "../../../domain/level";
+import { FRENCH_SEARCH_RULES } from "../../../domain/search/frenchRules";
+import type { EntryDraft } from "../../types";
+import { type Declension, inferAdjectiveDeclension } from "../declension";
+import type { Lexeme } from "../lexeme";
+import { SIMPLIFIED_SOURCE } from "../sources/wiktionnaireLearner";
+import type { VerbUsage } from "../verbs/verbGrammar";
+import { findStandardSpelling } from "./cleanText";
+import { createImportedLinks } from "./createImportedLinks";
+import { createImportedSenses, SIMPLIFIED_LEVEL } from "./createImportedSenses";
+import { linkEtymons } from "./etymology";
+import { hasCompleteCard } from "./hasCompleteCard";
+import type { ImportContext } from "./importContext";
+import { hasWordClass, type Section } from "./importedWord";
+
+/** The lowest frequency, per million words, of each `minLevel`. */
+const MIN_FREQUENCIES: [Level, number][] = [
+  [2, 30],
+  [3, 3],
+  [4, 0.8],
+  [5, 0.25],
+  [6, 0.08],
+];
+
+const REGULAR_DECLENSION: Declension = { feminines: [], plurals: [] };
+
+function findVerbUsage(sections: Section[]): VerbUsage | undefined {
+  const pronominalFlags = sections
+    .filter((section) => hasWordClass(section, "verb", "pronominalVerb"))
+    .flatMap((section) =>
+      section.senses.map(
+        ({ labels }) => labels.includes("pronominal") || hasWordClass(section, "pronominalVerb")
+      )
+    );
+  return pronominalFlags.length === 0
+    ? undefined
+    : {
+        isPronominalOnly: pronominalFlags.every(Boolean),
+        hasPronominalUse: pronominalFlags.some(Boolean),
+      };
+}
+
+function findDeclension(headword: string, sections: Section[]): Declension | undefined {
+  const nominalSections = sections.filter((section) => hasWordClass(section, "noun", "adjective"));
+  const declensions = nominalSections.flatMap(({ declension }) => declension ?? []);
+  if (declensions.length > 0 || nominalSections.length === 0) {
+    return (
+      declensions.find(({ feminines }) => feminines.length > 0) ??
+      declensions.find(({ isExhaustive }) => !isExhaustive)
+    );
+  }
+  return nominalSections.some((section) => hasWordClass(section, "adjective"))
+    ? inferAdjectiveDeclension(headword)
+    : REGULAR_DECLENSION;
+}
+
+function isRareWord(
+  headword: string,
+  frequency: number | undefined,
+  mainSection: Section
+): boolean {
+  // Search would rank « rien » above a rare « de rien », so the phrases of the core are not rare.
+  const isCommonPhrase =
+    mainSection.sourceId === "wiktionnaire-core" &&
+    FRENCH_SEARCH_RULES.listReducedQueries(headword).length > 0;
+  return (
+    (frequency === undefined && !isCommonPhrase) ||
+    mainSection.senses.every(({ text }) => findStandardSpelling(text))
+  );
+}
+
+/** `sections` starts with the main one. `grammar` replaces its grammar under the headword. */
+export function createImportedLexeme(
+  context: ImportContext,
+  headword: string,
+  sections: [Section, ...Section[]],
+  grammar: string = sections[0].grammar
+): Lexeme {
+  const [mainSection] = sections;
+  const frequency = context.findFrequency(headword);
+  const senses = createImportedSenses(context, headword, sections, grammar);
+  const etymology = mainSection.etymology ? linkEtymons(mainSection.etymology) : undefined;
+  const links = {
+    ...createImportedLinks(context, headword, mainSection),
+    etymons: etymology?.etymons,
+  };
+  const sourceIds: string[] = [...new Set(sections.map(({ sourceId }) => sourceId))];
+  const isSimplified = senses.some(({ textByLevel }) => textByLevel[SIMPLIFIED_LEVEL]);
+  const entry: EntryDraft = {
+    id: createEntryId("french", headword),
+    domain: "general",
+    minLevel: MIN_FREQUENCIES.find(([, minimum]) => (frequency ?? 0) >= minimum)?.[0] ?? MAX_LEVEL,
+    sourceIds: isSimplified ? [...sourceIds, SIMPLIFIED_SOURCE.id] : sourceIds,
+    grammar,
+    pronunciation: mainSection.pronunciation,
+    senses,
+    etymology: etymology?.text,
+    isEtymologyRestricted: (etymology && context.filter.isCrudeText(etymology.text)) || undefined,
+    links: mapLinks(links, (relationLinks) => relationLinks),
+    aliases: mainSection.variants?.map((text) => ({ kind: "variant", text })),
+    isRare: isRareWord(headword, frequency, mainSection),
+    isRestricted:
+      senses.every((sense) => sense.isRestricted) ||
+      context.filter.isRestrictedWord(headword, mainSection),
+    hasCompleteCard: false,
+  };
+  entry.hasCompleteCard = hasCompleteCard(entry);
+  return {
+    headword,
+    entry,
+    verbUsage: findVerbUsage(sections),
+    declension: findDeclension(headword, sections),
+  };
+}

@@ -1,0 +1,96 @@
+import { groupBy } from "../../../domain/collections";
+import { countMatches } from "../countMatches";
+import { readOfficialTerms } from "../sources/franceTerme";
+import { readCoreWords } from "../sources/wiktionnaireCore";
+import { type ExtendedRecord, readExtendedRecords } from "../sources/wiktionnaireExtended";
+import { type LearnerRecord, readLearnerRecords } from "../sources/wiktionnaireLearner";
+import { cleanDefinition, closeTruncatedText } from "./cleanText";
+import { createCoreSections } from "./coreSections";
+import { createExtendedSections } from "./extendedSections";
+import { addSection, type ImportedWords } from "./importedWord";
+import { inferGrammar } from "./inferGrammar";
+import { translateTags } from "./labels";
+import { indexIrregularSpellings } from "./properNames";
+
+export type ImportedCorpus = {
+  words: ImportedWords;
+  /** The occurrences of each spelling in the examples of wiktionnaire-core. */
+  mentionCounts: Map<string, number>;
+};
+
+type Etymologies = ReadonlyMap<string, ExtendedRecord[]>;
+
+/** A word that does not start a sentence, so that its capital is its own. */
+const INNER_WORD = /(?<=[\p{Ll},][ ’'])\p{L}[\p{L}-]*/gu;
+
+/** The length at which wiktionnaire-learner cuts a definition. */
+const TRUNCATED_LENGTH = 240;
+
+function addCoreWords(corpus: ImportedCorpus, directory: string, etymologies: Etymologies): void {
+  for (const word of readCoreWords(directory)) {
+    const wholeParagraphs = etymologies.get(word.headword)?.map(({ text }) => text) ?? [];
+    for (const section of createCoreSections(word, wholeParagraphs)) {
+      addSection(corpus.words, word.headword, section);
+    }
+    const senses = word.sections.flatMap((section) => section.senses);
+    for (const { text } of senses.flatMap(({ examples }) => examples)) {
+      countMatches(corpus.mentionCounts, text, INNER_WORD);
+    }
+  }
+}
+
+function addExtendedWords(
+  { words, mentionCounts }: ImportedCorpus,
+  directory: string,
+  etymologies: Etymologies,
+  taggedRecords: LearnerRecord[]
+): void {
+  const pronunciations = readExtendedRecords(directory, "phonetique");
+  const taggedRecordsByKey = groupBy(taggedRecords, ({ headword }) => headword.toLowerCase());
+  const irregularSpellings = indexIrregularSpellings(mentionCounts);
+  for (const [key, definitions] of readExtendedRecords(directory, "definitions")) {
+    const sections = createExtendedSections({
+      key: key.replaceAll("'", "’"),
+      definitions,
+      etymologies: etymologies.get(key) ?? [],
+      pronunciations: pronunciations.get(key) ?? [],
+      taggedRecords: taggedRecordsByKey.get(key) ?? [],
+      irregularSpelling: irregularSpellings.get(key),
+    });
+    for (const [headword, section] of sections) {
+      addSection(words, headword, section);
+    }
+  }
+}
+
+function addTaggedWords(words: ImportedWords, records: LearnerRecord[]): void {
+  for (const record of records) {
+    const senses = record.senses.flatMap(({ text: rawText, tags }) => {
+      const isTruncated = rawText.length >= TRUNCATED_LENGTH && !rawText.endsWith(".");
+      const text = cleanDefinition(isTruncated ? closeTruncatedText(rawText) : rawText);
+      return text ? [{ text, labels: translateTags(tags) }] : [];
+    });
+    const grammar = inferGrammar(record.grammar, record.headword, senses[0]?.text);
+    addSection(words, record.headword, { sourceId: "wiktionnaire-learner", grammar, senses });
+  }
+}
+
+function addOfficialTerms(words: ImportedWords, directory: string): void {
+  for (const { headword, grammar, domain, text: rawText } of readOfficialTerms(directory)) {
+    const text = cleanDefinition(rawText);
+    const senses = text ? [{ text, labels: [domain, "terme officiel"] }] : [];
+    addSection(words, headword, { sourceId: "franceterme", grammar, senses });
+  }
+}
+
+/** Merges the sources of definitions, the most detailed first. */
+export function readImportedWords(sourcesDirectory: string): ImportedCorpus {
+  const corpus: ImportedCorpus = { words: new Map(), mentionCounts: new Map() };
+  const etymologies = readExtendedRecords(sourcesDirectory, "historique");
+  addCoreWords(corpus, sourcesDirectory, etymologies);
+  const taggedRecords = readLearnerRecords(sourcesDirectory, "monolingual");
+  addExtendedWords(corpus, sourcesDirectory, etymologies, taggedRecords);
+  addTaggedWords(corpus.words, taggedRecords);
+  addOfficialTerms(corpus.words, sourcesDirectory);
+  return corpus;
+}

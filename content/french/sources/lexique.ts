@@ -1,0 +1,64 @@
+import { z } from "zod";
+
+import { groupBy, sumBy } from "../../../domain/collections";
+import { readTsvFile } from "../../sources/readSourceFile";
+import { getSourcePath } from "../../sources/sources";
+import type { WordClass } from "../grammar";
+
+export type LexiqueWord = {
+  /** Occurrences per million words: the mean of film subtitles and books. */
+  frequency: number;
+  /** The class in which the word is most used. */
+  wordClass: WordClass;
+};
+
+const WORD_CLASS_BY_CATEGORY: Partial<Record<string, WordClass>> = {
+  NOM: "noun",
+  VER: "verb",
+  AUX: "verb",
+  ADJ: "adjective",
+  "ADJ:num": "adjective",
+  "ADJ:ind": "adjective",
+  ADV: "adverb",
+};
+
+const frequencySchema = z.coerce.number().nonnegative();
+
+const rowSchema = z.object({
+  ortho: z.string(),
+  lemme: z.string(),
+  cgram: z.string(),
+  nombre: z.string(),
+  freqlemfilms2: frequencySchema,
+  freqlemlivres: frequencySchema,
+  freqfilms2: frequencySchema,
+  freqlivres: frequencySchema,
+});
+
+type Row = z.infer<typeof rowSchema>;
+
+function getFrequency(row: Row): number {
+  return row.ortho === row.lemme
+    ? (row.freqlemfilms2 + row.freqlemlivres) / 2
+    : (row.freqfilms2 + row.freqlivres) / 2;
+}
+
+/** Returns a lookup by headword. Lexique itself writes « coeur » and « aujourd'hui ». */
+export function readLexique(
+  sourcesDirectory: string
+): (headword: string) => LexiqueWord | undefined {
+  const file = getSourcePath(sourcesDirectory, "lexique", "Lexique383.tsv");
+  // Lexique files a feminine noun under its masculine, while the dictionary gives it an entry.
+  const rows = readTsvFile(file, rowSchema)
+    .filter((row) => row.ortho === row.lemme || (row.cgram === "NOM" && row.nombre === "s"))
+    .sort((left, right) => getFrequency(right) - getFrequency(left));
+  const words = new Map<string, LexiqueWord>();
+  for (const [spelling, wordRows] of groupBy(rows, (row) => row.ortho)) {
+    words.set(spelling, {
+      frequency: sumBy(wordRows, getFrequency),
+      wordClass: WORD_CLASS_BY_CATEGORY[wordRows[0].cgram] ?? "other",
+    });
+  }
+  return (headword) =>
+    words.get(headword.replaceAll("œ", "oe").replaceAll("æ", "ae").replaceAll("’", "'"));
+}
