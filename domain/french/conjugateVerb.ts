@@ -49,7 +49,7 @@ function findForms({ forms }: VerbSource, tags: MorphTag[]): string[] {
 
 function prependWord(word: string, phrase: string, hasAspiratedH = false): string {
   const startsWithVowelSound =
-    /^[aeiouàâéèêëîïôûœ]/.test(phrase) || (phrase.startsWith("h") && !hasAspiratedH);
+    /^[aeiouæœ]/.test(phrase.normalize("NFD")) || (phrase.startsWith("h") && !hasAspiratedH);
   return ELIDED_WORDS.has(word) && startsWithVowelSound
     ? `${word.slice(0, -1)}’${phrase}`
     : `${word} ${phrase}`;

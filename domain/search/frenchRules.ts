@@ -11,13 +11,14 @@ const AUXILIARY_FORMS = [
 
 /** The words that can precede a headword or a verb form, in sentence order. */
 const LEADING_WORDS = [
-  /^(?:que |qu’)/i,
+  /^(?:que |(?:jus|lors|puis|quoi)?qu’)/i,
   /^(?:(?:je|tu|ils?|elles?|on|nous|vous) |[cj]’)/i,
   /^(?:ne |n’)/i,
   /^(?:de |d’)/i,
   /^(?:(?:me|te|se|nous|vous) |[mts]’)/i,
   /^(?:(?:le|la|les|un|une|du|des) |l’)/i,
-  new RegExp(`^(?:${AUXILIARY_FORMS}) `, "i"),
+  /^(?:en|y) /i,
+  new RegExp(`^(?:${AUXILIARY_FORMS}) (?:(?:pas|plus|jamais) )?(?:[ée]t[ée] )?`, "i"),
 ];
 
 const LEADING_LAW_WORDS = [...LEADING_WORDS, /^(?:arr[êe]t|d[ée]cision|affaire) /i];

@@ -16,7 +16,7 @@ export type VerbLexicon = {
   listForms: (infinitive: string) => Inflection[];
 };
 
-const CONJUGABLE_INFINITIVE = /^[\p{L}’-]+(?:er|[iï]r|[dtv]re|[iu]re)$/u;
+const CONJUGABLE_INFINITIVE = /^[\p{L}’-]+(?:er|[iï]r|[cdioptuv]re)$/u;
 const THIRD_SINGULAR_INDEX = 2;
 const THIRD_PLURAL_INDEX = 5;
 
