@@ -1,6 +1,6 @@
 import type { Alias, AliasKind } from "../../domain/search/types";
 
-const PROPER_NAME_PATTERN = /^(?:Îles? |L[ae] |\p{Ll}\P{Lu}*)(\p{Lu}.*)$/u;
+const PROPER_NAME_PATTERN = /^(?:L[ae] |(?:Îles? |\p{Ll})\P{Lu}*)(\p{Lu}.*)$/u;
 
 export function createAliases(kind: AliasKind, texts: string[]): Alias[] {
   return texts.map((text) => ({ kind, text }));

@@ -8,7 +8,6 @@ import { createCountryEntry } from "./createCountryEntry";
 import { createFeatureEntry } from "./createFeatureEntry";
 import { DOMAIN_TITLES } from "./domains";
 import { createFeatureCollection } from "./featureCollection";
-import { renderImages } from "./images/renderImages";
 import { PACKAGE_SOURCES } from "./packageData";
 import { createBorderItems } from "./quiz/borderItems";
 import { createCapitalItems, isInCapitalQuiz } from "./quiz/capitalItems";
@@ -43,7 +42,11 @@ function loadContent({ dataDirectory }: BuildContext): PackContent {
       ...createBorderItems(countries),
       ...createChronologyItems(countries),
     ],
-    renderImages: () => renderImages(countries),
+    renderImages: async () => {
+      // Every `content` command imports this builder, and only a geography build needs sharp.
+      const { renderImages } = await import("./images/renderImages");
+      return renderImages(countries);
+    },
   };
 }
 

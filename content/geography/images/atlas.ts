@@ -1,4 +1,4 @@
-import { geoArea, geoCentroid, geoDistance } from "d3-geo";
+import { geoArea, geoCentroid } from "d3-geo";
 import type { Polygon } from "geojson";
 import { merge } from "topojson-client";
 import { z } from "zod";
@@ -6,12 +6,13 @@ import { z } from "zod";
 import { groupBy } from "../../../domain/collections";
 import { readJsonFile } from "../../sources/readSourceFile";
 import { readPackageCountries } from "../packageData";
-import { correctBorders, type CountryPolygon, type Point } from "./correctBorders";
+import { correctBorders, type CountryPolygon } from "./correctBorders";
+import { measureAngleRange, toUnitVector, type Vector } from "./projection";
 
 /** `radius` is in radians and `area` in steradians. */
 export type LandPolygon = CountryPolygon & {
-  geometry: Polygon;
-  centroid: Point;
+  vectorRings: Vector[][];
+  centroid: Vector;
   radius: number;
   area: number;
 };
@@ -51,13 +52,6 @@ const topologySchema = z.object({
 
 const ringsSchema = z.array(z.array(pointSchema));
 
-/** Returns the angle in radians from `center` to the farthest vertex of `polygons`. */
-export function measureRadius(center: Point, polygons: CountryPolygon[]): number {
-  return polygons
-    .flatMap(({ rings }) => rings.flat())
-    .reduce((radius, point) => Math.max(radius, geoDistance(center, point)), 0);
-}
-
 export function readLandPolygons(): LandPolygon[] {
   const topology = readJsonFile(require.resolve("world-atlas/countries-50m.json"), topologySchema);
   const codeByNumericCode = new Map<string | undefined, string>(
@@ -72,13 +66,9 @@ export function readLandPolygons(): LandPolygon[] {
   );
   return correctBorders(polygons).map((polygon) => {
     const geometry: Polygon = { type: "Polygon", coordinates: polygon.rings };
-    const centroid = geoCentroid(geometry);
-    return {
-      ...polygon,
-      geometry,
-      centroid,
-      radius: measureRadius(centroid, [polygon]),
-      area: geoArea(geometry),
-    };
+    const centroid = toUnitVector(geoCentroid(geometry));
+    const vectorRings = polygon.rings.map((ring) => ring.map(toUnitVector));
+    const radius = measureAngleRange(centroid, vectorRings.flat()).max;
+    return { ...polygon, vectorRings, centroid, radius, area: geoArea(geometry) };
   });
 }

@@ -1,9 +1,10 @@
-import { geoCentroid, geoDistance } from "d3-geo";
+import { geoCentroid } from "d3-geo";
 
 import { ContentError } from "../../contentError";
 import type { CountryRecord } from "../countrySchema";
-import { type LandPolygon, measureRadius } from "./atlas";
+import type { LandPolygon } from "./atlas";
 import type { Point } from "./correctBorders";
+import { measureAngle, measureAngleRange, toUnitVector, type Vector } from "./projection";
 
 /** Angles are in radians. */
 export type MapView = {
@@ -20,6 +21,9 @@ const MIN_HALF_HEIGHT = 650 / EARTH_RADIUS_KM;
 const MAX_HALF_HEIGHT = 5200 / EARTH_RADIUS_KM;
 const MAX_MARGIN = 800 / EARTH_RADIUS_KM;
 const MAX_OUTLIER_GAP = 2500 / EARTH_RADIUS_KM;
+const MAX_ISLET_GAP = 500 / EARTH_RADIUS_KM;
+const MAX_ISLET_AREA_RATIO = 0.05;
+const MIN_MAINLAND_AREA = 20_000 / EARTH_RADIUS_KM ** 2;
 const MIN_REFERENCE_AREA = 90_000 / EARTH_RADIUS_KM ** 2;
 
 function selectPolygons(
@@ -30,35 +34,34 @@ function selectPolygons(
     return land.filter((polygon) => polygon.code === code);
   }
   const [longitude, latitude, radiusKm = 0] = location;
+  const center = toUnitVector([longitude, latitude]);
   return land.filter(
     (polygon) =>
-      polygon.code === code ||
-      geoDistance(polygon.centroid, [longitude, latitude]) < radiusKm / EARTH_RADIUS_KM
+      polygon.code === code || measureAngle(polygon.centroid, center) < radiusKm / EARTH_RADIUS_KM
   );
 }
 
 /** Leaves out remote parts, such as French Guiana, which would shrink the mainland to a dot. */
 function selectFramedPolygons(polygons: LandPolygon[]): LandPolygon[] {
   const [mainland] = [...polygons].sort((left, right) => right.area - left.area);
-  return polygons.filter(
-    ({ centroid }) =>
-      mainland && geoDistance(centroid, mainland.centroid) < mainland.radius + MAX_OUTLIER_GAP
-  );
+  if (!mainland) {
+    return [];
+  }
+  return polygons.filter(({ centroid, area }) => {
+    const isIslet =
+      mainland.area > MIN_MAINLAND_AREA && area < mainland.area * MAX_ISLET_AREA_RATIO;
+    const gap = measureAngle(centroid, mainland.centroid) - mainland.radius;
+    return gap < (isIslet ? MAX_ISLET_GAP : MAX_OUTLIER_GAP);
+  });
 }
 
 /** Returns the angle from `center` to the nearest land that is large enough to be recognized. */
-function measureReferenceDistance(center: Point, land: LandPolygon[]): number {
-  let distance = MAX_HALF_HEIGHT;
-  for (const { area, centroid, radius, rings } of land) {
-    if (area > MIN_REFERENCE_AREA && geoDistance(center, centroid) - radius < distance) {
-      const [outerRing = []] = rings;
-      distance = outerRing.reduce(
-        (minimum, point) => Math.min(minimum, geoDistance(center, point)),
-        distance
-      );
-    }
-  }
-  return distance;
+function measureReferenceDistance(center: Vector, land: LandPolygon[]): number {
+  return Math.min(
+    ...land
+      .filter(({ area }) => area > MIN_REFERENCE_AREA)
+      .flatMap(({ vectorRings }) => vectorRings.map((ring) => measureAngleRange(center, ring).min))
+  );
 }
 
 export function createMapView(
@@ -74,10 +77,14 @@ export function createMapView(
   const center: Point = location
     ? [location[0], location[1]]
     : geoCentroid({ type: "MultiPolygon", coordinates: framedPolygons.map(({ rings }) => rings) });
-  const territoryRadius = measureRadius(center, framedPolygons);
+  const centerVector = toUnitVector(center);
+  const territoryRadius = measureAngleRange(
+    centerVector,
+    framedPolygons.flatMap(({ vectorRings }) => vectorRings.flat())
+  ).max;
   const halfHeight = Math.max(
     territoryRadius + Math.min(territoryRadius, MAX_MARGIN),
-    measureReferenceDistance(center, land) + MIN_HALF_HEIGHT
+    measureReferenceDistance(centerVector, land) + MIN_HALF_HEIGHT
   );
   return {
     center,

@@ -6,12 +6,15 @@ import type { ResolvedCountry } from "../resolveCountries";
 
 const MIN_CHRONOLOGY_LEVEL = 3;
 
+/** The history of a country is learnt later than its name. */
+const LEVEL_OFFSET = 1;
+
 /** Wide enough that dating a state from its proclamation or its recognition gives the same order. */
 const MIN_YEAR_GAP = 12;
 
 export function createChronologyItems(countries: ResolvedCountry[]): QuizItemDraft[] {
   const states = countries.flatMap(({ id, headword, level, independence }) =>
-    independence ? [{ id, headword, level, year: independence }] : []
+    independence ? [{ id, headword, level: level + LEVEL_OFFSET, year: independence }] : []
   );
   return states.flatMap((state): QuizItemDraft[] => {
     const random = createRandom(`${state.id}chronology`);

@@ -4,7 +4,7 @@ import type { ResolvedCountry } from "../resolveCountries";
 
 /**
  * Returns `answer` and its distractors in random order, or undefined when there are too few. The
- * distractors are at most one level above `level`, and from the continent of `answer` if possible.
+ * distractors are at most one level above `level`, and from as near `answer` as possible.
  */
 export function pickChoices<Candidate extends ResolvedCountry>(
   { answer, level, candidates }: { answer: Candidate; level: number; candidates: Candidate[] },
@@ -17,7 +17,9 @@ export function pickChoices<Candidate extends ResolvedCountry>(
   const continentCandidates = levelCandidates.filter(
     ({ continent }) => continent === answer.continent
   );
+  const regionCandidates = levelCandidates.filter(({ region }) => region === answer.region);
   const distractors =
+    pickDistractors(regionCandidates, isAllowed, random) ??
     pickDistractors(continentCandidates, isAllowed, random) ??
     pickDistractors(levelCandidates, isAllowed, random);
   return distractors && shuffleItems([answer, ...distractors], random);

@@ -139,7 +139,7 @@
   languages: [espagnol]
   highestPoint: [pic Bolívar, 4978]
   demonyms: [Vénézuélien, Vénézuélienne]
-  wrongDemonyms: [Vénézuélais, Vénézuélois, Vénitien]
+  wrongDemonyms: [Vénézuéliote, Vénézuélois, Vénitien]
   independence: 1811
   flag: Trois bandes horizontales, jaune, bleue et rouge, avec un arc de huit étoiles blanches.
   flagHistory: Il dérive du drapeau de Miranda, adopté en 1811. Une huitième étoile rejoint en 2006 celles des sept provinces fondatrices.
@@ -380,7 +380,6 @@
   highestPoint: [pic Duarte, 3098]
   demonyms: [Dominicain, Dominicaine]
   wrongDemonyms: [Dominiquais, Dominicois, Dominicien]
-  independence: 1844
   flag: Une croix blanche entre quatre rectangles bleus et rouges, avec des armoiries au centre.
   flagHistory: Créé en 1844, il pose une croix blanche sur les couleurs haïtiennes. Ses armoiries montrent une bible ouverte.
 - name: la Jamaïque

@@ -221,7 +221,7 @@
   code: SJ
   sovereign: "NO"
   level: 5
-  location: [5, 78, 900]
+  location: [5, 77, 800]
   area: 62400
   child: Îles glacées proches du pôle Nord, où vivent des ours blancs.
   text: Ensemble de deux territoires arctiques de la Norvège, un archipel couvert de glaciers et une île volcanique isolée. Un traité de 1920 ouvre le premier aux activités de tous les pays signataires.

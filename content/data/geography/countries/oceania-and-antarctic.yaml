@@ -182,7 +182,7 @@
 - name: les Kiribati
   code: KI
   level: 5
-  location: [173, 1.4, 700]
+  location: [-170, -2]
   child: Petites îles de corail éparpillées très loin les unes des autres, au milieu du Pacifique.
   text: État de trente-trois îles, presque toutes des atolls, réparties de part et d'autre de l'équateur et du 180e méridien. Il tire ses revenus des droits de pêche dans ses immenses eaux.
   capitals: [Tarawa-Sud]
@@ -334,7 +334,7 @@
   languages: [anglais (administration)]
   highestPoint: [île de la Navasse, 85]
   flagHistory: Ces îles n'ont pas de drapeau officiel propre et relèvent de celui des États-Unis.
-  dispute: Administrées par les États-Unis, la Navasse est revendiquée par Haïti, et Wake par les Îles Marshall.
+  dispute: Les États-Unis administrent la Navasse, revendiquée par Haïti, et Wake, revendiqué par les Îles Marshall.
 - name: l'Île Christmas
   code: CX
   sovereign: AU
