@@ -33,7 +33,7 @@ function createCountryItems(country: ResolvedCountry, states: ResolvedCountry[])
     .flatMap((answer): QuizItemDraft[] => {
       const level = clampLevel(Math.max(MIN_BORDER_LEVEL, country.level, answer.level));
       const choices = pickChoices(
-        { answer, level, candidates },
+        { answer, subject: country, level, candidates },
         (candidate) => !isNeighbour(candidate),
         createRandom(`${country.id}borders${answer.code}`)
       );
