@@ -17,6 +17,8 @@ export type QuizDefinition = {
   textStems: Set<string>;
   /** The stems of the headword, then those of each alias and synonym. */
   nameStems: string[][];
+  /** The stems of the headword, and of each alias or synonym that `text` contains whole. */
+  revealingStems: string[];
 };
 
 const MASK = "[…]";
@@ -31,7 +33,7 @@ const MAX_STEM_LENGTH = 6;
 const WORD_PATTERN = /[\p{L}\d]+/gu;
 const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=\p{Lu})/u;
 const SUFFIX_PATTERN =
-  /(?<=.{3})(?:(?:at)?(?:ion|eur|rice|aire|oire|if|ive)|e?ment|able|ique|is[mt]e|ite|[ae]nce|ante?|age|elle|el|ale?|aux|[ei]r|ee?)?s?$/;
+  /(?<=.{3})(?:(?:at)?(?:ion|eur|rice|aire|oire|if|ive)|e?ment|able|ique|is[mt]e|ite|itude|[ae]nce|ante?|age|elle|el|ale?|aux|[ei]r|ee?)?s?$/;
 const STOP_WORDS = new Set(
   `au aux avec ce ces cette contre dans de des dont du elle en entre est et etre il la le les leur
   leurs lui ne ni on ou par pas plus pour qu que qui sa sans se ses son sont sous sur un une
@@ -59,15 +61,14 @@ function createDefinition(entry: EntryDraft, level: Level, maxTextLevel: Level):
     ...(entry.aliases ?? []).map((alias) => alias.text),
     ...(entry.links?.synonyms ?? []).map((link) => parseEntryId(link.entryId).headword),
   ];
-  return {
-    entry,
-    headword,
-    level,
-    textLevel: levelText.level,
-    text,
-    textStems: new Set(listStems(text)),
-    nameStems: names.map(listStems).filter((stems) => stems.length > 0),
-  };
+  const textStems = new Set(listStems(text));
+  const nameStems = names.map(listStems).filter((stems) => stems.length > 0);
+  const revealingStems = [
+    ...listStems(headword),
+    ...nameStems.filter((stems) => stems.every((stem) => textStems.has(stem))).flat(),
+  ];
+  const textLevel = levelText.level;
+  return { entry, headword, level, textLevel, text, textStems, nameStems, revealingStems };
 }
 
 /** Returns one definition per entry and reader level, from the `minLevel` of the entry up. */
@@ -125,27 +126,27 @@ type Question = Pick<QuizItemDraft, "type" | "instruction" | "prompt"> & {
   isPlausible: (distractor: QuizDefinition) => boolean;
 };
 
+function haveSimilarLengths(leftLength: number, rightLength: number): boolean {
+  const maxLength = MAX_CHOICE_LENGTH_RATIO * Math.min(leftLength, rightLength);
+  return Math.max(leftLength, rightLength) <= Math.min(maxLength, MAX_CHOICE_LENGTH);
+}
+
 /** A cognate of the headword is left in the right choice only when every distractor has it too. */
 function createMeaningQuestion(definition: QuizDefinition): Question {
-  const { headword, text, textStems, nameStems } = definition;
-  const cognateStems = nameStems.flat().filter((stem) => textStems.has(stem));
+  const { headword, text, textStems, revealingStems } = definition;
+  const cognateStems = revealingStems.filter((stem) => textStems.has(stem));
   return {
     type: "meaning",
     prompt: applyFrenchTypography(`Que signifie « ${headword} » ?`),
     getChoice: (choice) => choice.text,
-    isPlausible: (distractor) => {
-      const lengths = [text.length, distractor.text.length];
-      return (
-        Math.max(...lengths) <= MAX_CHOICE_LENGTH &&
-        Math.max(...lengths) <= MAX_CHOICE_LENGTH_RATIO * Math.min(...lengths) &&
-        cognateStems.every((stem) => distractor.textStems.has(stem))
-      );
-    },
+    isPlausible: (distractor) =>
+      cognateStems.every((stem) => distractor.textStems.has(stem)) &&
+      haveSimilarLengths(text.length, distractor.text.length),
   };
 }
 
-function createTermQuestion({ text, nameStems }: QuizDefinition): Question | undefined {
-  const prompt = maskDefinition(text, nameStems.flat());
+function createTermQuestion({ text, revealingStems }: QuizDefinition): Question | undefined {
+  const prompt = maskDefinition(text, revealingStems);
   if (!prompt) {
     return undefined;
   }
@@ -156,7 +157,7 @@ function createTermQuestion({ text, nameStems }: QuizDefinition): Question | und
     getChoice: (choice) => choice.headword,
     // The mask may hide the very word that tells two such terms apart.
     isPlausible: (distractor) =>
-      !distractor.nameStems.flat().some((stem) => nameStems.flat().includes(stem)),
+      !distractor.revealingStems.some((stem) => revealingStems.includes(stem)),
   };
 }
 
@@ -169,9 +170,8 @@ function createItem(
   const variant = String(textLevel);
   const random = createRandom(entry.id + question.type + variant);
   const distractors = pickDistractors(
-    candidates,
+    candidates.filter(isPlausible),
     (candidate, picked) =>
-      isPlausible(candidate) &&
       ![definition, ...picked].some((other) => areNearEquivalents(candidate, other)),
     random
   );
