@@ -7,33 +7,20 @@ import { addRulingLinks, createRulingsList } from "./caseLaw";
 import { createRulingEntry } from "./createRulingEntry";
 import { createTermEntry } from "./createTermEntry";
 import { DOMAIN_TITLES } from "./domains";
+import { EXCLUSION_COLLECTION } from "./exclusionCollection";
 import { LICENCE_LEVEL } from "./levels";
 import { mergeImportedSenses } from "./mergeImportedSenses";
 import { createChronologyItems } from "./quiz/chronologyItems";
 import { createDistinctionItems } from "./quiz/distinctionItems";
 import { createRulingItems } from "./quiz/rulingItems";
 import { RULING_COLLECTION } from "./rulingCollection";
-import { readFranceTermeSenses } from "./sources/franceTerme";
-import type { ImportedSense } from "./sources/importedSense";
-import { readServicePublicSenses } from "./sources/servicePublic";
-import { readWiktionnaireSenses } from "./sources/wiktionnaire";
+import { readImportedSenses } from "./sources/readImportedSenses";
 import { TERM_COLLECTION } from "./termCollection";
 
 const NOTICE = {
   fr: "Dictionnaire rédigé en janvier 2027. Une réforme récente peut y manquer. Il sert à apprendre et ne constitue pas un conseil juridique.",
   en: "Dictionary written in January 2027. A recent reform may be missing. It is a study aid, not legal advice.",
 };
-
-function readImportedSenses({ dataset, sourcesDirectory }: BuildContext): ImportedSense[] {
-  if (dataset === "base") {
-    return [];
-  }
-  return [
-    ...readServicePublicSenses(sourcesDirectory),
-    ...readFranceTermeSenses(sourcesDirectory),
-    ...readWiktionnaireSenses(sourcesDirectory),
-  ];
-}
 
 function loadContent(context: BuildContext): PackContent {
   const terms = readCollection(TERM_COLLECTION, context.dataDirectory);
@@ -42,7 +29,7 @@ function loadContent(context: BuildContext): PackContent {
   const centralTerms = terms.filter((term) => term.master);
   const otherTerms = terms.filter((term) => !term.master);
   const authoredEntries = [...centralTerms, ...otherTerms].map(createTermEntry);
-  const importedSenses = readImportedSenses(context);
+  const importedSenses = context.dataset === "full" ? readImportedSenses(context) : [];
   const sourceNames = new Set(importedSenses.map(({ sourceId }) => sourceId));
   const termEntries = mergeImportedSenses(authoredEntries, importedSenses);
   const rulingEntries = rulings.map(createRulingEntry);
@@ -61,13 +48,13 @@ function loadContent(context: BuildContext): PackContent {
     createQuizItems: () => [
       ...createDefinitionItems(authoredEntries, LICENCE_LEVEL),
       ...createDistinctionItems(terms, authoredEntries),
-      ...createRulingItems(rulingEntries),
+      ...createRulingItems(rulings),
       ...createChronologyItems(rulings),
     ],
   };
 }
 
 export const LAW_BUILDER: DictionaryBuilder = {
-  collections: [TERM_COLLECTION, RULING_COLLECTION],
+  collections: [TERM_COLLECTION, RULING_COLLECTION, EXCLUSION_COLLECTION],
   loadContent,
 };

@@ -26,9 +26,19 @@ export function formatCitation({ court, date }: Pick<Ruling, "court" | "date">):
   return `${courtName}, ${DATE_FORMAT.format(new Date(date)).replace(/^1 /, "1er ")}`;
 }
 
+/** « Costa c. ENEL » is also cited with « c/ » and « contre ». */
+function listNameVariants(name: string): string[] {
+  return name.includes(" c. ")
+    ? [" c/ ", " contre "].map((word) => name.replace(" c. ", word))
+    : [];
+}
+
 export function createRulingEntry(authoredRuling: AuthoredRuling): EntryDraft {
-  const { headword, otherNames, domain, minLevel, plain, principle, terms, ...ruling } =
-    authoredRuling;
+  const { headword, otherNames, domain, minLevel, plain, principle, terms } = authoredRuling;
+  const { court, formation, date, docket, status, statusNote } = authoredRuling;
+  const { facts, question, solution, significance } = authoredRuling;
+  const citation = { court, formation, date, docket };
+  const ruling = { ...citation, facts, question, solution, significance, status, statusNote };
   return {
     id: createEntryId("law", headword),
     domain,
@@ -39,6 +49,9 @@ export function createRulingEntry(authoredRuling: AuthoredRuling): EntryDraft {
     links: { terms: createLinks("law", terms) },
     extras: { ruling },
     hasCompleteCard: true,
-    aliases: otherNames.map((text) => ({ kind: "otherName", text })),
+    aliases: [...otherNames, ...listNameVariants(headword)].map((text) => ({
+      kind: "otherName",
+      text,
+    })),
   };
 }

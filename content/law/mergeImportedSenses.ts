@@ -14,8 +14,6 @@ const MAX_SENSES_PER_SOURCE = 4;
 
 /** These are not the plural of another legal term. */
 const INVARIABLE_WORDS = new Set(["cours", "fonds", "frais", "gages"]);
-const EXPLICIT_TEXT_PATTERN =
-  /\b(?:sexuel|viols?\b|incest|prostitu|proxenet|pedophil|sodomi)|porno/;
 
 /** Ignores case, hyphens and plurals. A final « é » is kept: « délibéré » is not « délibère ». */
 function createMergeKey(headword: string): string {
@@ -39,8 +37,7 @@ function createSenses(senses: ImportedSense[]): SenseBody[] {
       textByLevel: {
         [isPlainLanguage(sense) ? MIN_IMPORTED_CONTENT_LEVEL : TECHNICAL_TEXT_LEVEL]: sense.text,
       },
-      isRestricted:
-        EXPLICIT_TEXT_PATTERN.test(foldText(`${sense.headword} ${sense.text}`)) || undefined,
+      isRestricted: sense.isRestricted,
     }));
 }
 

@@ -11,6 +11,8 @@ const rulingSchema = z
   .strictObject({
     headword: headwordSchema,
     otherNames: z.array(headwordSchema).default([]),
+    /** The name describes the principle, so the `ruling` quiz does not ask for it. */
+    hasRevealingName: z.boolean().optional(),
     court: z.enum(COURTS),
     formation: proseSchema.optional(),
     date: z.iso.date(),

@@ -1,3 +1,4 @@
+import { deduplicateBy } from "../../../domain/collections";
 import { createRandom } from "../../../domain/random";
 import { createOrdering, pickDistractors } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
@@ -40,7 +41,8 @@ function createItem(ruling: AuthoredRuling, rulings: AuthoredRuling[]): QuizItem
 
 export function createChronologyItems(rulings: AuthoredRuling[]): QuizItemDraft[] {
   const rulingsWithoutYearInName = rulings.filter(({ headword }) => !/\d{4}/.test(headword));
-  return rulingsWithoutYearInName.flatMap(
+  const items = rulingsWithoutYearInName.flatMap(
     (ruling) => createItem(ruling, rulingsWithoutYearInName) ?? []
   );
+  return deduplicateBy(items, ({ explanation }) => explanation);
 }

@@ -13,8 +13,8 @@ import type { AuthoredTerm } from "../termCollection";
 
 function createItem(answer: QuizDefinition, contrast: QuizDefinition): QuizItemDraft | undefined {
   // A word that both terms have, such as « nullité », does not reveal the answer.
-  const contrastStems = contrast.nameStems.flat();
-  const revealingStems = answer.nameStems.flat().filter((stem) => !contrastStems.includes(stem));
+  const [contrastStems = []] = contrast.nameStems;
+  const revealingStems = answer.revealingStems.filter((stem) => !contrastStems.includes(stem));
   const prompt = maskDefinition(answer.text, revealingStems);
   if (!prompt) {
     return undefined;

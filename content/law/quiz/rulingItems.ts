@@ -9,7 +9,9 @@ import {
 } from "../../quiz/definitionItems";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { applyFrenchTypography } from "../../typography";
+import { createRulingEntry } from "../createRulingEntry";
 import { LICENCE_LEVEL } from "../levels";
+import { type AuthoredRuling, getRulingId } from "../rulingCollection";
 
 /** Two rulings on one term often state successive versions of one principle. */
 function haveCommonTerm(left: EntryDraft, right: EntryDraft): boolean {
@@ -25,15 +27,16 @@ function createItem(
   const variant = String(textLevel);
   const random = createRandom(`${entry.id}ruling${variant}`);
   const prompt = maskDefinition(text, nameStems[0] ?? []);
-  const distractors = pickDistractors(
-    candidates,
+  const sameCourt = candidates.filter(
     (candidate) =>
       candidate.level === level &&
-      candidate.entry.extras?.ruling?.court === entry.extras?.ruling?.court &&
-      !haveCommonTerm(entry, candidate.entry) &&
-      !areNearEquivalents(principle, candidate),
-    random
+      candidate.entry.extras?.ruling?.court === entry.extras?.ruling?.court
   );
+  const sameDomain = sameCourt.filter((candidate) => candidate.entry.domain === entry.domain);
+  const isAllowed = (candidate: QuizDefinition): boolean =>
+    !haveCommonTerm(entry, candidate.entry) && !areNearEquivalents(principle, candidate);
+  const distractors =
+    pickDistractors(sameDomain, isAllowed, random) ?? pickDistractors(sameCourt, isAllowed, random);
   if (!prompt || !distractors) {
     return undefined;
   }
@@ -52,9 +55,10 @@ function createItem(
   };
 }
 
-export function createRulingItems(rulingEntries: EntryDraft[]): QuizItemDraft[] {
-  const principles = listQuizDefinitions(rulingEntries, LICENCE_LEVEL);
-  return deduplicateDefinitions(principles).flatMap(
-    (principle) => createItem(principle, principles) ?? []
-  );
+export function createRulingItems(rulings: AuthoredRuling[]): QuizItemDraft[] {
+  const principles = listQuizDefinitions(rulings.map(createRulingEntry), LICENCE_LEVEL);
+  const skippedIds = new Set(rulings.filter((ruling) => ruling.hasRevealingName).map(getRulingId));
+  return deduplicateDefinitions(principles)
+    .filter(({ entry }) => !skippedIds.has(entry.id))
+    .flatMap((principle) => createItem(principle, principles) ?? []);
 }

@@ -19,7 +19,7 @@ const DOMAIN_KEYWORDS: [LawDomain, string][] = [
   ["european", "europe communautaire schengen etats?.membre"],
   [
     "tax",
-    String.raw`impot imposab imposition fisc taxe tva\b contribuable douan budget plus.value accise`,
+    String.raw`impot imposab imposition fisc (?:de|sur)?tax[ea] tva\b contribuable douan budget plus.value accise`,
   ],
   [
     "labour",
@@ -29,24 +29,24 @@ const DOMAIN_KEYWORDS: [LawDomain, string][] = [
   [
     "family",
     String.raw`mariage marie epoux epouse conjoint conjugal divorc filiation parent adoption
-    heriti heritage success testa legs\b legat donat matrimonial tutelle tuteur curat defunt
+    heriti successi?o succed testa legs\b legat donat matrimonial tutelle tuteur curat defunt
     famil pacs enfant liberalite dot\b`,
   ],
   [
     "international",
     String.raw`internationa diplomat traites?\b ambassad consula asile refugie apatride
-    extrad ressortissant sejour visa\b belligeran (?:pays|etat).etranger conflits?.arme`,
+    extrad nationalite ressortissant sejour visa\b belligeran (?:pays|etat).etranger conflits?.arme`,
   ],
   [
     "constitutional",
     String.raw`constitutionnel parlement electora electeur election scrutin suffrage depute senat
-    legislati referendum gouvernement citoyen assemblee.nationale`,
+    legislati referendum gouvernement liberte.d projet.de.loi assemblee.nationale`,
   ],
   [
     "criminal",
     String.raw`pena(?:le?s?|ux)\b crim delit delict delinqu infraction peines?\b prison emprisonn
     amende condamne penitentiaire detenu incarcer meurtre homicide vols?\b violence fraud illicite
-    illegal escroquer coupable`,
+    illegal escroquer coupable assassin genocide harcel sexuel cyber accuse acquitt armes?\b terroris`,
   ],
   [
     "administrative",
@@ -56,7 +56,7 @@ const DOMAIN_KEYWORDS: [LawDomain, string][] = [
   [
     "business",
     String.raw`societe entrepr commerc associes?\b actionnaire capital banca banque financ brevet
-    marque concurrence faillite comptab dirigeant cheque lettre.de.change`,
+    marque concurrence faillite comptab dirigeant cheque actions\b dividende lettre.de.change`,
   ],
   [
     "property",
@@ -71,7 +71,7 @@ const DOMAIN_KEYWORDS: [LawDomain, string][] = [
   [
     "procedure",
     String.raw`procedur proces\b juge tribuna juridiction judiciaire justice cour\b audience avocat
-    magistrat plaid litige instance appel\b cassation saisie huissier greff temoin enquete recours`,
+    magistrat plaid litige instance appel\b cassation saisie huissier greff temoin preuve contradictoire enquete recours`,
   ],
   ["civil", "droit.civil etat.civil responsabilite dommage prejudice juridique notai domicile"],
 ];
@@ -93,26 +93,25 @@ const LEGAL_VOCABULARY_PATTERN = createKeywordPattern(
   nationalite sejour etat.civil traite`
 );
 
-function countKeywords(text: string, pattern: RegExp): number {
-  return new Set(foldText(text).match(pattern)).size;
+function countKeywords(foldedText: string, pattern: RegExp): number {
+  return new Set(foldedText.match(pattern)).size;
 }
 
 export function hasLegalVocabulary(text: string): boolean {
-  return countKeywords(text, LEGAL_VOCABULARY_PATTERN) > 0;
+  return countKeywords(foldText(text), LEGAL_VOCABULARY_PATTERN) > 0;
 }
 
 /** No source uses the thirteen domains, so the domain is the one with the most keywords. */
 export function classifySenses(senses: ImportedSense[]): LawDomain {
+  const fields = senses.flatMap(({ headword, labels, text, topic }) => [
+    { weight: HEADWORD_WEIGHT, foldedText: foldText(headword) },
+    { weight: LABEL_WEIGHT, foldedText: foldText(labels.join(" ")) },
+    { weight: TEXT_WEIGHT, foldedText: foldText(text) },
+    { weight: TOPIC_WEIGHT, foldedText: foldText(topic) },
+  ]);
   const scores = DOMAIN_PATTERNS.map(({ domain, pattern }) => ({
     domain,
-    score: sumBy(
-      senses,
-      ({ headword, labels, text, topic }) =>
-        HEADWORD_WEIGHT * countKeywords(headword, pattern) +
-        LABEL_WEIGHT * countKeywords(labels.join(" "), pattern) +
-        TEXT_WEIGHT * countKeywords(text, pattern) +
-        TOPIC_WEIGHT * countKeywords(topic, pattern)
-    ),
+    score: sumBy(fields, ({ weight, foldedText }) => weight * countKeywords(foldedText, pattern)),
   }));
   const [best] = scores
     .filter(({ score }) => score > 0)

@@ -1,10 +1,11 @@
 import { z } from "zod";
 
+import { formatSentence } from "../../french/imported/cleanText";
 import { parseSourceRecord } from "../../sources/readSourceFile";
 import { visitXmlElements, type XmlElement } from "../../sources/readXmlFile";
 import { getSourcePath } from "../../sources/sources";
 import { applyFrenchTypography } from "../../typography";
-import { formatSentence, type ImportedSense } from "./importedSense";
+import type { ImportedSense } from "./importedSense";
 
 const LAW_DOMAIN = "Droit";
 const FEMININE_ENDING_PATTERN = /, -\p{L}+/gu;
@@ -33,7 +34,7 @@ function createSenses(file: string, article: XmlElement): ImportedSense[] {
   return listNames("privilegie").map((headword) => ({
     sourceId: "franceterme",
     headword,
-    text: formatSentence(definition),
+    text: formatSentence(applyFrenchTypography(definition)),
     labels: [],
     topic: domains.join(" "),
     aliases: listNames("synonyme").map((text) => ({ kind: "otherName", text })),

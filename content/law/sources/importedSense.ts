@@ -1,6 +1,5 @@
 import type { Alias } from "../../../domain/search/types";
 import type { SourceName } from "../../sources/sources";
-import { applyFrenchTypography, capitalizeText } from "../../typography";
 
 export type ImportedSense = {
   sourceId: SourceName;
@@ -12,8 +11,5 @@ export type ImportedSense = {
   /** The subject under which the source files the sense. It is a hint for the domain. */
   topic: string;
   aliases: Alias[];
+  isRestricted?: boolean;
 };
-
-export function formatSentence(text: string): string {
-  return capitalizeText(applyFrenchTypography(text)).replace(/(?<![.!?…])$/, ".");
-}

@@ -1,11 +1,11 @@
-import { z } from "zod";
-
 import { groupBy } from "../../../domain/collections";
-import { listSourceFiles, readJsonFile } from "../../sources/readSourceFile";
+import { formatSentence } from "../../french/imported/cleanText";
+import { listSourceFiles } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
 import { applyFrenchTypography } from "../../typography";
 import { hasLegalVocabulary } from "./classification";
-import { formatSentence, type ImportedSense } from "./importedSense";
+import type { ImportedSense } from "./importedSense";
+import { type FactSheetNode, readFactSheetSections } from "./readFactSheet";
 
 type GlossaryRecord = { title: string; text: string; theme: string };
 
@@ -15,42 +15,20 @@ const MAX_HEADWORD_WORD_COUNT = 8;
 const PARENTHESIS_PATTERN = /\s*\(([^)]*)\)/g;
 const ACRONYM_PATTERN = /^\p{Lu}[\p{Lu}\d]+$/u;
 /** These titles head a list or a note instead of naming a term. */
-const HEADING_PATTERN = /[,:/«?]|\d{2}|^(?:Liste des|Pays|Notion de|Définition) /;
+const HEADING_PATTERN = /[,:/«?)]|\d{2}|^(?:liste des|pays|notion de|définition) /i;
 
-const nodeSchema = z.object({
-  name: z.string().optional(),
-  text: z.string().optional(),
-  get children() {
-    return z.array(nodeSchema).optional();
-  },
-});
-
-type JsonNode = z.infer<typeof nodeSchema>;
-
-const READ_SECTION_NAMES = ["Definition", "Theme"];
-
-// The other sections are most of the source: they are dropped without validating their subtree.
-const sectionSchema: z.ZodType<JsonNode> = z.union([
-  z.object({ name: z.string().refine((name) => !READ_SECTION_NAMES.includes(name)) }),
-  nodeSchema,
-]);
-
-const fileSchema = z.object({
-  children: z.tuple([z.object({ children: z.array(sectionSchema) })]),
-});
-
-function getNodeText(node: JsonNode | undefined): string {
+function getNodeText(node: FactSheetNode | undefined): string {
   return node?.text ?? node?.children?.map(getNodeText).join("") ?? "";
 }
 
-function getChildText(node: JsonNode, name: string): string {
+function getChildText(node: FactSheetNode, name: string): string {
   return applyFrenchTypography(getNodeText(node.children?.find((child) => child.name === name)));
 }
 
 function readGlossaryRecords(file: string): GlossaryRecord[] {
-  const [publication] = readJsonFile(file, fileSchema).children;
-  const theme = getChildText(publication, "Theme");
-  return publication.children
+  const sections = readFactSheetSections(file, ["Theme", "Definition"]);
+  const theme = getChildText({ children: sections }, "Theme");
+  return sections
     .filter(({ name }) => name === "Definition")
     .map((node) => ({
       title: getChildText(node, "Titre"),
@@ -97,7 +75,7 @@ function createSense({ title, text, theme }: GlossaryRecord, corpus: string): Im
 
 function isLawTerm({ headword, text, labels, topic }: ImportedSense): boolean {
   return (
-    !HEADING_PATTERN.test(formatSentence(headword)) &&
+    !HEADING_PATTERN.test(headword) &&
     headword.split(" ").length <= MAX_HEADWORD_WORD_COUNT &&
     (topic === JUSTICE_THEME || hasLegalVocabulary([headword, text, ...labels].join(" ")))
   );

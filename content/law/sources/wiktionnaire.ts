@@ -1,3 +1,4 @@
+import { cleanDefinition, findStandardSpelling } from "../../french/imported/cleanText";
 import {
   type CoreSense,
   type CoreWord,
@@ -5,19 +6,18 @@ import {
 } from "../../french/sources/wiktionnaireCore";
 import { applyFrenchTypography } from "../../typography";
 import { hasLegalVocabulary } from "./classification";
-import { formatSentence, type ImportedSense } from "./importedSense";
+import type { ImportedSense } from "./importedSense";
 
 const LAW_LABEL_PATTERN = /\bdroit\b|^juri|^justice|^fiscal|législation|^procédure|^notariat/i;
 /** These labels also cover office life and protocol, so the text must be about law too. */
 const ADJACENT_LABEL_PATTERN = /^administrati|^diplomatie|douane/i;
-const EXCLUDED_LABEL_PATTERN = /^(?:argot|familier|populaire|vulgaire|injurieux|figuré)/i;
+const EXCLUDED_LABEL_PATTERN = /^(?:argot|familier|populaire|vulgaire|injurieux|péjoratif|figuré)/i;
 const IMPLIED_LABEL_PATTERN =
-  /^(?:droit|justice|jurisprudence|législation|france|en particulier|par extension)$/i;
+  /^(?:droit|justice|jurisprudence|administration|administratif|législation|france|en particulier|par extension)$/i;
 const REGION_LABEL_PATTERN =
   /^(?:Belgique|Canada|États-Unis|Luxembourg|Québec|Royaume-Uni|Suisse)$/;
-/** A cross-reference, a placeholder, or the lead-in of a list of subsenses. */
-const NON_DEFINITION_PATTERN =
-  /^(?:Variante|Synonyme|Autre orthographe|Pluriel|Féminin|Voir|→)|Définition manquante|:$|^\P{L}*$/u;
+/** A cross-reference, the feminine of another term, or the lead-in of a list of subsenses. */
+const NON_DEFINITION_PATTERN = /^(?:Synonyme|Voir|→|Celle) |:$/;
 
 function isLawSense({ labels, text }: CoreSense): boolean {
   const hasLabel = (pattern: RegExp): boolean => labels.some((label) => pattern.test(label));
@@ -25,7 +25,8 @@ function isLawSense({ labels, text }: CoreSense): boolean {
     (hasLabel(LAW_LABEL_PATTERN) ||
       (hasLabel(ADJACENT_LABEL_PATTERN) && hasLegalVocabulary(text))) &&
     !hasLabel(EXCLUDED_LABEL_PATTERN) &&
-    !NON_DEFINITION_PATTERN.test(text)
+    !NON_DEFINITION_PATTERN.test(text) &&
+    !findStandardSpelling(text)
   );
 }
 
@@ -38,7 +39,7 @@ function listLawSenses({ headword, sections }: CoreWord): ImportedSense[] {
     senses.filter(isLawSense).map(({ text, labels }) => ({
       sourceId: "wiktionnaire-core",
       headword: applyFrenchTypography(headword),
-      text: formatSentence(text),
+      text: cleanDefinition(text) ?? "",
       grammar: partOfSpeech === "noun" ? undefined : grammar,
       labels: labels.filter((label) => !IMPLIED_LABEL_PATTERN.test(label)).map(formatLabel),
       topic: labels.join(" "),
@@ -48,5 +49,7 @@ function listLawSenses({ headword, sections }: CoreWord): ImportedSense[] {
 }
 
 export function readWiktionnaireSenses(sourcesDirectory: string): ImportedSense[] {
-  return Array.from(readCoreWords(sourcesDirectory), listLawSenses).flat();
+  return Array.from(readCoreWords(sourcesDirectory), listLawSenses)
+    .flat()
+    .filter(({ text }) => text);
 }

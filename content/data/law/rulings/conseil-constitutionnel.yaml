@@ -1,4 +1,5 @@
 - headword: Loi référendaire
+  hasRevealingName: true
   court: conseilConstitutionnel
   date: 1962-11-06
   docket: 62-20 DC
@@ -55,6 +56,7 @@
   status: standing
   terms: [contrôle de conventionnalité, contrôle de constitutionnalité, traité]
 - headword: Fouille des véhicules
+  hasRevealingName: true
   court: conseilConstitutionnel
   date: 1977-01-12
   docket: 76-75 DC
@@ -70,7 +72,7 @@
   statusNote: Depuis 1999, l'article 66 ne vise plus que les privations de liberté ; la vie privée relève de la Déclaration de 1789.
   terms: [vie privée, police judiciaire, bloc de constitutionnalité]
 - headword: Droit de grève à la radio et à la télévision
-  otherNames: [Continuité du service public de la radio-télévision]
+  hasRevealingName: true
   court: conseilConstitutionnel
   date: 1979-07-25
   docket: 79-105 DC
@@ -84,6 +86,7 @@
   status: standing
   terms: [grève, service public]
 - headword: Nationalisations
+  hasRevealingName: true
   otherNames: [Loi de nationalisation]
   court: conseilConstitutionnel
   date: 1982-01-16
@@ -123,7 +126,7 @@
   solution: Il le peut, de façon précise et limitée, pour une bonne administration de la justice. La loi est pourtant censurée, faute de prévoir un sursis à exécution.
   significance: Le noyau de la compétence du juge administratif reçoit une protection constitutionnelle.
   status: standing
-  terms: [compétence, séparation des pouvoirs]
+  terms: [compétence, séparation des pouvoirs, bloc de constitutionnalité]
 - headword: Maastricht I
   court: conseilConstitutionnel
   date: 1992-04-09
@@ -182,6 +185,7 @@
   status: standing
   terms: [directive, primauté du droit de l'Union, Constitution]
 - headword: Rétention de sûreté
+  hasRevealingName: true
   court: conseilConstitutionnel
   date: 2008-02-21
   docket: 2008-562 DC

@@ -315,6 +315,7 @@
   statusNote: L'article 1124 du Code civil retient depuis 2016 la solution inverse, que la Cour a étendue en 2021 aux promesses antérieures.
   terms: [promesse unilatérale, vente]
 - headword: Indétermination du prix
+  hasRevealingName: true
   otherNames: [Compagnie atlantique de téléphone]
   court: courCassation
   formation: assemblée plénière
@@ -610,6 +611,7 @@
   status: standing
   terms: [tentative, meurtre]
 - headword: Enfant à naître
+  hasRevealingName: true
   court: courCassation
   formation: assemblée plénière
   date: 2001-06-29
@@ -638,6 +640,7 @@
   status: standing
   terms: [autorité de la chose jugée, action en justice]
 - headword: Preuve déloyale
+  hasRevealingName: true
   court: courCassation
   formation: assemblée plénière
   date: 2023-12-22
@@ -826,6 +829,7 @@
   status: standing
   terms: [licenciement, laïcité, faute grave]
 - headword: Uber
+  hasRevealingName: true
   court: courCassation
   formation: chambre sociale
   date: 2020-03-04

@@ -13,7 +13,7 @@
   status: standing
   terms: [effet direct, Union européenne]
 - headword: Costa c. ENEL
-  otherNames: [Costa contre ENEL, Costa]
+  otherNames: [Costa]
   court: cjeu
   date: 1964-07-15
   docket: 6/64
@@ -178,6 +178,7 @@
   status: standing
   terms: [marché intérieur]
 - headword: Google Spain
+  hasRevealingName: true
   court: cjeu
   formation: grande chambre
   date: 2014-05-13

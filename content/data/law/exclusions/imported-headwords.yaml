@@ -1,0 +1,114 @@
+- reason: not a legal term
+  headwords:
+    - action logement
+    - affection iatrogène
+    - ambulatoire
+    - argent liquide
+    - articles de bricolage et de jardin
+    - assistante médicale
+    - aumônier
+    - autoconsommation
+    - autopartage
+    - barrière de dégel
+    - BIC
+    - bougie
+    - cash back
+    - cinéraire
+    - circulation en inter-files
+    - CPI WW DPTC
+    - crématorium
+    - d'occasion
+    - dangereux
+    - Datamatrix
+    - de type homologué
+    - dispensation
+    - DTS
+    - eaux d'exhaure
+    - enedis
+    - entretien
+    - extranet
+    - facteur de conversion de l'énergie
+    - garage
+    - hebdomadaire
+    - IBAN
+    - identification avec FranceConnect
+    - infirme
+    - jouets
+    - kWh cumac
+    - mode EDI
+    - mode EFI
+    - Métropole
+    - ombrière photovoltaïque
+    - pays
+    - personne immunodéprimée
+    - personne âgée autonome
+    - photovoltaïque
+    - poids-lourd
+    - polluants organiques persistants
+    - proche
+    - production primaire
+    - produit intérieur brut
+    - professionnels de l'automobile
+    - psychothérapeute
+    - PTAC
+    - péage routier en flux libre
+    - relevé d'identité postale
+    - semaine
+    - solution compatible
+    - SPAM
+    - structure adossée
+    - traceur
+    - traitement orthodontique
+    - traitement thermique des déchets
+    - transport léger
+    - télécentre
+    - visioconférence
+    - voiture particulière
+    - véhicule hybride rechargeable
+    - véhicule léger
+    - véhicules propres
+    - voïévodie
+    - webmestre
+    - zone non interconnectée
+    - éco-conception
+    - élément d'ameublement
+    - épargne financière
+    - équipements électriques et électroniques
+    - éthylotest électronique
+- reason: a heading, or several terms in one
+  headwords:
+    - 1ère immatriculation d'un véhicule
+    - avertissement ou blâme
+    - chercheur-programme de mobilité
+    - déclaration préalable ou permis tacite
+    - extrait Kbis ou Lbis
+    - garanties privilèges
+    - justificatif d'un voyage à venir
+    - personnalité et capacité juridiques
+    - personnes concernées par le relevé de frais généraux
+    - un fonctionnaire ayant des pouvoirs de police judiciaire
+    - une partie du territoire de Grenoble-Alpes Métropole
+    - USA-Visa obligatoire si voyage dans certains pays
+    - usage professionnel ou usage local
+    - vote blanc ou vote nul
+    - "mère, père d'intention"
+- reason: misspelt or inflected in the source
+  headwords:
+    - etat descriptif de division
+    - ethylotest
+    - ethylotest antidémarrage
+    - exonéré
+    - idemnité d'occupation
+    - illégale
+    - juge administrative
+    - paraphé
+    - responsabilié civile
+    - second oeuvre
+    - suspention totale d'activité
+    - troubles anormaux du voisinage
+- reason: a proper name whose capital cannot be restored
+  headwords:
+    - eltif
+    - ficovie
+    - france Identité
+    - seveso
