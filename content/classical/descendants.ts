@@ -1,8 +1,6 @@
-import { z } from "zod";
-
+import { readLexique } from "../french/sources/lexique";
 import { readCoreWords } from "../french/sources/wiktionnaireCore";
-import { readTsvFile } from "../sources/readSourceFile";
-import { getSourcePath } from "../sources/sources";
+import { isCrudeText } from "./crudeText";
 import type { ClassicalDictId } from "./language";
 
 export type Descendant = {
@@ -21,8 +19,6 @@ const ETYMON_PATTERNS: Record<ClassicalDictId, string> = {
   greek: String.raw`grec(?: ancien)? ([\p{sc=Greek}\p{M}]+)(?:, [\p{sc=Latin}\p{M}]+)?`,
 };
 
-const frequencyRowSchema = z.object({ lemme: z.string(), freqlemlivres: z.coerce.number() });
-
 /** Matches only an etymology that opens with its etymon: later mentions are often mere cognates. */
 function createEtymologyPattern(dictId: ClassicalDictId): RegExp {
   const opening = String.raw`^(?:\([^)]*\)\s*)?(?:Du|Emprunté? (?:savant )?(?:au|du))`;
@@ -31,18 +27,14 @@ function createEtymologyPattern(dictId: ClassicalDictId): RegExp {
 
 /** Returns the common French words that come from the language, the most frequent first. */
 export function readDescendants(sourcesDirectory: string, dictId: ClassicalDictId): Descendant[] {
-  const frequencies = new Map<string, number>();
-  const lexiqueFile = getSourcePath(sourcesDirectory, "lexique", "Lexique383.tsv");
-  for (const { lemme, freqlemlivres } of readTsvFile(lexiqueFile, frequencyRowSchema)) {
-    frequencies.set(lemme, Math.max(freqlemlivres, frequencies.get(lemme) ?? 0));
-  }
-  const getFrequency = (word: string): number => frequencies.get(word) ?? 0;
+  const findLexiqueWord = readLexique(sourcesDirectory);
+  const getFrequency = (word: string): number => findLexiqueWord(word)?.frequency ?? 0;
 
   const pattern = createEtymologyPattern(dictId);
   const descendants: Descendant[] = [];
   for (const { headword, etymologies } of readCoreWords(sourcesDirectory)) {
     const [, etymon, meaning = ""] = pattern.exec(etymologies[0]?.[0] ?? "") ?? [];
-    if (etymon && getFrequency(headword) >= MIN_FREQUENCY) {
+    if (etymon && getFrequency(headword) >= MIN_FREQUENCY && !isCrudeText(headword)) {
       descendants.push({ frenchWord: headword, etymon, meaning });
     }
   }

@@ -10,7 +10,7 @@ import { createQuizVocabulary } from "./quizWord";
 import { createMeaningItems, createWordItems } from "./translationItems";
 
 /** Forms are drilled on known words. Rarer ones would only repeat the same endings. */
-const MAX_FORM_ANALYSIS_LEVEL = 5;
+const MAX_FORM_ANALYSIS_LEVEL = 6;
 
 /** Returns the items of the seven quiz types that Latin and Greek share. */
 export function createClassicalQuizItems(

@@ -1,9 +1,15 @@
-import { type Level, listLevelTexts } from "../../../domain/level";
+import { type Level, listLevelTexts, MAX_LEVEL } from "../../../domain/level";
 import { createRandom } from "../../../domain/random";
 import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { CULTURE_DOMAIN } from "../culture";
-import { createPeerLookup, getHeadword, hasCommonItem, listWordStems } from "./quizEntry";
+import {
+  createPeerLookup,
+  getFirstSenseText,
+  getHeadword,
+  hasCommonItem,
+  listWordStems,
+} from "./quizEntry";
 
 /** Distractors may be slightly harder than the question, since some categories are small. */
 const MAX_LEVEL_GAP = 2;
@@ -15,6 +21,11 @@ function getFirstSentence(text: string): string {
 export function createCultureItems(entries: EntryDraft[], languageName: string): QuizItemDraft[] {
   const cultureEntries = entries.filter(({ domain }) => domain === CULTURE_DOMAIN);
   const listPeers = createPeerLookup(cultureEntries, ({ grammar }) => grammar);
+  // The opening noun narrows the category: « Déesse », « Fleuve », « Poète ».
+  const listClosePeers = createPeerLookup(
+    cultureEntries,
+    (entry) => `${entry.grammar} ${listWordStems(getFirstSenseText(entry, MAX_LEVEL))[0]}`
+  );
 
   function createItem(entry: EntryDraft, textLevel: Level, prompt: string): QuizItemDraft[] {
     const minLevel = textLevel > entry.minLevel ? textLevel : entry.minLevel;
@@ -22,14 +33,11 @@ export function createCultureItems(entries: EntryDraft[], languageName: string):
     const isNamed = (candidate: EntryDraft): boolean =>
       hasCommonItem(listWordStems(getHeadword(candidate)), promptStems);
     const random = createRandom(`${entry.id}culture${textLevel}`);
-    const distractors = pickDistractors(
-      listPeers(entry),
-      (candidate) =>
-        candidate !== entry &&
-        candidate.minLevel <= minLevel + MAX_LEVEL_GAP &&
-        !isNamed(candidate),
-      random
-    );
+    const isAllowed = (candidate: EntryDraft): boolean =>
+      candidate !== entry && candidate.minLevel <= minLevel + MAX_LEVEL_GAP && !isNamed(candidate);
+    const distractors =
+      pickDistractors(listClosePeers(entry), isAllowed, random) ??
+      pickDistractors(listPeers(entry), isAllowed, random);
     if (!distractors || isNamed(entry)) {
       return [];
     }

@@ -4,36 +4,53 @@ import type { EntryDraft, QuizItemDraft } from "../../types";
 import { PHRASES_DOMAIN } from "../phrases";
 import { getFirstSenseText, getHeadword, hasCommonItem, listWordStems } from "./quizEntry";
 
-type Phrase = { entry: EntryDraft; headword: string; meaning: string; affinityKeys: string[] };
+type Phrase = {
+  entry: EntryDraft;
+  headword: string;
+  literal: string;
+  usage: string;
+  affinityKeys: string[];
+};
 
-const DIRECTIONS = [
+const COGNATE_PREFIX_LENGTH = 3;
+
+const VARIANTS = [
   {
-    variant: "meaning",
+    variant: "literal",
+    instruction: undefined,
     formatPrompt: ({ headword }: Phrase) => `Que veut dire, mot à mot, « ${headword} » ?`,
-    formatChoice: ({ meaning }: Phrase) => meaning,
+    formatChoice: ({ literal }: Phrase) => literal,
   },
   {
-    variant: "phrase",
-    formatPrompt: ({ meaning }: Phrase) =>
-      `Quelle expression veut dire, mot à mot, « ${meaning} » ?`,
+    variant: "usage",
+    instruction: "Quelle expression a ce sens ?",
+    formatPrompt: ({ usage }: Phrase) => usage,
     formatChoice: ({ headword }: Phrase) => headword,
   },
-];
+] as const;
 
 function createPhrase(entry: EntryDraft): Phrase[] {
-  const meaning = entry.extras?.literalMeaning?.replace(/\.$/, "");
-  if (entry.domain !== PHRASES_DOMAIN || !meaning) {
+  const literal = entry.extras?.literalMeaning?.replace(/\.$/, "");
+  if (entry.domain !== PHRASES_DOMAIN || !literal) {
     return [];
   }
-  const affinityKeys = [meaning, ...listWordStems(meaning)];
-  return [{ entry, headword: getHeadword(entry), meaning, affinityKeys }];
+  const usage = getFirstSenseText(entry, 1);
+  const affinityKeys = [literal, ...listWordStems(`${literal} ${usage}`)];
+  return [{ entry, headword: getHeadword(entry), literal, usage, affinityKeys }];
+}
+
+/** « note bien » gives away « nota bene ». */
+function isTransparent(headword: string, text: string): boolean {
+  const listPrefixes = (words: string): string[] =>
+    listWordStems(words).map((stem) => stem.slice(0, COGNATE_PREFIX_LENGTH));
+  return hasCommonItem(listPrefixes(headword), listPrefixes(text));
 }
 
 export function createPhraseItems(entries: EntryDraft[]): QuizItemDraft[] {
   const phrases = entries.flatMap(createPhrase);
   return phrases.flatMap((phrase) =>
-    DIRECTIONS.flatMap(({ variant, formatPrompt, formatChoice }) => {
-      const { entry } = phrase;
+    VARIANTS.flatMap(({ variant, instruction, formatPrompt, formatChoice }) => {
+      const { entry, headword, literal, usage } = phrase;
       const random = createRandom(`${entry.id}phrases${variant}`);
       const distractors = pickDistractors(
         phrases,
@@ -44,7 +61,7 @@ export function createPhraseItems(entries: EntryDraft[]): QuizItemDraft[] {
           ),
         random
       );
-      if (!distractors) {
+      if (!distractors || isTransparent(headword, phrase[variant])) {
         return [];
       }
       return {
@@ -52,9 +69,11 @@ export function createPhraseItems(entries: EntryDraft[]): QuizItemDraft[] {
         entryId: entry.id,
         variant,
         minLevel: entry.minLevel,
+        instruction,
         prompt: formatPrompt(phrase),
         ...createChoices(formatChoice(phrase), distractors.map(formatChoice), random),
-        explanation: getFirstSenseText(entry, 1),
+        explanation:
+          variant === "literal" ? usage : `Mot à mot, « ${headword} » veut dire « ${literal} ».`,
       };
     })
   );

@@ -5,6 +5,7 @@ import type { Random } from "../../../domain/random";
 import { foldText } from "../../../domain/search/foldText";
 import { pickDistractors } from "../../quiz/createChoices";
 import type { EntryDraft } from "../../types";
+import { suitsQuiz } from "../crudeText";
 import { listTranslations } from "../glosses";
 import {
   createPeerLookup,
@@ -55,7 +56,7 @@ function createQuizWord(entry: EntryDraft): QuizWord[] {
     .replace(/^./, (initial) => initial.toLowerCase());
   const headword = getHeadword(entry);
   const isUsable = gloss.length <= MAX_GLOSS_LENGTH && PLAIN_GLOSS.test(`${headword} ${gloss}`);
-  if (!partOfSpeech || !isUsable) {
+  if (!partOfSpeech || !isUsable || !suitsQuiz(gloss)) {
     return [];
   }
   const { descendants = [], related = [], etymons = [] } = entry.links ?? {};
@@ -76,8 +77,8 @@ function createQuizWord(entry: EntryDraft): QuizWord[] {
       partOfSpeech,
       gloss,
       descendants: descendants
-        .filter((link) => !link.isRestricted)
-        .map(({ entryId }) => parseEntryId(entryId).headword),
+        .map(({ entryId }) => parseEntryId(entryId).headword)
+        .filter(suitsQuiz),
       affinityKeys: [...new Set(affinityKeys)],
     },
   ];

@@ -12,7 +12,8 @@ function createTranslationItems(
   return vocabulary.words.flatMap((word) => {
     const random = createRandom(word.entry.id + type);
     const distractors =
-      !resemblesGloss(word.spelling, word.gloss) && vocabulary.pickUnrelatedWords(word, random);
+      !resemblesGloss(word.spelling, word.gloss) &&
+      vocabulary.pickUnrelatedWords(word, random, ({ gloss, spelling }) => gloss !== spelling);
     if (!distractors) {
       return [];
     }

@@ -3,6 +3,7 @@ import { groupBy } from "../../../domain/collections";
 import { createEntryId } from "../../../domain/entryId";
 import { LATIN_SEARCH_RULES } from "../../../domain/search/latinRules";
 import { getRankLevel } from "../../classical/createWordEntry";
+import { isCrudeText } from "../../classical/crudeText";
 import { createMeaningAliases, formatGloss } from "../../classical/glosses";
 import { formatGrammar } from "../../classical/grammar";
 import type { LatinWord } from "../authoredWords";
@@ -14,12 +15,9 @@ import { parseGloss } from "./parseGloss";
 import type { CollatinusLemma } from "./readCollatinus";
 import type { CorpusToken } from "./readCorpus";
 
-/** The glosses have no usage labels, and word sexual senses in these terms. */
-const RESTRICTED_GLOSS =
-  /prostitu|lupanar|sodomi|pénis|membre viril|parties sexuelles|obscène|érotique|lubrique|(?<!\p{L})(?:cul|pisser)(?!\p{L})/iu;
-
 /** The obscene words whose gloss is a euphemism. */
-const RESTRICTED_HEADWORD = /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo|caco)$/;
+const RESTRICTED_HEADWORD =
+  /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo|caco|verpa|pathicus|glubo)$/;
 
 /** The initials of first names: C, Cn, Sp. */
 const ABBREVIATION = /^[A-Z][^aeiouy]?$/;
@@ -49,7 +47,7 @@ export function createImportedWords(
     const isNoun = partOfSpeech === "noun" || partOfSpeech === "properNoun";
     const senses = glosses.map((gloss) => ({
       textByLevel: { 3: formatGloss(gloss) },
-      isRestricted: RESTRICTED_HEADWORD.test(headword) || RESTRICTED_GLOSS.test(gloss) || undefined,
+      isRestricted: RESTRICTED_HEADWORD.test(headword) || isCrudeText(gloss) || undefined,
     }));
     const rank = index + 1;
     const entry = {
@@ -72,7 +70,7 @@ export function createImportedWords(
       senses,
       extras: { principalParts: formatPrincipalParts(lemma) },
       isRestricted: senses.every((sense) => sense.isRestricted),
-      aliases: createMeaningAliases(glosses.filter((gloss) => !RESTRICTED_GLOSS.test(gloss))),
+      aliases: createMeaningAliases(glosses.filter((gloss) => !isCrudeText(gloss))),
     };
     return [{ entry, lemma, rank }];
   });

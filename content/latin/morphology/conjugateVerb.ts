@@ -74,7 +74,7 @@ function listSyncopatedGroups(perfectStem: string, presentStem: string): Inflect
   const shortStem = perfectStem.replace(/v$/, "");
   if (/[iī]v?$/.test(perfectStem)) {
     const endings = SYNCOPATED_ENDINGS.filter(({ form }) => form.startsWith("s"));
-    const otherStem = perfectStem === shortStem ? `${shortStem}v` : shortStem;
+    const otherStem = perfectStem === shortStem ? `${shortStem}v` : shortStem.replace(/ī$/, "i");
     return [
       attachEndings(shortStem, endings),
       hideForms(attachEndings(otherStem, PERFECT_ENDINGS)),

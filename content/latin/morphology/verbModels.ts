@@ -50,27 +50,23 @@ function createVoloSystem(stem: string, present: string, infinitive: string): Pr
   };
 }
 
+/** The stem vowel is long, except in dō and its compounds. */
+function createFirstConjugation(vowel: "ā" | "a"): InflectionModel {
+  return createModel("1re conjugaison", {
+    ...createBoTenses(vowel),
+    present: `ō ās at ${vowel}mus ${vowel}tis ant`,
+    subjunctive: createPersonRow("", "e"),
+    imperative: `ā ${vowel}te`,
+    infinitive: `${vowel}re`,
+    passiveInfinitive: `${vowel}rī`,
+    participle: ["āns", "ant"],
+    gerundStem: "and",
+  });
+}
+
 export const VERB_MODELS = {
-  amo: createModel("1re conjugaison", {
-    ...createBoTenses("ā"),
-    present: "ō ās at āmus ātis ant",
-    subjunctive: createPersonRow("", "e"),
-    imperative: "ā āte",
-    infinitive: "āre",
-    passiveInfinitive: "ārī",
-    participle: ["āns", "ant"],
-    gerundStem: "and",
-  }),
-  do: createModel("1re conjugaison", {
-    ...createBoTenses("a"),
-    present: "ō ās at amus atis ant",
-    subjunctive: createPersonRow("", "e"),
-    imperative: "ā ate",
-    infinitive: "are",
-    passiveInfinitive: "arī",
-    participle: ["āns", "ant"],
-    gerundStem: "and",
-  }),
+  amo: createFirstConjugation("ā"),
+  do: createFirstConjugation("a"),
   moneo: createModel("2e conjugaison", {
     ...createBoTenses("ē"),
     present: "eō ēs et ēmus ētis ent",
