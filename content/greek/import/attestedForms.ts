@@ -1,6 +1,7 @@
 import { deduplicateBy, groupBy, sumBy } from "../../../domain/collections";
 import type { Inflection } from "../../../domain/form";
 import type { Lemma } from "../morphology/inflectWord";
+import { IRREGULAR_DECLENSIONS } from "../morphology/irregularDeclensions";
 import type { Attestation } from "./indexCorpus";
 import { parsePostag } from "./parsePostag";
 
@@ -36,7 +37,8 @@ export function listAttestedForms(
   attestations: Attestation[]
 ): Inflection[] {
   const generatedMorphs = new Set(generatedForms.map(({ morph }) => morph));
-  const cells = (lemma.morphology?.parts ? [] : listAttestedCells(lemma, attestations)).filter(
+  const hasKnownStems = lemma.morphology?.parts || lemma.headword in IRREGULAR_DECLENSIONS;
+  const cells = (hasKnownStems ? [] : listAttestedCells(lemma, attestations)).filter(
     ({ morph }) => !generatedMorphs.has(morph)
   );
   const knownForms = new Set([

@@ -9,6 +9,7 @@ import { createGreekWord, type GreekWord } from "../words";
 import { INDEXED_WORKS } from "./corpusWorks";
 import { indexCorpus, type LemmaUsage } from "./indexCorpus";
 import { type GlossedLemma, readGlossary } from "./readGlossary";
+import { listRestrictedTranslations } from "./restrictedGlosses";
 
 export const IMPORTED_SOURCES: SourceName[] = [
   "wiktionnaire-greek",
@@ -26,22 +27,6 @@ export type GreekSources = {
 
 const MAX_DESCENDANT_COUNT = 8;
 
-/** The glosses have no usage labels, and word sexual and crude senses in these terms. */
-const RESTRICTED_TRANSLATION =
-  /prostitu|sodom|pénis|phallus|sexuel|membre viril|obscène|lubri[cq]|masturb|coït|copul(?:er|ation)|forniq|fornic|pédérast|bordel|érection|érotique|proxén|encul|godemich|fellat|(?<!\p{L})(?:cul|con|pute|putain|bite|couilles?|chier|pisser|merde|baiseur|branler)(?!\p{L})/iu;
-
-/** The obscene words whose gloss is a euphemism or has an innocent reading. */
-const RESTRICTED_HEADWORDS = [
-  "βινέω",
-  "κίναιδος",
-  "κύσθος",
-  "λαικάζω",
-  "πέος",
-  "πόσθη",
-  "στύω",
-  "ψωλή",
-];
-
 export function readGreekSources(sourcesDirectory: string): GreekSources {
   return {
     glossary: readGlossary(sourcesDirectory),
@@ -55,9 +40,8 @@ function createImportedWord(
   corpusRank: number | undefined,
   descendants: string[]
 ): GreekWord {
-  const restrictedTexts = translations.filter((text) => RESTRICTED_TRANSLATION.test(text));
-  const isRestricted =
-    restrictedTexts.length === translations.length || RESTRICTED_HEADWORDS.includes(lemma.headword);
+  const restrictedTexts = listRestrictedTranslations(lemma.headword, translations);
+  const isRestricted = restrictedTexts.length === translations.length;
   const hiddenTexts = isRestricted ? [] : restrictedTexts;
   const word = createGreekWord({
     ...lemma,

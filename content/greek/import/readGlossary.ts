@@ -4,7 +4,7 @@ import { createKeySchema } from "../../authored/fields";
 import { type Gender, PART_OF_SPEECH_NAMES } from "../../classical/grammar";
 import { readJsonFile } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
-import type { Lemma } from "../morphology/inflectWord";
+import { inflectWord, type Lemma } from "../morphology/inflectWord";
 import { parseGloss } from "./parseGloss";
 
 export type GlossedLemma = Lemma & { translations: string[] };
@@ -40,11 +40,18 @@ function convertRecord({ hw, pos, g, fr }: z.infer<typeof glossedRecordSchema>):
   const parts = otherParts.filter((part) =>
     isNoun ? !/^(?:ὁ|ἡ|τό|οἱ|αἱ|τά)(?:\/|$)/.test(part) : part !== hw
   );
-  return {
+  const lemma: Lemma = {
     headword: hw,
     partOfSpeech: isNoun && hw !== hw.toLowerCase() ? "properNoun" : pos,
     gender: isNoun ? GENDERS_BY_ARTICLE[otherParts.at(-1) ?? ""] : undefined,
-    principalParts: (firstPart === hw && parts.join(", ")) || undefined,
+  };
+  // The source cites many neuters in -ος with their uncontracted Ionic genitive.
+  const principalParts = parts.join(", ").replace(/εος$/, hw.endsWith("ος") ? "ους" : "$&");
+  // Forms that fit no declension are often misspelt, so they are not shown.
+  const isDeclinable = firstPart === hw && inflectWord({ ...lemma, principalParts }).length > 0;
+  return {
+    ...lemma,
+    principalParts: isDeclinable ? principalParts : undefined,
     translations: parseGloss(fr),
   };
 }

@@ -6,7 +6,7 @@ export const ROUGH_BREATHING = "\u0314";
 
 const ACCENT = /[\u0301\u0342]/;
 /** The vowel or diphthong of a syllable, with its diacritics. */
-export const NUCLEUS = /(?:(?:[αεου]ι|[αεηο]υ)(?!\p{M}*\u0308)|[αεηιουω])\p{M}*/giu;
+export const NUCLEUS = /(?:(?:[αεουΑΕΟΥ]ι|[αεηοΑΕΗΟ]υ)(?!\p{M}*\u0308)|[αεηιουωΑΕΗΙΟΥΩ])\p{M}*/gu;
 const SHORT_NUCLEUS = /^[αειουΑΕΙΟΥ][\u0301\u0308\u0313\u0314]*$/;
 
 export function listNuclei(word: string): string[] {

@@ -11,11 +11,26 @@ export const CASE_TAGS = (["singular", "plural"] as const).flatMap((number) =>
   CASES.map((caseName) => [caseName, number] as const)
 );
 
+/** Hundreds of thousands of forms share a few hundred rows and morphs. */
+const cellsByRow = new Map<string, Cell[]>();
+const morphsByTags = new Map<string, string>();
+
 /** Parses cells separated by spaces. `/` separates variants, `(ν)` is movable and `-` is no form. */
 export function parseCells(row: string): Cell[] {
-  return parseSpelling(row)
-    .split(" ")
-    .map((cell) => (cell === "-" ? [] : cell.replace(/([^/]*)\(ν\)/g, "$1/$1ν").split("/")));
+  const cells =
+    cellsByRow.get(row) ??
+    parseSpelling(row)
+      .split(" ")
+      .map((cell) => (cell === "-" ? [] : cell.replace(/([^/]*)\(ν\)/g, "$1/$1ν").split("/")));
+  cellsByRow.set(row, cells);
+  return cells;
+}
+
+function getMorph(tags: MorphTag[]): string {
+  const key = tags.join();
+  const morph = morphsByTags.get(key) ?? formatMorph(tags);
+  morphsByTags.set(key, morph);
+  return morph;
 }
 
 /** Labels the cell at each index with `rowTags` and the `cellTags` at that index. */
@@ -25,7 +40,7 @@ export function labelCells(
   rowTags: MorphTag[]
 ): Inflection[] {
   return cells.flatMap((cell, index) => {
-    const morph = formatMorph([...rowTags, ...(cellTags[index] ?? [])]);
+    const morph = getMorph([...rowTags, ...(cellTags[index] ?? [])]);
     return cell.map((spelling) => ({ form: formatSpelling(spelling), morph }));
   });
 }

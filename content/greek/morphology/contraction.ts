@@ -39,8 +39,9 @@ export function contractEndings(endings: EndingTable, type: ContractionType): En
   return Object.fromEntries(
     Object.entries(endings).map(([rowName, row]) => {
       const hasLongOptative = row === THEMATIC_ACTIVE.optative && type !== "partialEpsilon";
-      const cells = parseCells(hasLongOptative ? CONTRACT_OPTATIVE : row).map((cell) =>
-        cell.map((ending) => contractEnding(ending, type, rowName === "participle"))
+      // A contracted ε takes no movable ν.
+      const cells = parseCells(hasLongOptative ? CONTRACT_OPTATIVE : row.replace("ε(ν)", "ε")).map(
+        (cell) => cell.map((ending) => contractEnding(ending, type, rowName === "participle"))
       );
       return [rowName, cells.map((cell) => [...new Set(cell)].join("/") || "-").join(" ")];
     })

@@ -56,9 +56,12 @@ function inflectUnmarkedLemma(lemma: Lemma): Inflection[] {
     headword in IRREGULAR_DECLENSIONS ||
     SHORT_VOWEL_SUFFIX.test(headword) ||
     parts.some((part) => !/ας?$/.test(part) && dependsOnVowelLength(part));
+  // The α of an ending is short after a stem of one syllable (ῥῖνα) and in a vocative in -τα.
+  const hasLongAlphaEndings = listNuclei(parseSpelling(headword)).length > 1;
   return forms.map(({ form, morph }) => {
-    const keepsHeadwordAccent = parts.includes(form) || form === `${headword}ν`;
-    const isCertain = isLengthKnown || keepsHeadwordAccent || !dependsOnVowelLength(form);
+    const hasLongEnding = hasLongAlphaEndings && /(?:(?<!τ)α|α[νς])$/.test(form);
+    const isCertain =
+      isLengthKnown || hasLongEnding || parts.includes(form) || !dependsOnVowelLength(form);
     return { form, morph: isCertain ? morph : "" };
   });
 }

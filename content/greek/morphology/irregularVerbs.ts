@@ -199,3 +199,14 @@ export const IRREGULAR_AORISTS: IrregularParts = {
     },
   }),
 };
+
+export const IRREGULAR_PERFECTS: IrregularParts = {
+  ἕστηκα: createSystems("perfect", "ἑστ εἱστ", {
+    active: {
+      indicative: "ηκα ηκας ηκε(ν) αμεν/ηκαμεν ατε/ηκατε ᾶσι(ν)/ηκα_σι(ν)",
+      past: "ηκειν/ηκη ηκεις/ηκης ηκει ηκεμεν ηκετε ηκεσαν",
+      infinitive: "άναι/ηκέναι",
+      participle: prefixRow("ηκ", PERFECT_ACTIVE.participle),
+    },
+  }),
+};

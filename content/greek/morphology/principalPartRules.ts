@@ -2,6 +2,7 @@ import { contractEndings, type ContractionType } from "./contraction";
 import {
   IRREGULAR_AORISTS,
   IRREGULAR_FUTURES,
+  IRREGULAR_PERFECTS,
   IRREGULAR_PRESENTS,
   type IrregularParts,
 } from "./irregularVerbs";
@@ -49,7 +50,10 @@ export const PRESENT_RULES: PartRules = {
   conjugations: [
     createContractPresent("(?<=^ζ|(?:συ|δια|ανα)ζ|(?<!ω\u0313)χρ|διψ|πειν|^κν|^σμ|^ψ)α", "eta"),
     createContractPresent("α", "alpha"),
-    createContractPresent("(?<=^[^αεηιουω]+|πλ|πν|[^α]ρρ|(?:δια|κατα|παρα)ρρ)ε", "partialEpsilon"),
+    createContractPresent(
+      "(?<=^[^αεηιουω]+|πλ|(?<!υ|ει)πν|[^α]ρρ|(?:δια|κατα|παρα)ρρ)ε",
+      "partialEpsilon"
+    ),
     createContractPresent("ε", "epsilon"),
     createContractPresent("ο", "omicron"),
     { active: [/ω$/, endings.THEMATIC_ACTIVE], middle: [/ομαι$/, endings.THEMATIC_MIDDLE] },
@@ -101,6 +105,7 @@ const AORIST_RULES: PartRules = {
 
 const PERFECT_RULES: PartRules = {
   tense: "perfect",
+  irregularParts: IRREGULAR_PERFECTS,
   activeVoice: "active",
   middleVoice: "mediopassive",
   conjugations: [

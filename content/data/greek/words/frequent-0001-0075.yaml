@@ -38,6 +38,7 @@
   related: [μέν, οὐδέ, δή]
 - headword: εἰμί
   rank: 4
+  minLevel: 4
   partOfSpeech: verb
   morphology: { parts: "εἰμί, ἔσομαι", variants: [ἔστ’, ἔσθ’] }
   child: Être, comme dans « je suis content ».
@@ -312,6 +313,7 @@
   related: [σός, ὑμέτερος]
 - headword: γίγνομαι
   rank: 25
+  minLevel: 4
   partOfSpeech: verb
   morphology: { parts: "γίγνομαι, γενήσομαι, ἐγενόμην, γέγονα, γεγένημαι", variants: [γίνομαι, γίνεται, γίνονται, γίνεσθαι] }
   child: Devenir, comme la chenille devient papillon.
@@ -879,6 +881,7 @@
   related: [οὐδείς, ἅμα, πρῶτος]
 - headword: ἕτερος
   rank: 63
+  minLevel: 4
   partOfSpeech: adjective
   morphology: ἕτερος, ἑτέρα, ἕτερον
   child: L'autre, quand il y en a deux, comme l'autre main.
@@ -967,6 +970,7 @@
   related: [ὡς, οὕτως]
 - headword: δοκέω
   rank: 69
+  minLevel: 4
   partOfSpeech: verb
   morphology: δοκέω, δόξω, ἔδοξα, -, δέδογμαι
   child: Sembler, avoir l'air.

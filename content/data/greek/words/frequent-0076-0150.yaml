@@ -51,6 +51,7 @@
   related: [ὡς, οὕτως]
 - headword: κύριος
   rank: 79
+  minLevel: 4
   partOfSpeech: noun
   gender: masculine
   morphology: κύ_ριος, κυ_ρίου
@@ -176,6 +177,7 @@
   related: [γάρ, οὖν]
 - headword: ἔρχομαι
   rank: 87
+  minLevel: 4
   partOfSpeech: verb
   morphology: { parts: "ἔρχομαι, ἐλεύσομαι, ἦλθον, ἐλήλυθα", forms: { imperative aorist active second singular: ἐλθέ } }
   child: Venir ou aller quelque part.
@@ -350,6 +352,7 @@
   related: [πᾶς, καθόλου, μέρος]
 - headword: χράομαι
   rank: 97
+  minLevel: 4
   partOfSpeech: verb
   morphology: { parts: "χράομαι, χρήσομαι, ἐχρησάμην, -, κέχρημαι", corpusLemma: χράω, variants: [χράω] }
   child: Se servir d'une chose, comme d'un outil.
@@ -416,6 +419,7 @@
   related: [δή, νῦν, ἔτι]
 - headword: βούλομαι
   rank: 101
+  minLevel: 4
   partOfSpeech: verb
   morphology: βούλομαι, βουλήσομαι, -, -, βεβούλημαι, ἐβουλήθην
   child: Vouloir, avoir envie de faire quelque chose.
@@ -499,6 +503,7 @@
   related: [θυγάτηρ, παῖς, πατήρ]
 - headword: μέρος
   rank: 106
+  minLevel: 4
   partOfSpeech: noun
   gender: neuter
   morphology: μέρος, μέρους
@@ -848,6 +853,7 @@
   related: [μέν, μέντοι]
 - headword: πρᾶγμα
   rank: 128
+  minLevel: 4
   partOfSpeech: noun
   gender: neuter
   morphology: πρᾶγμα, πρά_γματος
@@ -901,7 +907,7 @@
 - headword: ἔοικα
   rank: 131
   partOfSpeech: verb
-  morphology: ἔοικα
+  morphology: { parts: ἔοικα, variants: [εἰκώς, εἰκός] }
   child: Ressembler à quelqu'un, avoir l'air.
   senses:
     - text: sembler, avoir l'air
@@ -919,6 +925,7 @@
   related: [εἰκών, εἰκός, δοκέω]
 - headword: μέσος
   rank: 132
+  minLevel: 4
   partOfSpeech: adjective
   morphology: μέσος, μέση, μέσον
   child: Qui est au milieu, comme le nez dans la figure.
@@ -966,6 +973,7 @@
   related: [ὅτε, ποτέ, νῦν]
 - headword: τρόπος
   rank: 135
+  minLevel: 4
   partOfSpeech: noun
   gender: masculine
   morphology: τρόπος, τρόπου
@@ -1076,6 +1084,7 @@
   related: [ὅσος, τοιοῦτος]
 - headword: ὀλίγος
   rank: 142
+  minLevel: 4
   partOfSpeech: adjective
   morphology: { parts: "ὀλίγος, ὀλίγη, ὀλίγον", superlative: ὀλίγιστος }
   child: "En petit nombre : il n'y en a pas beaucoup."
@@ -1288,6 +1297,7 @@
   related: [ἡμέρα, θνητός]
 - headword: εἶμι
   rank: 151
+  minLevel: 4
   partOfSpeech: verb
   morphology: εἶμι
   child: Aller quelque part, bientôt.
@@ -1356,6 +1366,7 @@
 - headword: μήν
   homograph: 2
   rank: 400
+  minLevel: 4
   partOfSpeech: noun
   gender: masculine
   morphology: μήν, μηνός
@@ -1373,6 +1384,7 @@
 - headword: δέω
   homograph: 2
   rank: 600
+  minLevel: 4
   partOfSpeech: verb
   morphology: { parts: "δέω, δήσω, ἔδησα, δέδεκα, δέδεμαι, ἐδέθην", isFullyContracted: true }
   child: Attacher avec une corde.

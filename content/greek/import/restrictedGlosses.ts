@@ -1,0 +1,22 @@
+/** The glosses have no usage labels, and word sexual and crude senses in these terms. */
+const RESTRICTED_TRANSLATION =
+  /prostitu|sodom|pénis|phallus|sexuel|membre viril|obscène|lubri[cq]|masturb|coït|copul(?:er|ation)|forniq|fornic|pédérast|bordel|érection|érotique|proxén|encul|godemich|fellat|(?<!\p{L})(?:cul|con|pute|putain|bite|couilles?|chier|pisser|merde|baiseur|branler)(?!\p{L})/iu;
+
+/** Neutral as the first translation of a word, and slang as a later one: « figue, vulve ». */
+const ANATOMICAL_TRANSLATION = /vulve|vagin|parties génitales/i;
+
+/** The crude words whose gloss is a euphemism or has an innocent reading. */
+const RESTRICTED_HEADWORD =
+  /^(?:παιδεραστ|π[οό]ρν|λ[αά]γν|κ[ιί]να[ιί]δ)|^(?:βδέω|βινέω|ἐρώμενος|κακκάω|κύσθος|λαικάζω|ὀργασμός|πέος|πέρδομαι|πόσθη|στύω|ψωλή)$/;
+
+export function listRestrictedTranslations(headword: string, translations: string[]): string[] {
+  const isAnatomicalTerm = translations
+    .slice(0, 1)
+    .some((text) => ANATOMICAL_TRANSLATION.test(text));
+  return translations.filter(
+    (text) =>
+      RESTRICTED_HEADWORD.test(headword) ||
+      RESTRICTED_TRANSLATION.test(text) ||
+      (!isAnatomicalTerm && ANATOMICAL_TRANSLATION.test(text))
+  );
+}
