@@ -2,52 +2,66 @@ import { deflateRawSync } from "node:zlib";
 
 /** The size of the DEFLATE window. */
 const DICTIONARY_BYTES = 32 * 1024;
-const MAX_SAMPLE_COUNT = 8000;
+const MAX_SAMPLE_COUNT = 6000;
 const MAX_SAMPLE_LENGTH = 600;
-const MAX_FRAGMENT_TOKENS = 6;
-/** The approximate cost of a back-reference. A shorter fragment saves nothing. */
-const REFERENCE_BYTES = 3;
+const SEGMENT_LENGTH = 160;
+/** The length of the substrings by which a segment is scored: a typical match. */
+const GRAM_LENGTH = 8;
 
-function countFragments(samples: string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const sample of samples) {
-    const tokens = sample.slice(0, MAX_SAMPLE_LENGTH).match(/\P{L}*\p{L}*/gu) ?? [];
-    tokens.forEach((_, start) => {
-      let fragment = "";
-      for (const token of tokens.slice(start, start + MAX_FRAGMENT_TOKENS)) {
-        fragment += token;
-        counts.set(fragment, (counts.get(fragment) ?? 0) + 1);
-      }
-    });
-  }
-  return counts;
+function listGrams(text: string): string[] {
+  return Array.from({ length: text.length - GRAM_LENGTH + 1 }, (_, index) =>
+    text.slice(index, index + GRAM_LENGTH)
+  );
 }
 
-/** Builds a preset dictionary from the word sequences that save the most bytes across `bodies`. */
+/** Slides a window over `text`, and returns the one whose grams have the highest total count. */
+function findBestSegment(
+  text: string,
+  counts: Map<string, number>
+): { text: string; score: number } {
+  const windowSize = SEGMENT_LENGTH - GRAM_LENGTH + 1;
+  const gramCounts = listGrams(text).map((gram) => counts.get(gram) ?? 0);
+  let best = { text: "", score: 0 };
+  let score = 0;
+  gramCounts.forEach((count, index) => {
+    score += count - (gramCounts[index - windowSize] ?? 0);
+    if (score > best.score) {
+      best = { text: text.slice(Math.max(0, index - windowSize + 1), index + GRAM_LENGTH), score };
+    }
+  });
+  return best;
+}
+
+/**
+ * Builds a preset dictionary with the COVER method: each part of a sample of `bodies` gives the
+ * segment that holds the most frequent substrings that no earlier segment holds.
+ */
 export function createPresetDictionary(bodies: readonly unknown[]): Buffer {
   const stride = Math.ceil(bodies.length / MAX_SAMPLE_COUNT);
-  const samples = bodies
+  const sample = bodies
     .filter((_, index) => index % stride === 0)
-    .map((body) => JSON.stringify(body));
-  const fragments = [...countFragments(samples)]
-    .map(([fragment, count]) => ({
-      fragment,
-      savedBytes: (count - 1) * (fragment.length - REFERENCE_BYTES),
-    }))
-    .filter(({ savedBytes }) => savedBytes > 0)
-    .sort((left, right) => right.savedBytes - left.savedBytes);
+    .map((body) => JSON.stringify(body).slice(0, MAX_SAMPLE_LENGTH))
+    .join("");
+  const counts = new Map<string, number>();
+  for (const gram of listGrams(sample)) {
+    counts.set(gram, (counts.get(gram) ?? 0) + 1);
+  }
 
-  // Near matches encode in fewer bits, so the best fragments go last.
-  let dictionary = "";
-  for (const { fragment } of fragments) {
-    if (dictionary.length >= DICTIONARY_BYTES) {
-      break;
-    }
-    if (!dictionary.includes(fragment)) {
-      dictionary = fragment + dictionary;
+  const partLength = Math.max(
+    SEGMENT_LENGTH,
+    Math.ceil((sample.length * SEGMENT_LENGTH) / DICTIONARY_BYTES)
+  );
+  const segments = [];
+  for (let start = 0; start < sample.length; start += partLength) {
+    const segment = findBestSegment(sample.slice(start, start + partLength), counts);
+    segments.push(segment);
+    for (const gram of listGrams(segment.text)) {
+      counts.delete(gram);
     }
   }
-  return Buffer.from(dictionary).subarray(-DICTIONARY_BYTES);
+  // Near matches encode in fewer bits, so the best segments go last.
+  segments.sort((left, right) => left.score - right.score);
+  return Buffer.from(segments.map(({ text }) => text).join("")).subarray(-DICTIONARY_BYTES);
 }
 
 export function deflateBody(body: unknown, dictionary: Buffer): Buffer {
