@@ -38,6 +38,14 @@ const WORD_CLASS_PATTERNS = [
 /** A part of speech coarse enough for all sources to agree on. */
 export type WordClass = (typeof WORD_CLASS_PATTERNS)[number][0] | "other";
 
+/** The full dataset asks millions of times about a hundred distinct strings. */
+const wordClassByGrammar = new Map<string, WordClass>();
+
 export function getWordClass(grammar: string): WordClass {
-  return WORD_CLASS_PATTERNS.find(([, pattern]) => pattern.test(grammar))?.[0] ?? "other";
+  let wordClass = wordClassByGrammar.get(grammar);
+  if (!wordClass) {
+    wordClass = WORD_CLASS_PATTERNS.find(([, pattern]) => pattern.test(grammar))?.[0] ?? "other";
+    wordClassByGrammar.set(grammar, wordClass);
+  }
+  return wordClass;
 }

@@ -1,25 +1,7 @@
-import { foldText } from "../../../domain/search/foldText";
-
-const STEM_LENGTH = 5;
-const STOP_STEMS = new Set(
-  "dans pour avec sans quelq chose perso autre etre fait faire plus tres dont cette leur celui celle souve gener".split(
-    " "
-  )
-);
+import { calculateSimilarity, listStems } from "./similarity";
 
 /** Breaks near ties: both lists put the most common sense first. */
 const ORDER_WEIGHT = 0.15;
-
-function listStems(text: string): Set<string> {
-  const words = foldText(text).match(/\p{L}{4,}/gu) ?? [];
-  const stems = words.map((word) => word.replace(/[sx]$/, "").slice(0, STEM_LENGTH));
-  return new Set(stems.filter((stem) => !STOP_STEMS.has(stem) && !STOP_STEMS.has(`${stem}s`)));
-}
-
-function calculateSimilarity(left: Set<string>, right: Set<string>): number {
-  const sharedCount = [...left].filter((stem) => right.has(stem)).length;
-  return sharedCount === 0 ? 0 : sharedCount / Math.sqrt(left.size * right.size);
-}
 
 /**
  * Returns, by index of `definitions`, the simplified text that rewords it. A simplified text that

@@ -2,27 +2,40 @@ import { applyReplacements, type Replacement } from "../../../domain/replacement
 import { applyFrenchTypography, capitalizeText } from "../../typography";
 
 const MARKUP_REPLACEMENTS: Replacement[] = [
-  [/\s*#\*.*/s, ""],
+  [/#\*.*/s, ""],
+  [/#[\da-f]{6}\b/gi, ""],
   [/\^\((?:i?ème|e)\)/g, "ᵉ"],
   [/\^\((?:i?ère|re)\)/g, "ʳᵉ"],
   [/\^\(([-+−\d.,/a-z]{1,6})\)/g, "^$1"],
-  [/\s*\^\((?:[^()]|\([^()]*\))*\)?/g, ""],
-  [/\s*#[\da-f]{6}\b/gi, ""],
-  [/\s*—?\s*\(?https?:\S+/g, ""],
-  [/\{\{.*?\}\}|<\/?[a-z]+(?: [^<>]*)?>|\[\[|\]\]|\}\}|'{2,}|\*{2,}|(?:Modèle|Catégorie):\S+/g, ""],
-  [/\\Prononciation \?\\(?:masculin|féminin)?/g, ""],
-  [/\s*\(?r[ée]férence (?:nécessaire|souhaitée)\)?(?: \(résoudre le problème\))?/gi, ""],
-  [/\s*\((?:[^()]* à (?:préciser|vérifier|compléter)|Ajouter)\)/g, ""],
+  [/\^\((?:[^()]|\([^()]*\))*\)?/g, ""],
+  [/—? ?\(?https?:\S+/g, ""],
+  [/\{\{.*?\}\}|<\/?[a-z]+(?: [^<>]*)?>|\[\[|\]\]|\}\}|'{2,}|\*{2,}/g, ""],
+  [/(?:Modèle|Catégorie):\S+/g, ""],
+  [/^\S*\\[^\\]+\\(?:masculin|féminin|pluriel)*|\\Prononciation \?\\/g, ""],
+  [/\(?référence (?:nécessaire|souhaitée)\)?(?: \(résoudre le problème\))?/gi, ""],
+  [/\((?:[^()]* à (?:préciser|vérifier|compléter)|Ajouter)\)/g, ""],
   [/Définition manquante ou à compléter[.…]*/gi, ""],
   [/Étymologie manquante ou incomplète\.?(?: Si vous la connaissez.*?ici\.?)?/g, ""],
-  [/[\s—]*Voir la note sur les accords grammaticaux[^.]*\.?/g, ""],
-  [/\s*\(→[^()]*\)|\s*\(\s*\)/g, ""],
-  [/ +([,)]|\.(?!\p{L}))/gu, "$1"],
-  [/(?<!\.)\.\.(?!\.)/g, "."],
+  [/—? ?Voir la note sur les accords grammaticaux[^.]*\.?/g, ""],
+  [/\((?:→[^()]*|\s*)\)/g, ""],
 ];
 
+/** Matches wherever one of MARKUP_REPLACEMENTS could. Most texts are spared them all. */
+const MARKUP_HINT =
+  /[#^{}<[\]*\\→]|''|:\S|\(\s*\)|férence|manquante|à (?:pré|vér|com)|Ajouter|la note/;
+
+const SPACING_REPLACEMENTS: Replacement[] = [
+  [/\s+(?=[,)]|\.(?![a-z]))|(?<=[^.]\.)\.(?!\.)/g, ""],
+  // The extraction glues these words to the previous one: « Motdérivé de ».
+  [/(?:[dD]érivé|[cC]omposé)(?<=(?:[a-z]{3}|[,.])(?:[dD]érivé|[cC]omposé))(?=e? d)/g, " $&"],
+];
+
+/** A definition that quotes a work, which may be in copyright. */
+const INLINE_CITATION = /— \(.*\d{4}/;
+
 /** What remains at the start of a text once the source has taken its labels out. */
-const LEADING_RESIDUE = /^(?:[\s,;:.*—–-]|(?:ou|et|pluriel|réfléchi|puis) (?=[\p{Lu}(,]|ou ))+/u;
+const LEADING_RESIDUE =
+  /^(?:[\s,;:.*&{}’—–-]|(?:ou|et|pluriel|réfléchi|puis) (?=[\p{Lu}(,]|ou ))+/u;
 
 const INFLECTED_FORM = new RegExp(
   "^(?:ancienne forme de \\S+ |(?:un des|ancien|autre|variante du) )?" +
@@ -36,14 +49,16 @@ const SPELLING_VARIANT =
 
 /** Removes the wiki markup, colour codes and maintenance notices of a Wiktionnaire text. */
 export function cleanSourceText(text: string): string {
-  return applyFrenchTypography(
-    applyReplacements(text, MARKUP_REPLACEMENTS).replace(LEADING_RESIDUE, "")
+  const plainText = MARKUP_HINT.test(text) ? applyReplacements(text, MARKUP_REPLACEMENTS) : text;
+  return applyFrenchTypography(applyReplacements(plainText, SPACING_REPLACEMENTS)).replace(
+    LEADING_RESIDUE,
+    ""
   );
 }
 
 export function formatSentence(text: string): string {
   const sentence = /^\p{Script=Latin}/u.test(text) ? capitalizeText(text) : text;
-  return sentence.replace(/[\s,;:—–(]+$/, "").replace(/(?<![.!?…][\s»)]*)$/, ".");
+  return /[.!?…][\s»)]*$/.test(sentence) ? sentence : sentence.replace(/[\s,;:—–(]*$/, ".");
 }
 
 /** Ends a text that its source cut at its last whole sentence, else at its last whole clause. */
@@ -57,10 +72,13 @@ export function closeTruncatedText(text: string): string {
 export function cleanDefinition(rawText: string): string | undefined {
   const text = cleanSourceText(rawText)
     .replace(/^→ voir/i, "Voir")
-    .replace(/\s*→ ?voir.*/i, "")
-    .replace(/^Forme pronominale d(?:e |u verbe |’)[\p{L}’-]+[\s,;:.]*/iu, "");
+    .replace(/→ ?voir.*/i, "")
+    .replace(/^Forme pronominale d(?:e |u verbe |’)[\p{L}’-]+[\s,;:.]*/iu, "")
+    .trimEnd();
   const hasContent = /[\p{L}\d]/u.test(text.replace(/^(?:\([^()]{0,30}\)\s*)+/, ""));
-  return hasContent && !INFLECTED_FORM.test(text) ? formatSentence(text) : undefined;
+  return hasContent && !INFLECTED_FORM.test(text) && !INLINE_CITATION.test(text)
+    ? formatSentence(text)
+    : undefined;
 }
 
 /** Returns the word of which `definition` describes another spelling. */

@@ -9,7 +9,7 @@ export type ContentFilter = {
   isCrudeText: (text: string) => boolean;
   /** The sense is sexual or insulting, and not only slang or pejorative. */
   isCrudeSense: (sense: ImportedSense) => boolean;
-  isRestrictedSense: (sense: ImportedSense) => boolean;
+
   /** The main sense of the word stays visible whatever the signals say: « vagin », « nazi ». */
   isAllowedWord: (headword: string) => boolean;
   /** The word is hidden even where one of its senses is harmless. */
@@ -22,18 +22,30 @@ const INFORMAL_LABEL = /argot|^populaire|péjoratif|verlan|très familier|mépri
 const FIGURATIVE_LABEL = /familier|figuré|euphémisme|plaisanterie|analogie|ironique|métonymie/i;
 const SCIENTIFIC_LABEL = /anatomie|médecine|logie$|botanique|chirurgie|génétique|élevage/i;
 
+const COMPOUND_WORD = /\p{L}+(?:-\p{L}+)+/gu;
+
+/** Its derivatives have left its sense behind: culotte, culasse, reculer. */
+const HARMLESS_BASE = "cul";
+
 const INTIMATE_TERMS =
-  "sexes?|pénis|phallus|vulves?|vagins?|clitoris|testicules?|anus|seins|fesses|sperme|érection|" +
-  "(?:organes?|parties|appareil) (?:sexuel|génita|intime)\\p{L}*";
-const INTIMATE_TERM = new RegExp(`(?<!\\p{L})(?:${INTIMATE_TERMS}|sexuel\\p{L}*)(?!\\p{L})`, "iu");
+  "sexe(?<!(?:de|du|même|autre) sexe)|pénis|phallus|vulves?|vagins?|clitoris|testicules?|anus|seins|fesses|sperme|" +
+  "(?:organes?|parties|appareil) (?:sexuel|génita|intime)[a-z]*";
+const INTIMATE_TERM = new RegExp(`\\b(?:${INTIMATE_TERMS}|sexuel[a-z]*)\\b`, "i");
 /** A nickname is defined by the organ alone: « Sexe de la femme. » */
 const INTIMATE_GLOSS = new RegExp(
-  `(?:^|[,;:)] )(?:(?:le|la|les|un|une|petits?|gros|grand) |l’)*(?:${INTIMATE_TERMS})(?!\\p{L})`,
-  "iu"
+  `(?:^|[,;:)] )(?:(?:le|la|les|un|une|petits?|gros|grand) |l’)*(?:${INTIMATE_TERMS})\\b`,
+  "i"
 );
 
 export function hasIntimateTerm(text: string): boolean {
   return INTIMATE_TERM.test(text);
+}
+
+/** An unlabelled or figurative sense that follows a crude one usually extends it. */
+export function extendsPreviousSense({ labels }: ImportedSense): boolean {
+  return (
+    labels.length === 0 || hasLabel(labels, FIGURATIVE_LABEL) || labels.includes("par extension")
+  );
 }
 
 export function hasRestrictedLabel(labels: readonly string[]): boolean {
@@ -44,33 +56,31 @@ function hasLabel(labels: readonly string[], pattern: RegExp): boolean {
   return labels.some((label) => pattern.test(label));
 }
 
-/** A keyword matches whole words, and its `*` stands for any ending. */
-function createKeywordPattern(keywords: ReadonlySet<string>): RegExp {
-  const alternatives = Array.from(keywords, (keyword) =>
+/** A keyword matches whole words and their plural, and its `*` stands for any ending. */
+function createKeywordPattern(keywords: string[]): RegExp {
+  const alternatives = keywords.map((keyword) =>
     keyword.replace(/[^\p{L}’ *-]/gu, "").replaceAll("*", "[a-zà-ÿœ]*")
   );
-  return new RegExp(`(?:^|[^a-zà-ÿœ])(?=[a-zà-ÿœ])(?:${alternatives.join("|")})(?![a-zà-ÿœ])`);
+  return new RegExp(`(?:^|[^a-zà-ÿœ])(?=[a-zà-ÿœ]{2})(?:${alternatives.join("|")})s?(?![a-zà-ÿœ])`);
 }
 
 export function createContentFilter(getWordList: WordListGetter): ContentFilter {
   const allowedWords = getWordList("allowedWords");
-  const ambiguousWords = getWordList("restrictedHeadwords");
-  const blockedForms = new Set(
-    [...getWordList("restrictedWords")].flatMap((word) => [word, `${word}s`])
-  );
-  const keywordPattern = createKeywordPattern(getWordList("restrictedKeywords"));
-
-  function isBlockedToken(token: string): boolean {
-    const hasBlockedPart =
-      blockedForms.has(token) ||
-      (token.includes("-") && token.split("-").some((part) => blockedForms.has(part)));
-    return hasBlockedPart && !allowedWords.has(token);
-  }
+  const blockedHeadwords = getWordList("restrictedHeadwords");
+  const blockedWords = getWordList("restrictedWords");
+  const keywordPattern = createKeywordPattern([
+    ...blockedWords,
+    ...getWordList("restrictedKeywords"),
+  ]);
 
   function isCrudeText(text: string): boolean {
+    // The pattern reads a hyphen as a word boundary, which would flag « cul-de-sac ».
     const lowercaseText = text.toLowerCase();
     return (
-      keywordPattern.test(lowercaseText) || lowercaseText.split(/[^a-zà-ÿœ-]+/).some(isBlockedToken)
+      keywordPattern.test(lowercaseText) &&
+      keywordPattern.test(
+        lowercaseText.replace(COMPOUND_WORD, (word) => (allowedWords.has(word) ? "" : word))
+      )
     );
   }
 
@@ -86,27 +96,24 @@ export function createContentFilter(getWordList: WordListGetter): ContentFilter 
     );
   }
 
-  function isRestrictedSense(sense: ImportedSense): boolean {
-    return hasLabel(sense.labels, INFORMAL_LABEL) || isCrudeSense(sense);
-  }
-
-  function isRestrictedWord(headword: string, { senses: [sense], etymology }: Section): boolean {
+  function isRestrictedWord(headword: string, { senses: [sense], rawEtymology }: Section): boolean {
     if (allowedWords.has(headword)) {
       return false;
     }
+    const base = findBaseWord(rawEtymology) ?? "";
     return (
       isCrudeText(headword) ||
-      ambiguousWords.has(headword) ||
-      ambiguousWords.has(findStandardSpelling(sense?.text ?? "") ?? "") ||
-      blockedForms.has(findBaseWord(etymology) ?? "") ||
-      hasLabel(sense?.labels ?? [], CRUDE_LABEL)
+      blockedHeadwords.has(headword) ||
+      blockedHeadwords.has(findStandardSpelling(sense?.text ?? "") ?? "") ||
+      (base !== HARMLESS_BASE && blockedWords.has(base)) ||
+      (sense !== undefined && isCrudeSense(sense))
     );
   }
 
   return {
     isCrudeText,
     isCrudeSense,
-    isRestrictedSense,
+
     isRestrictedWord,
     isAllowedWord: (headword) => allowedWords.has(headword),
   };

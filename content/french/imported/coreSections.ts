@@ -1,8 +1,7 @@
 import { foldText } from "../../../domain/search/foldText";
 import type { Declension } from "../declension";
 import type { CoreSection, CoreSense, CoreWord } from "../sources/wiktionnaireCore";
-import { cleanDefinition, cleanPronunciation } from "./cleanText";
-import { cleanEtymology, TRUNCATION_MARK } from "./etymology";
+import { TRUNCATION_MARK } from "./etymology";
 import { findExample, findQuotation } from "./examples";
 import type { ImportedSense, Section } from "./importedWord";
 
@@ -25,11 +24,8 @@ function createDeclension(section: CoreSection): Declension {
   };
 }
 
-function createSenses({ text: rawText, labels, examples }: CoreSense): ImportedSense[] {
-  const text = cleanDefinition(rawText);
-  return text
-    ? [{ text, labels, example: findExample(examples), quotation: findQuotation(examples) }]
-    : [];
+function createSense({ text, labels, examples }: CoreSense): ImportedSense {
+  return { text, labels, example: findExample(examples), quotation: findQuotation(examples) };
 }
 
 /** The source writes « locution nominale féminin ». */
@@ -47,15 +43,13 @@ export function createCoreSections(word: CoreWord, wholeParagraphs: string[]): S
     return wholeParagraph || paragraph;
   }
 
-  const etymologies = word.etymologies.map((paragraphs) =>
-    cleanEtymology(paragraphs.map(restoreParagraph))
-  );
+  const etymologies = word.etymologies.map((paragraphs) => paragraphs.map(restoreParagraph));
   return word.sections.map((section) => ({
     sourceId: "wiktionnaire-core",
     grammar: formatCoreGrammar(section.grammar),
-    senses: section.senses.flatMap(createSenses),
-    pronunciation: cleanPronunciation(section.pronunciation),
-    etymology: etymologies[section.etymologyIndex ?? -1],
+    senses: section.senses.map(createSense),
+    rawPronunciation: section.pronunciation,
+    rawEtymology: etymologies[section.etymologyIndex ?? -1],
     declension: createDeclension(section),
     variants: listForms(section, "orthographe rectifiée de 1990").filter(
       (variant) => foldText(variant) !== foldText(word.headword)

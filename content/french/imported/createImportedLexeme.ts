@@ -1,4 +1,3 @@
-import { mapLinks } from "../../../domain/entry";
 import { createEntryId } from "../../../domain/entryId";
 import { type Level, MAX_LEVEL } from "../../../domain/level";
 import { FRENCH_SEARCH_RULES } from "../../../domain/search/frenchRules";
@@ -7,10 +6,10 @@ import { type Declension, inferAdjectiveDeclension } from "../declension";
 import type { Lexeme } from "../lexeme";
 import { SIMPLIFIED_SOURCE } from "../sources/wiktionnaireLearner";
 import type { VerbUsage } from "../verbs/verbGrammar";
-import { findStandardSpelling } from "./cleanText";
+import { cleanPronunciation, findStandardSpelling } from "./cleanText";
 import { createImportedLinks } from "./createImportedLinks";
 import { createImportedSenses, SIMPLIFIED_LEVEL } from "./createImportedSenses";
-import { linkEtymons } from "./etymology";
+import { cleanEtymology, linkEtymons } from "./etymology";
 import { hasCompleteCard } from "./hasCompleteCard";
 import type { ImportContext } from "./importContext";
 import { hasWordClass, type Section } from "./importedWord";
@@ -45,7 +44,8 @@ function findVerbUsage(sections: Section[]): VerbUsage | undefined {
 function findDeclension(headword: string, sections: Section[]): Declension | undefined {
   const nominalSections = sections.filter((section) => hasWordClass(section, "noun", "adjective"));
   const declensions = nominalSections.flatMap(({ declension }) => declension ?? []);
-  if (declensions.length > 0 || nominalSections.length === 0) {
+  // The plurals of demonyms would take 3 MB, and the spelling suggestions already find them.
+  if (declensions.length > 0 || nominalSections.length === 0 || /^\p{Lu}/u.test(headword)) {
     return (
       declensions.find(({ feminines }) => feminines.length > 0) ??
       declensions.find(({ isExhaustive }) => !isExhaustive)
@@ -81,7 +81,8 @@ export function createImportedLexeme(
   const [mainSection] = sections;
   const frequency = context.findFrequency(headword);
   const senses = createImportedSenses(context, headword, sections, grammar);
-  const etymology = mainSection.etymology ? linkEtymons(mainSection.etymology) : undefined;
+  const etymologyText = cleanEtymology(mainSection.rawEtymology);
+  const etymology = etymologyText ? linkEtymons(etymologyText) : undefined;
   const links = {
     ...createImportedLinks(context, headword, mainSection),
     etymons: etymology?.etymons,
@@ -94,11 +95,11 @@ export function createImportedLexeme(
     minLevel: MIN_FREQUENCIES.find(([, minimum]) => (frequency ?? 0) >= minimum)?.[0] ?? MAX_LEVEL,
     sourceIds: isSimplified ? [...sourceIds, SIMPLIFIED_SOURCE.id] : sourceIds,
     grammar,
-    pronunciation: mainSection.pronunciation,
+    pronunciation: cleanPronunciation(mainSection.rawPronunciation),
     senses,
     etymology: etymology?.text,
     isEtymologyRestricted: (etymology && context.filter.isCrudeText(etymology.text)) || undefined,
-    links: mapLinks(links, (relationLinks) => relationLinks),
+    links,
     aliases: mainSection.variants?.map((text) => ({ kind: "variant", text })),
     isRare: isRareWord(headword, frequency, mainSection),
     isRestricted:

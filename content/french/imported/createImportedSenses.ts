@@ -7,6 +7,7 @@ import { type ContentFilter, hasIntimateTerm } from "./contentFilter";
 import type { ImportContext } from "./importContext";
 import { hasWordClass, type ImportedSense, type Section } from "./importedWord";
 import { formatLabels } from "./labels";
+import { findRestrictedSenses, hasCrudeExample } from "./restrictedSenses";
 
 export const SIMPLIFIED_LEVEL = 2;
 export const WIKTIONNAIRE_LEVEL = 4;
@@ -38,7 +39,7 @@ function findSimplifiedTexts(
 /** A wrong alignment must not attach the rewording of a crude sense to a harmless one. */
 function isSafeRewording(filter: ContentFilter, sense: ImportedSense, text: string): boolean {
   return (
-    !filter.isCrudeSense({ text, labels: sense.labels }) &&
+    (!filter.isCrudeSense({ text, labels: sense.labels }) || filter.isCrudeSense(sense)) &&
     (hasIntimateTerm(sense.text) || !hasIntimateTerm(text))
   );
 }
@@ -53,35 +54,26 @@ export function createImportedSenses(
   sections: Section[],
   entryGrammar: string
 ): SenseBody[] {
-  const { words, filter } = context;
+  const { filter } = context;
   const simplifiedTexts = findSimplifiedTexts(context, headword, sections);
-  const isProperName = (word: string): boolean =>
-    words.get(word)?.some(({ grammar }) => grammar === "nom propre") ?? false;
+  const restrictedSenses = findRestrictedSenses(context, headword, sections);
   const senses = deduplicateBy(
     sections.flatMap((section) => section.senses.map((sense) => ({ sense, section }))),
-    ({ sense, section }) => getWordClass(section.grammar) + sense.text
+    ({ sense }) => sense.text
   );
 
-  return senses.map(({ sense, section: { grammar } }, index) => {
-    // A crude example betrays a secondary sense. It does not hide the main sense of a word.
-    const hasCrudeExample = [sense.example, sense.quotation?.text].some(
-      (text) => text && filter.isCrudeText(text)
-    );
-    const isAllowed = index === 0 && filter.isAllowedWord(headword);
-    const isRestricted =
-      !isAllowed && (filter.isRestrictedSense(sense) || (hasCrudeExample && index > 0));
+  return senses.map(({ sense, section: { grammar } }) => {
+    const isRestricted = restrictedSenses.has(sense);
     const { example, quotation }: Partial<ImportedSense> =
-      hasCrudeExample && !isRestricted ? {} : sense;
+      !isRestricted && hasCrudeExample(filter, sense) ? {} : sense;
     const text = simplifiedTexts.get(sense);
-    const isSimplified =
-      text && !isRestricted && (isAllowed || isSafeRewording(filter, sense, text));
     return {
       grammar: grammar === entryGrammar ? undefined : grammar,
-      labels: formatLabels(sense.labels, isProperName),
-      textByLevel: {
-        [SIMPLIFIED_LEVEL]: isSimplified ? text : undefined,
-        [WIKTIONNAIRE_LEVEL]: sense.text,
-      },
+      labels: formatLabels(sense.labels, context.words),
+      textByLevel:
+        text && !isRestricted && isSafeRewording(filter, sense, text)
+          ? { [SIMPLIFIED_LEVEL]: text, [WIKTIONNAIRE_LEVEL]: sense.text }
+          : { [WIKTIONNAIRE_LEVEL]: sense.text },
       exampleByLevel: example ? { [WIKTIONNAIRE_LEVEL]: example } : undefined,
       quotations: quotation && [quotation],
       isRestricted: isRestricted || undefined,

@@ -24,7 +24,7 @@ const ETYMON = new RegExp(
 );
 
 /** Joins the first paragraphs. Returns undefined for a placeholder or a bare cross-reference. */
-export function cleanEtymology(paragraphs: string[]): string | undefined {
+export function cleanEtymology(paragraphs: string[] = []): string | undefined {
   let etymology = "";
   for (const paragraph of paragraphs) {
     if (etymology.length >= SUFFICIENT_LENGTH && etymology.endsWith(".")) {
@@ -42,7 +42,7 @@ export function cleanEtymology(paragraphs: string[]): string | undefined {
       etymology = `${etymology} ${isListItem ? text : formatSentence(text)}`.trim();
     }
   }
-  return /^$|^Voir \S+$|^[^.]*:$|^\([^()]*\)\.$/.test(etymology)
+  return /^$|^Voir (?:à )?\S+$|^[^.]*:$|^\([^()]*\)\.$/.test(etymology)
     ? undefined
     : formatSentence(etymology);
 }
@@ -66,10 +66,10 @@ export function linkEtymons(etymology: string): { text: string; etymons: EntryLi
 }
 
 const BASE_WORD =
-  /^(?:(?:Mot ?)?(?:dérivé|composé) d|D)(?:e |’|u verbe )([\p{L}-]+),? (?:avec le|et du) (?:suf|pré)fixe|^(?:Déverbal|Dénominal|Verlan|Apocope) d(?:e |’)([\p{L}-]+)[.,]/iu;
+  /^(?:(?:Mot ?)?(?:dérivé|composé) d|D)(?:e |['’]|u verbe )([\p{L}-]+),? (?:avec le|et du) (?:suf|pré)fixe|^(?:Déverbal|Dénominal|Verlan|Apocope) d(?:e |['’])([\p{L}-]+)[.,]/iu;
 
-/** Returns the French word from which `etymology` derives its headword. */
-export function findBaseWord(etymology = ""): string | undefined {
-  const match = BASE_WORD.exec(etymology);
+/** Returns the French word from which an etymology derives its headword. */
+export function findBaseWord([firstParagraph = ""]: string[] = []): string | undefined {
+  const match = BASE_WORD.exec(firstParagraph);
   return match?.[1] ?? match?.[2];
 }

@@ -2,7 +2,7 @@ import type { Quote } from "../../../domain/entry";
 import type { CoreExample } from "../sources/wiktionnaireCore";
 import { cleanSourceText } from "./cleanText";
 
-const FIRST_EXCLUDED_YEAR = 1900;
+const YEAR_FROM_1900 = /\b(?:19|20)\d\d\b/;
 const MAX_EXAMPLE_LENGTH = 200;
 
 /** An inline citation, a cross-reference, or a cut in the quoted text. */
@@ -22,15 +22,10 @@ export function findExample(examples: CoreExample[]): string | undefined {
 }
 
 function parseQuotation({ text, reference = "" }: CoreExample): Quote[] {
-  const years = reference.match(/\b(?:1\d|20)\d\d\b/g) ?? [];
   const yearIndex = reference.search(PUBLICATION_YEAR);
   // A cut reference may hide the date of its translation.
   const hasUndatedTranslation = /\btrad/i.test(reference) && reference.endsWith("…");
-  if (
-    yearIndex < 0 ||
-    hasUndatedTranslation ||
-    years.some((year) => Number(year) >= FIRST_EXCLUDED_YEAR)
-  ) {
+  if (yearIndex < 0 || hasUndatedTranslation || YEAR_FROM_1900.test(reference)) {
     return [];
   }
   const [author = "", title] = cleanSourceText(reference.slice(0, yearIndex)).split(

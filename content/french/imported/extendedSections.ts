@@ -2,8 +2,6 @@ import { groupBy } from "../../../domain/collections";
 import { getWordClass } from "../grammar";
 import type { ExtendedRecord } from "../sources/wiktionnaireExtended";
 import type { LearnerRecord } from "../sources/wiktionnaireLearner";
-import { cleanDefinition, cleanPronunciation } from "./cleanText";
-import { cleanEtymology } from "./etymology";
 import type { Section } from "./importedWord";
 import { inferGrammar } from "./inferGrammar";
 import { translateTags } from "./labels";
@@ -30,10 +28,8 @@ function getPartOfSpeech(label: string): string {
   return label.toLowerCase().replace(/ commun| \d+$/g, "");
 }
 
-function findEtymology({ etymologies }: ExtendedWord, label: string): string | undefined {
-  return cleanEtymology(
-    etymologies.filter((record) => record.label === label).map(({ text }) => text)
-  );
+function listEtymologies({ etymologies }: ExtendedWord, label: string): string[] {
+  return etymologies.filter((record) => record.label === label).map(({ text }) => text);
 }
 
 /** Finds the spelling and the tags of each definition of one section. */
@@ -44,7 +40,8 @@ function resolveDefinitions(
 ): Definition[] {
   const wordClass = getWordClass(getPartOfSpeech(label));
   if (wordClass === "name") {
-    const headword = word.irregularSpelling ?? capitalizeName(word.key, findEtymology(word, label));
+    const headword =
+      word.irregularSpelling ?? capitalizeName(word.key, listEtymologies(word, label)[0]);
     return records.map(({ text }) => ({ label, text, headword, tags: [] }));
   }
   const taggedSenses = word.taggedRecords
@@ -62,17 +59,13 @@ function resolveDefinitions(
 }
 
 function createSection(word: ExtendedWord, definitions: [Definition, ...Definition[]]): Section {
-  const [{ label, headword }] = definitions;
-  const senses = definitions.flatMap(({ text: rawText, tags }) => {
-    const text = cleanDefinition(rawText);
-    return text ? [{ text, labels: translateTags(tags) }] : [];
-  });
+  const [{ label, headword, text: firstText }] = definitions;
   return {
     sourceId: "wiktionnaire-extended",
-    grammar: inferGrammar(getPartOfSpeech(label), headword, senses[0]?.text),
-    senses,
-    pronunciation: cleanPronunciation(word.pronunciations[0]?.text),
-    etymology: findEtymology(word, label),
+    grammar: inferGrammar(getPartOfSpeech(label), headword, firstText),
+    senses: definitions.map(({ text, tags }) => ({ text, labels: translateTags(tags) })),
+    rawPronunciation: word.pronunciations[0]?.text,
+    rawEtymology: listEtymologies(word, label),
   };
 }
 

@@ -14,16 +14,23 @@ export type FamilyLookup = (headword: string) => {
 
 const SHARED_STEM_LENGTH = 3;
 
+/** Words that share only an affix are not a family. */
+const AFFIX = /^-|-$|^..?$/;
+
+function showsStem(derivative: string, base: string): boolean {
+  const stem = base.slice(0, SHARED_STEM_LENGTH);
+  return derivative.includes(stem) || foldText(derivative).includes(foldText(stem));
+}
+
 function* listWiktionnaireDerivations(words: ImportedWords): Generator<Derivation> {
-  for (const [headword, [{ etymology, derivatives = [] }]] of words) {
-    const base = findBaseWord(etymology);
+  for (const [headword, [{ rawEtymology, derivatives = [] }]] of words) {
+    const base = findBaseWord(rawEtymology);
     if (base) {
       yield { base, derivative: headword };
     }
     // The lists of derivatives also hold acronyms and verlan, which do not show the stem.
     for (const { word, labels } of derivatives) {
-      const stem = foldText(headword).slice(0, SHARED_STEM_LENGTH);
-      if (foldText(word).includes(stem) && !hasRestrictedLabel(labels)) {
+      if (showsStem(word, headword) && !hasRestrictedLabel(labels)) {
         yield { base: headword, derivative: word };
       }
     }
@@ -32,8 +39,7 @@ function* listWiktionnaireDerivations(words: ImportedWords): Generator<Derivatio
 
 export function createFamilyLookup(words: ImportedWords, derivations: Derivation[]): FamilyLookup {
   const knownDerivations = [...listWiktionnaireDerivations(words), ...derivations].filter(
-    ({ base, derivative }) =>
-      base.length >= SHARED_STEM_LENGTH && words.has(base) && words.has(derivative)
+    ({ base, derivative }) => !AFFIX.test(base) && words.has(base) && words.has(derivative)
   );
   const byBase = groupBy(knownDerivations, ({ base }) => base);
   const byDerivative = groupBy(knownDerivations, ({ derivative }) => derivative);

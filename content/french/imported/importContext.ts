@@ -38,6 +38,15 @@ export function createImportContext(context: BuildContext): ImportContext {
       : undefined;
   }
 
+  const frequencies = new Map<string, number>();
+  for (const headword of words.keys()) {
+    const lexiqueWord = findLexiqueWord(headword);
+    const frequency = lexiqueWord ? lexiqueWord.frequency : estimateFrequency(headword);
+    if (frequency !== undefined) {
+      frequencies.set(headword, frequency);
+    }
+  }
+
   return {
     words,
     simplifiedRecords: groupBy(readLearnerRecords(sourcesDirectory, "learner"), ({ headword }) =>
@@ -45,8 +54,7 @@ export function createImportContext(context: BuildContext): ImportContext {
     ),
     filter: createContentFilter(readWordLists(dataDirectory)),
     findFamily: createFamilyLookup(words, readDerivations(sourcesDirectory)),
-    findFrequency: (headword) =>
-      findLexiqueWord(headword)?.frequency ?? estimateFrequency(headword),
+    findFrequency: (headword) => frequencies.get(headword),
     findUsualWordClass: (headword) => findLexiqueWord(headword)?.wordClass,
   };
 }

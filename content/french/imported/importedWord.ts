@@ -1,9 +1,11 @@
 import type { Quote } from "../../../domain/entry";
-import { headwordSchema } from "../../authored/fields";
+import { MAX_QUERY_LENGTH } from "../../../domain/search/cleanQuery";
 import type { SourceName } from "../../sources/sources";
 import type { Declension } from "../declension";
 import { getWordClass, PRONOMINAL_VERB_GRAMMAR, type WordClass } from "../grammar";
 import type { CoreRelatedWord } from "../sources/wiktionnaireCore";
+import { cleanDefinition } from "./cleanText";
+import { calculateSimilarity, listStems } from "./similarity";
 
 export type ImportedSense = {
   text: string;
@@ -17,8 +19,9 @@ export type Section = {
   sourceId: SourceName;
   grammar: string;
   senses: ImportedSense[];
-  pronunciation?: string;
-  etymology?: string;
+  rawPronunciation?: string;
+  /** Paragraphs, cleaned only if the entry shows them. */
+  rawEtymology?: string[];
   declension?: Declension;
   variants?: string[];
   synonyms?: CoreRelatedWord[];
@@ -29,30 +32,53 @@ export type Section = {
 /** The sections of each headword. */
 export type ImportedWords = Map<string, [Section, ...Section[]]>;
 
+const MATCHED_PREFIX_LENGTH = 40;
+const MIN_REWORDING_SIMILARITY = 0.25;
+const SEARCHABLE_HEADWORD = /^[^#]*?[\p{L}\d][^#]*$/u;
 const PRONOMINAL_INFINITIVE = /^(?:se |s’)([\p{L}-]+)$/u;
 
 export function hasWordClass(section: Section, ...wordClasses: WordClass[]): boolean {
   return wordClasses.includes(getWordClass(section.grammar));
 }
 
+/** Cleans `rawSenses`, and leaves out those that `knownSenses` repeat or reword. */
+function listNewSenses(rawSenses: ImportedSense[], knownSenses: ImportedSense[]): ImportedSense[] {
+  return rawSenses.flatMap((sense) => {
+    const prefix = sense.text.slice(0, MATCHED_PREFIX_LENGTH).replaceAll("'", "’");
+    const isRepeated = knownSenses.some((known) => known.text.startsWith(prefix));
+    const text = isRepeated ? undefined : cleanDefinition(sense.text);
+    return text && !knownSenses.some((known) => isRewording(text, known.text))
+      ? [{ ...sense, text }]
+      : [];
+  });
+}
+
+function isRewording(left: string, right: string): boolean {
+  return (
+    left === right ||
+    calculateSimilarity(listStems(left), listStems(right)) >= MIN_REWORDING_SIMILARITY
+  );
+}
+
 /**
- * Adds `section` unless an earlier source covers its word class: the sources are extractions of
- * the same pages at different dates. « se baigner » becomes a section of « baigner ».
+ * Adds the senses of `rawSection` that no earlier source has: the sources are extractions of the
+ * same pages at different dates. « se baigner » becomes a section of « baigner ».
  */
-export function addSection(words: ImportedWords, spelling: string, section: Section): void {
-  const phrase = headwordSchema.safeParse(spelling).data;
-  if (!phrase || section.senses.length === 0) {
+export function addSection(words: ImportedWords, spelling: string, rawSection: Section): void {
+  const phrase = spelling.replaceAll("'", "’");
+  if (phrase.length > MAX_QUERY_LENGTH || !SEARCHABLE_HEADWORD.test(phrase)) {
     return;
   }
-  const infinitive = hasWordClass(section, "verb") && PRONOMINAL_INFINITIVE.exec(phrase)?.[1];
+  const infinitive = hasWordClass(rawSection, "verb") && PRONOMINAL_INFINITIVE.exec(phrase)?.[1];
   const headword = infinitive || phrase;
-  const newSection = infinitive ? { ...section, grammar: PRONOMINAL_VERB_GRAMMAR } : section;
   const sections = words.get(headword);
-  const isCovered = sections?.some(
-    (other) =>
-      other.sourceId !== section.sourceId && hasWordClass(other, getWordClass(newSection.grammar))
+  const knownSenses = (sections ?? []).flatMap(({ sourceId, senses }) =>
+    sourceId === rawSection.sourceId ? [] : senses
   );
-  if (!isCovered) {
-    words.set(headword, sections ? [...sections, newSection] : [newSection]);
+  const senses = listNewSenses(rawSection.senses, knownSenses);
+  if (senses.length > 0) {
+    const grammar = infinitive ? PRONOMINAL_VERB_GRAMMAR : rawSection.grammar;
+    const section = { ...rawSection, grammar, senses };
+    words.set(headword, sections ? [...sections, section] : [section]);
   }
 }

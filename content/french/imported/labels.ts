@@ -1,3 +1,5 @@
+import type { ImportedWords } from "./importedWord";
+
 const MAX_LABEL_LENGTH = 40;
 
 /** The tags of wiktionnaire-learner that tell a reader something. */
@@ -59,13 +61,14 @@ export function translateTags(tags: string[]): string[] {
 /** Returns the labels to show: in lower case, except those that start with a proper name. */
 export function formatLabels(
   labels: readonly string[],
-  isProperName: (word: string) => boolean
+  words: ImportedWords
 ): string[] | undefined {
   const formattedLabels = labels
     .filter((label) => label.length <= MAX_LABEL_LENGTH && !IGNORED_LABEL.test(label))
     .map((label) => COMMON_LABELS.find(([pattern]) => pattern.test(label))?.[1] ?? label)
     .map((label) =>
-      isProperName(label) || /^\p{Lu}{2}|^\S+ (?:d’|du )?\p{Lu}| antique$/u.test(label)
+      words.get(label)?.some(({ grammar }) => grammar === "nom propre") ||
+      /^\p{Lu}{2}|^\S+ (?:d’|du )?\p{Lu}|^Antiquité$| antique$|^Polynésie/u.test(label)
         ? label
         : label.charAt(0).toLowerCase() + label.slice(1)
     );

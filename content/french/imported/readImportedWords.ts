@@ -4,7 +4,7 @@ import { readOfficialTerms } from "../sources/franceTerme";
 import { readCoreWords } from "../sources/wiktionnaireCore";
 import { type ExtendedRecord, readExtendedRecords } from "../sources/wiktionnaireExtended";
 import { type LearnerRecord, readLearnerRecords } from "../sources/wiktionnaireLearner";
-import { cleanDefinition, closeTruncatedText } from "./cleanText";
+import { closeTruncatedText } from "./cleanText";
 import { createCoreSections } from "./coreSections";
 import { createExtendedSections } from "./extendedSections";
 import { addSection, type ImportedWords } from "./importedWord";
@@ -21,7 +21,7 @@ export type ImportedCorpus = {
 type Etymologies = ReadonlyMap<string, ExtendedRecord[]>;
 
 /** A word that does not start a sentence, so that its capital is its own. */
-const INNER_WORD = /(?<=[\p{Ll},][ ’'])\p{L}[\p{L}-]*/gu;
+const INNER_WORD = /(?<=[a-zà-ÿ,][ ’'])[A-Za-zÀ-ÿŒœ][A-Za-zÀ-ÿœ-]*/g;
 
 /** The length at which wiktionnaire-learner cuts a definition. */
 const TRUNCATED_LENGTH = 240;
@@ -65,10 +65,9 @@ function addExtendedWords(
 
 function addTaggedWords(words: ImportedWords, records: LearnerRecord[]): void {
   for (const record of records) {
-    const senses = record.senses.flatMap(({ text: rawText, tags }) => {
-      const isTruncated = rawText.length >= TRUNCATED_LENGTH && !rawText.endsWith(".");
-      const text = cleanDefinition(isTruncated ? closeTruncatedText(rawText) : rawText);
-      return text ? [{ text, labels: translateTags(tags) }] : [];
+    const senses = record.senses.map(({ text, tags }) => {
+      const isTruncated = text.length >= TRUNCATED_LENGTH && !text.endsWith(".");
+      return { text: isTruncated ? closeTruncatedText(text) : text, labels: translateTags(tags) };
     });
     const grammar = inferGrammar(record.grammar, record.headword, senses[0]?.text);
     addSection(words, record.headword, { sourceId: "wiktionnaire-learner", grammar, senses });
@@ -76,9 +75,8 @@ function addTaggedWords(words: ImportedWords, records: LearnerRecord[]): void {
 }
 
 function addOfficialTerms(words: ImportedWords, directory: string): void {
-  for (const { headword, grammar, domain, text: rawText } of readOfficialTerms(directory)) {
-    const text = cleanDefinition(rawText);
-    const senses = text ? [{ text, labels: [domain, "terme officiel"] }] : [];
+  for (const { headword, grammar, domain, text } of readOfficialTerms(directory)) {
+    const senses = [{ text, labels: [domain, "terme officiel"] }];
     addSection(words, headword, { sourceId: "franceterme", grammar, senses });
   }
 }

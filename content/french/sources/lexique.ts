@@ -5,11 +5,12 @@ import { readTsvFile } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
 import type { WordClass } from "../grammar";
 
+/** Empty for a spelling that is only an inflected form. */
 export type LexiqueWord = {
   /** Occurrences per million words: the mean of film subtitles and books. */
-  frequency: number;
+  frequency?: number;
   /** The class in which the word is most used. */
-  wordClass: WordClass;
+  wordClass?: WordClass;
 };
 
 const WORD_CLASS_BY_CATEGORY: Partial<Record<string, WordClass>> = {
@@ -43,22 +44,28 @@ function getFrequency(row: Row): number {
     : (row.freqfilms2 + row.freqlivres) / 2;
 }
 
+function summarizeRows(rows: Row[]): LexiqueWord {
+  // Lexique files a feminine noun under its masculine, while the dictionary gives it an entry.
+  const lemmaRows = rows
+    .filter((row) => row.ortho === row.lemme || (row.cgram === "NOM" && row.nombre === "s"))
+    .sort((left, right) => getFrequency(right) - getFrequency(left));
+  const [mainRow] = lemmaRows;
+  return mainRow
+    ? {
+        frequency: sumBy(lemmaRows, getFrequency),
+        wordClass: WORD_CLASS_BY_CATEGORY[mainRow.cgram] ?? "other",
+      }
+    : {};
+}
+
 /** Returns a lookup by headword. Lexique itself writes « coeur » and « aujourd'hui ». */
 export function readLexique(
   sourcesDirectory: string
 ): (headword: string) => LexiqueWord | undefined {
   const file = getSourcePath(sourcesDirectory, "lexique", "Lexique383.tsv");
-  // Lexique files a feminine noun under its masculine, while the dictionary gives it an entry.
-  const rows = readTsvFile(file, rowSchema)
-    .filter((row) => row.ortho === row.lemme || (row.cgram === "NOM" && row.nombre === "s"))
-    .sort((left, right) => getFrequency(right) - getFrequency(left));
   const words = new Map<string, LexiqueWord>();
-  for (const [spelling, wordRows] of groupBy(rows, (row) => row.ortho)) {
-    words.set(spelling, {
-      frequency: sumBy(wordRows, getFrequency),
-      wordClass: WORD_CLASS_BY_CATEGORY[wordRows[0].cgram] ?? "other",
-    });
+  for (const [spelling, rows] of groupBy(readTsvFile(file, rowSchema), (row) => row.ortho)) {
+    words.set(spelling.replaceAll("'", "’"), summarizeRows(rows));
   }
-  return (headword) =>
-    words.get(headword.replaceAll("œ", "oe").replaceAll("æ", "ae").replaceAll("’", "'"));
+  return (headword) => words.get(headword.replace("œ", "oe"));
 }

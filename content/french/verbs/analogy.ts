@@ -15,21 +15,34 @@ function isUsableModel(infinitive: string, table: VerbTable, prefix: string): bo
   );
 }
 
+function conjugateFromSuffix(
+  infinitive: string,
+  suffixLength: number,
+  candidates: [string, VerbTable][]
+): VerbTable | undefined {
+  const suffix = infinitive.slice(-suffixLength);
+  const models = candidates.filter(([model]) => model.endsWith(suffix));
+  if (suffixLength > infinitive.length || models.length === 0) {
+    return undefined;
+  }
+  const closerTable = conjugateFromSuffix(infinitive, suffixLength + 1, models);
+  const model = models.find(([verb, table]) =>
+    isUsableModel(verb, table, verb.slice(0, -suffixLength))
+  );
+  if (closerTable || !model) {
+    return closerTable;
+  }
+  const [modelInfinitive, modelTable] = model;
+  const prefix = infinitive.slice(0, -suffixLength);
+  return mapVerbTable(modelTable, (variants) =>
+    variants.map((form) => prefix + form.slice(modelInfinitive.length - suffixLength))
+  );
+}
+
 /** Conjugates `infinitive` like the complete verb of `models` that shares its longest suffix. */
 export function conjugateByAnalogy(
   infinitive: string,
   models: ReadonlyMap<string, VerbTable>
 ): VerbTable | undefined {
-  for (let start = 0; start <= infinitive.length - MIN_SUFFIX_LENGTH; start++) {
-    const suffix = infinitive.slice(start);
-    for (const [model, table] of models) {
-      const prefixLength = model.length - suffix.length;
-      if (model.endsWith(suffix) && isUsableModel(model, table, model.slice(0, prefixLength))) {
-        return mapVerbTable(table, (variants) =>
-          variants.map((form) => infinitive.slice(0, start) + form.slice(prefixLength))
-        );
-      }
-    }
-  }
-  return undefined;
+  return conjugateFromSuffix(infinitive, MIN_SUFFIX_LENGTH, [...models]);
 }
