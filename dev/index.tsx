@@ -11,9 +11,12 @@ import { createDeviceServices } from "../services/device/createDeviceServices";
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { SERVER_PORT } from "./ports";
 
+// The browser tests set `serverUrl`, because their server has its own port.
 const services =
   Platform.OS === "web"
-    ? createBrowserServices(`http://${location.hostname}:${SERVER_PORT}`)
+    ? createBrowserServices(
+        localStorage.getItem("serverUrl") ?? `http://${location.hostname}:${SERVER_PORT}`
+      )
     : createDeviceServices(
         `http://${Constants.expoConfig?.hostUri?.split(":")[0]}:${SERVER_PORT}`,
         NativeTabLayout

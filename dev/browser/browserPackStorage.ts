@@ -4,6 +4,7 @@ import { deserializeDatabaseAsync } from "expo-sqlite";
 import { BUNDLED_PACK, BUNDLED_PACK_ASSET_ID } from "../../services/device/bundledPack";
 import type { PackStorage } from "../../services/packs/packStorage";
 import { downloadWithFetch, type FileWriter } from "../downloadWithFetch";
+import { readBlobsAsText } from "./readBlobsAsText";
 
 declare global {
   interface FileSystemFileHandle {
@@ -76,6 +77,6 @@ export const BROWSER_PACK_STORAGE: PackStorage = {
     crypto.subtle.digest("SHA-256", await (await getFile(fileName)).arrayBuffer()),
   openDatabase: async (fileName) => {
     const bytes = new Uint8Array(await (await getFile(fileName)).arrayBuffer());
-    return deserializeDatabaseAsync(bytes, { useNewConnection: true });
+    return readBlobsAsText(await deserializeDatabaseAsync(bytes, { useNewConnection: true }));
   },
 };
