@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProfileSelection } from "../contexts/profile";
@@ -45,10 +46,20 @@ export function useWriteProfiles(): (
 
 /** Returns a function that activates a profile and shows its Discover tab. */
 export function useEnterProfile(): (profileId: string) => void {
-  const { selectProfile } = useProfileSelection();
+  const { activeProfile, selectProfile } = useProfileSelection();
+  const [enteredId, setEnteredId] = useState<string>();
+  const isEntered = enteredId !== undefined && enteredId === activeProfile?.id;
+
+  // The tabs are a protected route, which exists only once the profile is active.
+  useEffect(() => {
+    if (isEntered) {
+      router.dismissTo("/");
+    }
+  }, [isEntered]);
+
   return (profileId) => {
     selectProfile(profileId);
-    router.dismissTo("/");
+    setEnteredId(profileId);
   };
 }
 

@@ -543,7 +543,7 @@ export const fr = {
       correctFlagAnswers: "{{threshold, number}} drapeaux",
       reviewedWords: "{{threshold, number}} révisés",
       masteredWords: "{{threshold, number}} acquis",
-      dictionariesRead: "{{threshold, number}} dicos",
+      dictionariesRead: "{{threshold, number}} dictionnaires",
     },
     goals: {
       bestStreak: "Apprendre {{threshold, number}} jours de suite",

@@ -15,7 +15,7 @@ type Props = {
   onSelectForm: (form: string) => void;
 };
 
-const ROW_HEADER_WIDTH = 84;
+const ROW_HEADER_WIDTH = 92;
 const CHARACTER_WIDTH = 10;
 /** The length of the longest column header. */
 const MIN_COLUMN_CHARACTERS = 9;

@@ -10,6 +10,7 @@ export function ConjugationButton({ entry, form }: EntrySectionProps): ReactNode
   return (
     entry.extras.verb && (
       <Button
+        variant="secondary"
         icon="table"
         label={t("grammar.conjugation")}
         onPress={() =>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
-import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useShowToast } from "../../contexts/toast";
 import type { Level } from "../../domain/level";
 import { findSimplerLevel } from "../../domain/selectEntryView";
@@ -60,7 +59,7 @@ export function VerdictButtons({
       <Button
         variant="inset"
         label={t("discover.tooEasy")}
-        maxTextScale={COMPACT_MAX_TEXT_SCALE}
+        isCompact
         onPress={markTooEasy}
         style={styles.button}
       />
@@ -68,7 +67,7 @@ export function VerdictButtons({
       <Button
         variant="inset"
         label={t("discover.tooHard")}
-        maxTextScale={COMPACT_MAX_TEXT_SCALE}
+        isCompact
         onPress={markTooHard}
         style={styles.button}
       />

@@ -22,7 +22,7 @@ export function EntryContent({ entry, form }: EntryProps & { form?: string }): R
   const scrollRef = useRef<ScrollView>(null);
   const recordView = useRecordEntryView().mutate;
   const view = selectEntryView(level, entry);
-  const { LeadingSections, TrailingSections } = DICTIONARY_LAYOUTS[entry.dictId];
+  const { HeadingAction, LeadingSections, TrailingSections } = DICTIONARY_LAYOUTS[entry.dictId];
 
   useEffect(() => recordView(entry.id), [recordView, entry.id]);
 
@@ -32,20 +32,18 @@ export function EntryContent({ entry, form }: EntryProps & { form?: string }): R
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  const sectionProps = { entry, level, form, onSelectForm: selectForm };
   return (
     <ScreenContent ref={scrollRef}>
       <View style={styles.heading}>
         <EntryHeading entry={entry} pronunciation={view.pronunciation} />
       </View>
       {form !== undefined && <FormAnalysis entry={entry} form={form} />}
+      {HeadingAction && <HeadingAction {...sectionProps} />}
       <DefinitionCard entry={entry} view={view} level={level} onChange={setLevel} />
-      {LeadingSections && (
-        <LeadingSections entry={entry} level={level} form={form} onSelectForm={selectForm} />
-      )}
+      {LeadingSections && <LeadingSections {...sectionProps} />}
       <LinkSections links={view.links} Frame={SectionCard} />
-      {TrailingSections && (
-        <TrailingSections entry={entry} level={level} form={form} onSelectForm={selectForm} />
-      )}
+      {TrailingSections && <TrailingSections {...sectionProps} />}
       <SupplementarySenses
         entry={entry}
         senses={view.senses.filter((sense) => sense.isSupplementary)}

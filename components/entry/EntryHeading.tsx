@@ -48,9 +48,9 @@ export function EntryHeading({
     originalName,
     transliteration,
     acronym,
-    englishName && t("entry.englishName", { name: englishName }),
+    englishName && englishName !== entry.headword && t("entry.englishName", { name: englishName }),
     literalMeaning && t("entry.literalMeaning", { meaning: literalMeaning }),
-  ].filter(Boolean);
+  ].filter((name) => name && name !== entry.headword);
 
   return (
     <View style={styles.heading}>

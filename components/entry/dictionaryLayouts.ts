@@ -13,6 +13,8 @@ import type { EntryProps, EntrySectionProps } from "./entryProps";
 
 type DictionaryLayout = {
   LevelControl: ComponentType<LevelControlProps>;
+  /** Between the heading and the definition. */
+  HeadingAction?: ComponentType<EntrySectionProps>;
   /** Between the definition and the linked words. */
   LeadingSections?: ComponentType<EntrySectionProps>;
   /** After the linked words. */
@@ -24,7 +26,7 @@ type DictionaryLayout = {
 const CLASSICAL_LAYOUT = { LevelControl: LevelSelector, TrailingSections: InflectionCard };
 
 export const DICTIONARY_LAYOUTS: Record<DictId, DictionaryLayout> = {
-  french: { LevelControl: LevelSelector, LeadingSections: ConjugationButton },
+  french: { LevelControl: LevelSelector, HeadingAction: ConjugationButton },
   latin: CLASSICAL_LAYOUT,
   greek: CLASSICAL_LAYOUT,
   law: { LevelControl: LevelSelector, LeadingSections: LawSections, KeyFacts: LawKeyFacts },

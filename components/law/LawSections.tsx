@@ -61,6 +61,15 @@ export function LawKeyFacts({ entry }: EntryProps): ReactNode {
   return (
     <Section title={ruling ? t("law.solution") : t("law.articles", { count: articles.length })}>
       <AppText variant="chip">{ruling?.solution ?? articles.join("\n")}</AppText>
+      {ruling && ruling.status !== "standing" && (
+        <AppText
+          variant="detail"
+          font="semibold"
+          color={ruling.status === "overruled" ? "error" : "textMuted"}
+        >
+          {t(`law.statuses.${ruling.status}`)}
+        </AppText>
+      )}
     </Section>
   );
 }

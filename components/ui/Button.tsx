@@ -3,6 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import type { IconName } from "../../constants/icons";
 import { RADIUS, SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook, useColors } from "../../contexts/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -15,7 +16,8 @@ type Props = Pick<TouchableProps, "style" | "disabled"> & {
   variant?: "primary" | "secondary" | "inset" | "destructive";
   icon?: IconName;
   isBusy?: boolean;
-  maxTextScale?: number;
+  /** For a bar of several buttons: a smaller label, which grows less with the text scale. */
+  isCompact?: boolean;
 };
 
 const LABEL_COLORS = {
@@ -32,7 +34,7 @@ export function Button({
   icon,
   isBusy,
   disabled,
-  maxTextScale,
+  isCompact,
   style,
 }: Props): ReactNode {
   const colors = useColors();
@@ -52,7 +54,8 @@ export function Button({
         font="semibold"
         color={color}
         align="center"
-        maxScale={maxTextScale}
+        variant={isCompact ? "chip" : "body"}
+        maxScale={isCompact ? COMPACT_MAX_TEXT_SCALE : undefined}
         style={styles.label}
       >
         {label}

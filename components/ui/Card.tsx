@@ -17,10 +17,9 @@ export function GradientCard({ style, children, ...props }: ViewProps): ReactNod
   return (
     <Card {...props} style={[styles.largeCard, style]}>
       <LinearGradient
-        colors={[colors.accentSoft, `${colors.accent}00`]}
-        start={{ x: 0.35, y: 0 }}
-        end={{ x: 0.5, y: 0.55 }}
-        style={StyleSheet.absoluteFill}
+        colors={[colors.accentMedium, `${colors.accent}00`]}
+        locations={[0, 0.5]}
+        style={styles.gradient}
       />
       {children}
     </Card>
@@ -34,5 +33,6 @@ const useStyles = createStyleHook((colors) => ({
     padding: SPACING.lg,
     gap: SPACING.md,
   },
+  gradient: { ...StyleSheet.absoluteFill, opacity: 0.5 },
   largeCard: { borderRadius: RADIUS.largeCard, padding: SPACING.xl, overflow: "hidden" },
 }));

@@ -57,7 +57,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

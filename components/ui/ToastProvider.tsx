@@ -6,9 +6,11 @@ import { SPACING } from "../../constants/layout";
 import { type Toast, ToastContext } from "../../contexts/toast";
 import { ToastView } from "./ToastView";
 
-/** Toasts appear at the top, because the main actions of each screen are at the bottom. */
+/** Clears the tab bar and the main actions of every screen. */
+const BOTTOM_OFFSET = 160;
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [toasts, setToasts] = useState<(Toast & { id: number })[]>([]);
   const lastId = useRef(0);
 
@@ -28,7 +30,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.overlay, { top: top + SPACING.xs }]}>
+      <View style={[styles.overlay, { bottom: bottom + BOTTOM_OFFSET }]}>
         {toasts.map((toast) => (
           <ToastView key={toast.id} toast={toast} onDismiss={dismissToast} />
         ))}

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { FadeInUp, ZoomIn } from "react-native-reanimated";
+import Animated, { FadeInDown, ZoomIn } from "react-native-reanimated";
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../constants/layout";
 import { createStyleHook } from "../../contexts/theme";
@@ -32,7 +32,7 @@ export function ToastView({ toast, onDismiss }: Props): ReactNode {
   return (
     <Animated.View
       role="alert"
-      entering={kind === "celebration" ? ZoomIn : FadeInUp}
+      entering={kind === "celebration" ? ZoomIn : FadeInDown}
       style={[styles.toast, styles[kind]]}
     >
       {icon && <Icon name={icon} color="onAccent" />}

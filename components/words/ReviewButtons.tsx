@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import type { WordFilter } from "../../database/user/wordLists";
 import { useWordCount } from "../../hooks/wordLists";
 import { Button } from "../ui/Button";
@@ -23,14 +22,14 @@ export function ReviewButtons({ filter }: { filter: WordFilter }): ReactNode {
           <Button
             variant={dueCount > 0 ? "secondary" : "primary"}
             label={t("review.practice")}
-            maxTextScale={COMPACT_MAX_TEXT_SCALE}
+            isCompact
             onPress={() => router.push({ pathname: "/practice", params: filter })}
           />
         )}
         {dueCount > 0 && (
           <Button
             label={t("review.start", { count: dueCount })}
-            maxTextScale={COMPACT_MAX_TEXT_SCALE}
+            isCompact
             onPress={() => router.push({ pathname: "/review", params: { dictId: filter.dictId } })}
           />
         )}
