@@ -34,7 +34,13 @@ export function readDescendants(sourcesDirectory: string, dictId: ClassicalDictI
   const descendants: Descendant[] = [];
   for (const { headword, etymologies } of readCoreWords(sourcesDirectory)) {
     const [, etymon, meaning = ""] = pattern.exec(etymologies[0]?.[0] ?? "") ?? [];
-    if (etymon && getFrequency(headword) >= MIN_FREQUENCY && !isCrudeText(headword)) {
+    const isAbbreviation = !/[aeiouyàâéèêîôû]/.test(headword);
+    if (
+      etymon &&
+      !isAbbreviation &&
+      getFrequency(headword) >= MIN_FREQUENCY &&
+      !isCrudeText(headword)
+    ) {
       descendants.push({ frenchWord: headword, etymon, meaning });
     }
   }

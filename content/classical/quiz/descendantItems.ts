@@ -1,12 +1,20 @@
 import { clampLevel } from "../../../domain/level";
 import { createRandom } from "../../../domain/random";
+import { foldText } from "../../../domain/search/foldText";
 import { createChoices } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
+import { COGNATE_PREFIX_LENGTH } from "./quizEntry";
 import { type QuizVocabulary, type QuizWord, resemblesGloss, sharesRoot } from "./quizWord";
 
 const MAX_ITEMS_PER_WORD = 3;
 /** Descendants are listed from the most familiar, so only the first suits primary school. */
 const MIN_LEVEL_OF_LATER_DESCENDANTS = 3;
+
+/** « zona » gives away « zone », and « praedator » gives away « prédateur ». */
+function looksAlike(headword: string, descendant: string): boolean {
+  const prefix = foldText(headword).replace(/[ao]e/, "e").slice(0, COGNATE_PREFIX_LENGTH);
+  return foldText(descendant).startsWith(prefix) || sharesRoot(headword, descendant);
+}
 
 /** `formatPrompt` returns undefined when the prompt would give the answer away. */
 function createDescendantItems(
@@ -51,7 +59,7 @@ export function createDerivativeItems(
     vocabulary,
     "derivative",
     ({ headword, gloss }, descendant) => {
-      if (!sharesRoot(headword, descendant)) {
+      if (!looksAlike(headword, descendant)) {
         return `Quel mot français vient du ${languageName} « ${headword} » ?`;
       }
       return resemblesGloss(descendant, gloss)
@@ -70,7 +78,7 @@ export function createEtymonItems(
     vocabulary,
     "etymon",
     ({ headword }, descendant) =>
-      sharesRoot(headword, descendant)
+      looksAlike(headword, descendant)
         ? undefined
         : `De quel mot ${languageName} vient « ${descendant} » ?`,
     ({ headword }) => headword

@@ -2,7 +2,13 @@ import { createRandom } from "../../../domain/random";
 import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { PHRASES_DOMAIN } from "../phrases";
-import { getFirstSenseText, getHeadword, hasCommonItem, listWordStems } from "./quizEntry";
+import {
+  COGNATE_PREFIX_LENGTH,
+  getFirstSenseText,
+  getHeadword,
+  hasCommonItem,
+  listWordStems,
+} from "./quizEntry";
 
 type Phrase = {
   entry: EntryDraft;
@@ -11,8 +17,6 @@ type Phrase = {
   usage: string;
   affinityKeys: string[];
 };
-
-const COGNATE_PREFIX_LENGTH = 3;
 
 const VARIANTS = [
   {

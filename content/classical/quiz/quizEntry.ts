@@ -4,6 +4,9 @@ import { type Level, selectLevelText } from "../../../domain/level";
 import { foldText } from "../../../domain/search/foldText";
 import type { EntryDraft } from "../../types";
 
+/** A reader matches two words that start with this many equal letters. */
+export const COGNATE_PREFIX_LENGTH = 3;
+
 const STEM_LENGTH = 5;
 const FUNCTION_WORDS = new Set(
   `les des une qui que quoi est son ses aux par pour sur dans avec sans sous etre faire avoir mettre

@@ -56,7 +56,7 @@ function createQuizWord(entry: EntryDraft): QuizWord[] {
     .replace(/^./, (initial) => initial.toLowerCase());
   const headword = getHeadword(entry);
   const isUsable = gloss.length <= MAX_GLOSS_LENGTH && PLAIN_GLOSS.test(`${headword} ${gloss}`);
-  if (!partOfSpeech || !isUsable || !suitsQuiz(gloss)) {
+  if (!partOfSpeech || !isUsable || !suitsQuiz(getFirstSenseText(entry, MAX_LEVEL))) {
     return [];
   }
   const { descendants = [], related = [], etymons = [] } = entry.links ?? {};
@@ -102,7 +102,9 @@ export function createQuizVocabulary(entries: EntryDraft[]): QuizVocabulary {
   const words = entries
     .filter(({ domain }) => domain === VOCABULARY_DOMAIN)
     .slice(0, MAX_WORD_RANK)
-    .filter(({ isRestricted, senses }) => !isRestricted && !senses[0]?.isRestricted)
+    .filter(
+      ({ isRestricted, senses }) => !isRestricted && !senses.some((sense) => sense.isRestricted)
+    )
     .flatMap(createQuizWord);
   const listPeers = createPeerLookup(
     words,

@@ -17,7 +17,9 @@ import type { CorpusToken } from "./readCorpus";
 
 /** The obscene words whose gloss is a euphemism. */
 const RESTRICTED_HEADWORD =
-  /futu[ot]|^irrum|cinaed|^(?:cunnus|mentula|fello|ceveo|caco|verpa|pathicus|glubo)$/;
+  /futu[ot]|^irrum[ao]|cinaed|^(?:cunnus|mentula|fello|ceveo|caco|verpa|pathicus|glubo)$/;
+
+const MAX_RARE_FREQUENCY = 2;
 
 /** The initials of first names: C, Cn, Sp. */
 const ABBREVIATION = /^[A-Z][^aeiouy]?$/;
@@ -69,7 +71,8 @@ export function createImportedWords(
       pronunciation: formatPronunciation(headword),
       senses,
       extras: { principalParts: formatPrincipalParts(lemma) },
-      isRestricted: senses.every((sense) => sense.isRestricted),
+      isRare: source.frequency <= MAX_RARE_FREQUENCY && lemmaTokens.length === 0,
+      isRestricted: senses[0]?.isRestricted,
       aliases: createMeaningAliases(glosses.filter((gloss) => !isCrudeText(gloss))),
     };
     return [{ entry, lemma, rank }];
