@@ -1058,7 +1058,7 @@
     6: Sans mesure commune ; en mathématiques, se dit de deux grandeurs dont le rapport est irrationnel, comme la diagonale et le côté du carré.
     7: Né de la découverte grecque des grandeurs sans commune mesure, le terme qualifie chez Kuhn et Feyerabend des théories qu'aucun langage neutre ne permet de traduire l'une dans l'autre.
   childExample: L'Univers est d'une taille incommensurable, personne ne peut le mesurer.
-  example: La diagonale du carré est incommensurable avec son côté.
+  example: L'incendie de la bibliothèque est une perte incommensurable, qu'aucun chiffre ne saurait exprimer.
   plainEtymology: Vient de mots latins qui veulent dire « sans mesure commune ».
   etymology: Du bas latin incommensurabilis, « sans commune mesure », formé sur mensura, « mesure ».
   etymons: [{ dictId: latin, headword: incommensurabilis, meaning: sans commune mesure }, { dictId: latin, headword: mensura, meaning: mesure }]

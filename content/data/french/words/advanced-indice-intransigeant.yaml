@@ -135,7 +135,7 @@
     6: Soulever une colère morale ; pour la sociologie des mobilisations, c'est changer un malheur en injustice en lui désignant un responsable.
     7: Le verbe latin signifiait « juger indigne » ; le français conserve ce jugement de valeur au cœur de l'émotion, et l'emploie pour la révolte qu'on cause comme pour celle qu'on éprouve.
   childExample: Punir Léo alors qu'il n'a rien fait va indigner toute la classe.
-  example: Voltaire ne cessa de s'indigner contre l'injustice faite à Calas.
+  example: Le supplice de Calas, un innocent, ne pouvait qu'indigner Voltaire.
   otherSenses:
     - { minLevel: 4, text: "« S'indigner », éprouver et exprimer sa révolte." }
   plainEtymology: Vient d'un mot latin qui veut dire « trouver indigne ».
@@ -214,7 +214,7 @@
     5: Amener un état ou un comportement par influence, moins directement que « causer » ; en logique, remonter des faits à la loi.
     6: Déclencher un processus ; en embryologie, se dit d'un tissu dont les signaux orientent la différenciation d'un tissu voisin.
     7: Réfection savante d'« enduire », le verbe a longtemps signifié mener au mal, à la tentation ou à l'erreur ; les sciences ont répandu le sens neutre d'entraîner un effet.
-  childExample: Ce panneau tourné à l'envers peut nous induire en erreur.
+  childExample: Une berceuse peut induire le sommeil, c'est-à-dire le faire venir.
   example: Ce médicament peut induire une somnolence chez certains patients.
   otherSenses:
     - { minLevel: 5, text: "Tirer une conclusion générale de faits particuliers." }

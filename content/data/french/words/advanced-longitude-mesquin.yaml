@@ -655,8 +655,6 @@
   plainEtymology: Vient du mot latin qui veut dire « marbre ».
   etymology: Formé sur le latin marmoreus, « de marbre », de marmor, « marbre ».
   etymons: [{ dictId: latin, headword: marmoreus, meaning: de marbre }, { dictId: latin, headword: marmor, meaning: marbre }]
-  synonyms: [glacial, impassible]
-  childSynonyms: [froid]
   family: [marbre, marbré]
 - headword: masse
   partOfSpeech: noun
@@ -735,7 +733,7 @@
     4: Qui laisse voir un mécontentement morne, sans éclat ni cause précise.
     5: Sombre et rebutant, en parlant d'un visage ou d'un ciel ; il se tait, alors que le « grognon » se plaint.
     6: Morose et terne ; la chronique économique, empruntant à la météorologie, le dit d'une conjoncture sans élan, en deçà de la crise.
-    7: Proprement « de mauvais goût », seul survivant courant de l'ancien « sade », savoureux ; du déplaisir causé, le sens est passé à la mauvaise humeur éprouvée.
+    7: Proprement « de mauvaise saveur », seul survivant courant de l'ancien « sade », savoureux ; du déplaisir causé, le sens est passé à la mauvaise humeur éprouvée.
   childExample: Privé de sortie, Léo reste dans son coin, l'air maussade.
   example: Le guichetier, maussade, nous répondit sans un sourire.
   otherSenses:
