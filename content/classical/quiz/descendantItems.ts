@@ -62,7 +62,8 @@ export function createDerivativeItems(
       if (!looksAlike(headword, descendant)) {
         return `Quel mot français vient du ${languageName} « ${headword} » ?`;
       }
-      return resemblesGloss(descendant, gloss)
+      const prefix = foldText(descendant).slice(0, COGNATE_PREFIX_LENGTH);
+      return ` ${foldText(gloss)}`.includes(` ${prefix}`) || resemblesGloss(descendant, gloss)
         ? undefined
         : `Quel mot vient du mot ${languageName} qui signifie « ${gloss} » ?`;
     },
