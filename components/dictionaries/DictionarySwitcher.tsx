@@ -9,6 +9,7 @@ import { createStyleHook } from "../../contexts/theme";
 import { DICT_IDS, type DictId } from "../../domain/dictionary";
 import { useInstalledPacks } from "../../hooks/packData";
 import { useUpdateProfile } from "../../hooks/profiles";
+import { AccentProvider } from "../ui/AccentProvider";
 import { ChipSelector } from "../ui/ChipSelector";
 import { DropdownMenu } from "../ui/DropdownMenu";
 import { Icon } from "../ui/Icon";
@@ -31,17 +32,19 @@ export function DictionarySwitcher(): ReactNode {
   return (
     <View style={styles.switcher}>
       <View style={styles.chips}>
-        <ChipSelector
-          label={t("dictionaries.switcher")}
-          options={(isCollapsed ? [activeDictId] : DICT_IDS).map((dictId) => ({
-            value: dictId,
-            label: t(`dictionaries.shortNames.${dictId}`),
-          }))}
-          value={activeDictId}
-          onChange={(dictId) =>
-            dictId === activeDictId ? setIsCollapsed(!isCollapsed) : selectDictionary(dictId)
-          }
-        />
+        <AccentProvider dictId={activeDictId}>
+          <ChipSelector
+            label={t("dictionaries.switcher")}
+            options={(isCollapsed ? [activeDictId] : DICT_IDS).map((dictId) => ({
+              value: dictId,
+              label: t(`dictionaries.shortNames.${dictId}`),
+            }))}
+            value={activeDictId}
+            onChange={(dictId) =>
+              dictId === activeDictId ? setIsCollapsed(!isCollapsed) : selectDictionary(dictId)
+            }
+          />
+        </AccentProvider>
       </View>
       <DropdownMenu
         label={t("dictionaries.all")}

@@ -15,7 +15,9 @@ import { SectionCard } from "../ui/Section";
 import { Touchable } from "../ui/Touchable";
 
 const BADGE_SIZE = 52;
-const MAX_COLUMN_COUNT = 4;
+/** The largest scales at which the longest badge name fits three columns, then two. */
+const MAX_THREE_COLUMN_SCALE = 1.2;
+const MAX_NAME_SCALE = 1.7;
 
 const BADGE_ICONS: Record<BadgeMetric, IconName> = {
   bestStreak: "streak",
@@ -36,10 +38,7 @@ function BadgeTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useShowToast();
-  const columnCount = Math.max(
-    2,
-    Math.min(MAX_COLUMN_COUNT, Math.floor(MAX_COLUMN_COUNT / useTextScale()))
-  );
+  const columnCount = useTextScale() > MAX_THREE_COLUMN_SCALE ? 2 : 3;
   const icon = BADGE_ICONS[metric];
   const status = isEarned ? t("badges.earned") : `${value} / ${threshold}`;
   const description = `${t(`badges.goals.${metric}`, { threshold })} · ${status}`;
@@ -58,9 +57,14 @@ function BadgeTile({
           <Icon name={icon} size={22} />
         </ScoreRing>
       )}
-      <AppText variant="caption" color={isEarned ? "text" : "textMuted"} align="center">
-        {t(`badges.names.${metric}`, { threshold })}
-      </AppText>
+      <View>
+        <AppText variant="caption" font="semibold" align="center" maxScale={MAX_NAME_SCALE}>
+          {t(`badges.names.${metric}`, { threshold })}
+        </AppText>
+        <AppText variant="caption" color="textMuted" align="center" maxScale={MAX_NAME_SCALE}>
+          {status}
+        </AppText>
+      </View>
     </Touchable>
   );
 }

@@ -3,13 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { useTextScale } from "../../contexts/textScale";
 import type { Metrics } from "../../database/user/metrics";
 import { useStreak } from "../../hooks/progress";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 
+const MAX_THREE_COLUMN_SCALE = 1.2;
+
 export function StatisticTiles({ metrics }: { metrics: Metrics }): ReactNode {
   const { t } = useTranslation();
+  const tileWidth = useTextScale() > MAX_THREE_COLUMN_SCALE ? "45%" : "30%";
   const counts = { ...metrics, streak: useStreak() };
   return (
     <View style={styles.tiles}>
@@ -23,7 +27,7 @@ export function StatisticTiles({ metrics }: { metrics: Metrics }): ReactNode {
           "masteredWords",
         ] as const
       ).map((name) => (
-        <Card key={name} accessible style={styles.tile}>
+        <Card key={name} accessible style={[styles.tile, { flexBasis: tileWidth }]}>
           <AppText variant="title" color="accent">
             {t("common.number", { value: counts[name] })}
           </AppText>
@@ -40,7 +44,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: "31.5%",
     alignItems: "center",
     gap: 0,
     paddingHorizontal: SPACING.xs,

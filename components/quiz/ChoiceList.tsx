@@ -96,7 +96,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 2,
     backgroundColor: colors.surface,
   },
-  imageChoice: { flexBasis: "45%", paddingHorizontal: SPACING.md },
+  imageChoice: { flexBasis: "45%", justifyContent: "flex-start", paddingHorizontal: SPACING.md },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
   position: {

@@ -41,7 +41,7 @@ export function Prompt({ item, hint }: { item: QuizItem; hint?: string }): React
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 200,
+    minHeight: 160,
     alignItems: "center",
     justifyContent: "center",
     padding: SPACING.xl,

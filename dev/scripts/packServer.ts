@@ -7,18 +7,25 @@ import { Client, escapeIdentifier } from "pg";
 
 import { getPackFile } from "../../content/paths";
 import { DICT_IDS } from "../../domain/dictionary";
-import { SERVER_DIRECTORY } from "../paths";
+import { CACHE_DIRECTORY, SERVER_DIRECTORY } from "../paths";
+import { TEST_SERVER_PORT } from "../ports";
 
 export type ServerEnvironment = { DATABASE_URL: string; PACK_DIRECTORY: string; PORT: string };
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? "postgres://palier:palier@localhost:5432/palier";
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
 }
+
+export const TEST_SERVER_ENVIRONMENT: ServerEnvironment = {
+  DATABASE_URL: replaceDatabaseName(DATABASE_URL, "palier_browser_tests"),
+  PACK_DIRECTORY: path.join(CACHE_DIRECTORY, "published-test-packs"),
+  PORT: String(TEST_SERVER_PORT),
+};
 
 /** Creates the database of `databaseUrl` when it is missing, after dropping it if `shouldReset`. */
 export async function createDatabase(
