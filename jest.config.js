@@ -19,7 +19,7 @@ module.exports = {
       displayName: "node",
       testMatch: ["**/__tests__/**/*.test.ts"],
       modulePathIgnorePatterns: IGNORED_PATHS,
-      transform: { "\\.[jt]s$": "babel-jest" },
+      transform: { "\\.m?[jt]s$": "babel-jest" },
       // These packages ship ES modules only.
       transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
     },
