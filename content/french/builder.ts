@@ -6,6 +6,7 @@ import { createAuthoredLexemes } from "./authoredLexemes";
 import { listDeclinedForms } from "./declension";
 import { addImportedLexemes, IMPORTED_SOURCES } from "./imported/addImportedLexemes";
 import type { Lexeme } from "./lexeme";
+import { createQuizItems } from "./quiz/createQuizItems";
 import { LEFFF_SOURCE } from "./sources/lefff";
 import { VERB_CORRECTION_COLLECTION } from "./verbs/corrections";
 import { readImportedVerbs } from "./verbs/importedVerbs";
@@ -40,11 +41,12 @@ function loadContent(context: BuildContext): PackContent {
     ];
   }
 
+  const entries = lexemes.map((lexeme) => addVerbGrammar(lexeme, verbs));
   return {
-    entries: lexemes.map((lexeme) => addVerbGrammar(lexeme, verbs)),
+    entries,
     sources: [AUTHORED_SOURCE, LEFFF_SOURCE, ...(isFull ? IMPORTED_SOURCES : [])],
     listFormGroups,
-    createQuizItems: () => [],
+    createQuizItems: () => createQuizItems({ entries, listFormGroups }, context.dataDirectory),
   };
 }
 

@@ -1,0 +1,25 @@
+import type { Level, LevelText } from "../../../domain/level";
+import { foldText } from "../../../domain/search/foldText";
+import { listStems } from "../imported/similarity";
+
+/** The first sentence of a level text. */
+export type Definition = LevelText & { foldedText: string; stems: Set<string> };
+
+const MAX_DEFINITION_LENGTH = 150;
+const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=[\p{Lu}«])/u;
+
+/** A cross-reference, a remark on the word itself, or a cut text. */
+const UNUSABLE_DEFINITION =
+  /\b(?:variante|orthographe|synonyme|abréviation|apocope|pluriel d|féminin d|participe p|définition manquante)|^voir\b|[→[…:]\.?$|[→[]/i;
+
+export function createDefinition({ level, text: fullText }: LevelText): Definition | undefined {
+  const [text = ""] = fullText.split(SENTENCE_BOUNDARY, 1);
+  return text.length > MAX_DEFINITION_LENGTH || UNUSABLE_DEFINITION.test(text)
+    ? undefined
+    : { level, text, foldedText: foldText(text), stems: listStems(text) };
+}
+
+/** Returns the definition that a reader of `level` sees. */
+export function selectDefinition(definitions: Definition[], level: Level): Definition | undefined {
+  return definitions.findLast((definition) => definition.level <= level) ?? definitions[0];
+}

@@ -1,0 +1,82 @@
+import { foldText } from "../../../domain/search/foldText";
+import type { QuizItemDraft } from "../../types";
+import { createWordItem, getHighestLevel } from "./createWordItem";
+import { selectDefinition } from "./definition";
+import type { QuizSense } from "./quizWord";
+import { containsRoot } from "./roots";
+import { type FormLookup, listOccurrences, type Occurrence } from "./sentences";
+import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./vocabulary";
+
+export const BLANK = "_____";
+
+const VOWEL_INITIAL = /^[aeiou]/;
+/** Leaves out h and y, before which elision depends on the word. */
+const CONSONANT_INITIAL = /^[^aeiouhy]/;
+const PREVOCALIC_CONTEXT = /(?:’|\b(?:cet|[mts]on|bel|vieil|nouvel) )$/i;
+const INVARIABLE_ENDING = /[sxz]$/;
+const EPICENE_ENDING = /e$/;
+
+/** Tells whether elision, gender and number let `candidate` stand where `word` does. */
+function fitsBlank(
+  word: VocabularyWord,
+  { before, morphKey }: Occurrence,
+  candidate: VocabularyWord
+): boolean {
+  const needsVowel =
+    VOWEL_INITIAL.test(word.key) ||
+    (!CONSONANT_INITIAL.test(word.key) && PREVOCALIC_CONTEXT.test(before));
+  // The headword may be a plural (« des prix ») or a feminine (« une eau calme »).
+  const ambiguousEndings = word.grammar.startsWith("adjectif")
+    ? [INVARIABLE_ENDING, EPICENE_ENDING]
+    : [INVARIABLE_ENDING];
+  return (
+    (needsVowel ? VOWEL_INITIAL : CONSONANT_INITIAL).test(candidate.key) &&
+    (morphKey !== "" ||
+      ambiguousEndings.every(
+        (ending) => !ending.test(word.headword) || ending.test(candidate.headword)
+      ))
+  );
+}
+
+function createSenseItems(
+  vocabulary: Vocabulary,
+  getForms: FormLookup,
+  word: VocabularyWord,
+  sense: QuizSense
+): QuizItemDraft[] {
+  const hints = sense.definitions.filter(({ foldedText }) => !containsRoot(foldedText, word.key));
+  return listOccurrences(word, sense, getForms).flatMap((occurrence) => {
+    const { before, after, morphKey } = occurrence;
+    // Many words fit a bare blank. The definition leaves one.
+    const hint = selectDefinition(hints, getHighestLevel(word, occurrence));
+    if (!hint || containsRoot(foldText(before + after), word.key)) {
+      return [];
+    }
+    const item = createWordItem({
+      type: "fillInTheBlank",
+      entryId: word.entry.id,
+      variant: `${sense.index}${occurrence.sentenceKey}`,
+      minLevel: getHighestLevel(word, occurrence, hint),
+      instruction: `Complétez la phrase. Indice\u00A0: ${hint.text}`,
+      prompt: before + BLANK + after,
+      explanation: occurrence.text,
+      answerWord: word,
+      candidates: vocabulary.listPeers(word),
+      isDistractor: (candidate) =>
+        fitsBlank(word, occurrence, candidate) &&
+        !mayMatchDefinition(candidate, hint) &&
+        getForms(candidate).has(morphKey),
+      getChoice: (choice) => getForms(choice).get(morphKey) ?? choice.headword,
+    });
+    return item ?? [];
+  });
+}
+
+export function createFillInTheBlankItems(
+  vocabulary: Vocabulary,
+  getForms: FormLookup
+): QuizItemDraft[] {
+  return vocabulary.words.flatMap((word) =>
+    word.senses.flatMap((sense) => createSenseItems(vocabulary, getForms, word, sense))
+  );
+}

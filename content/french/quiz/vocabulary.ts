@@ -1,0 +1,90 @@
+import { groupBy } from "../../../domain/collections";
+import type { LinkRelation } from "../../../domain/entry";
+import type { EntryDraft } from "../../types";
+import { listStems } from "../imported/similarity";
+import type { Definition } from "./definition";
+import { createQuizWord, listLinkedHeadwords, type QuizWord } from "./quizWord";
+
+export type VocabularyWord = QuizWord & {
+  /** The headword, and the words that a link of meaning or of family joins to it, either way. */
+  neighbours: Set<string>;
+  headwordStems: Set<string>;
+  mainSenseStems: Set<string>;
+  /** The stems of the headword, of its synonyms and of all its senses. */
+  meaningStems: Set<string>;
+};
+
+export type Vocabulary = {
+  words: VocabularyWord[];
+  findWord: (headword: string) => VocabularyWord | undefined;
+  listLinkedWords: (word: VocabularyWord, ...relations: LinkRelation[]) => VocabularyWord[];
+  /** Returns the words that have the part of speech, the gender and the level of `word`. */
+  listPeers: (word: VocabularyWord) => VocabularyWord[];
+};
+
+/** Higher levels comment on the word more than they define it. */
+const PLAIN_TEXT_LEVELS = [2, 3, 4] as const;
+
+export function hasIntersection(left: Set<string>, right: Set<string>): boolean {
+  for (const value of left) {
+    if (right.has(value)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Errs toward true: it rejects distractors, of which there are many. */
+export function areRelated(left: VocabularyWord, right: VocabularyWord): boolean {
+  return (
+    hasIntersection(left.neighbours, right.neighbours) ||
+    hasIntersection(left.mainSenseStems, right.mainSenseStems) ||
+    hasIntersection(left.headwordStems, right.meaningStems) ||
+    hasIntersection(right.headwordStems, left.meaningStems)
+  );
+}
+
+/** Tells whether some sense of `word` may fit `definition`. */
+export function mayMatchDefinition(word: VocabularyWord, definition: Definition): boolean {
+  return hasIntersection(definition.stems, word.meaningStems);
+}
+
+function createVocabularyWord(word: QuizWord): VocabularyWord {
+  const { entry, headword } = word;
+  const senseTexts = entry.senses.map(({ textByLevel }) =>
+    PLAIN_TEXT_LEVELS.map((level) => textByLevel[level]).join(" ")
+  );
+  const synonyms = listLinkedHeadwords(entry, "synonyms", "childSynonyms");
+  return {
+    ...word,
+    neighbours: new Set([
+      headword,
+      ...synonyms,
+      ...listLinkedHeadwords(entry, "antonyms", "family"),
+    ]),
+    headwordStems: listStems(headword),
+    mainSenseStems: listStems(senseTexts[0] ?? ""),
+    meaningStems: listStems([headword, ...synonyms, ...senseTexts].join(" ")),
+  };
+}
+
+export function createVocabulary(entries: EntryDraft[]): Vocabulary {
+  const words = entries.flatMap((entry) => createQuizWord(entry) ?? []).map(createVocabularyWord);
+  const wordByHeadword = new Map(words.map((word) => [word.headword, word]));
+  for (const { headword, neighbours } of words) {
+    for (const neighbour of neighbours) {
+      wordByHeadword.get(neighbour)?.neighbours.add(headword);
+    }
+  }
+  const getPoolKey = ({ grammar, level }: QuizWord): string => `${grammar} ${level}`;
+  const pools = groupBy(words, getPoolKey);
+  return {
+    words,
+    findWord: (headword) => wordByHeadword.get(headword),
+    listLinkedWords: ({ entry }, ...relations) =>
+      listLinkedHeadwords(entry, ...relations).flatMap(
+        (headword) => wordByHeadword.get(headword) ?? []
+      ),
+    listPeers: (word) => pools.get(getPoolKey(word)) ?? [],
+  };
+}
