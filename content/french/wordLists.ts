@@ -17,6 +17,7 @@ const wordListSchema = z.strictObject({
     "aspiratedH",
     "impersonal",
     "thirdPersonOnly",
+    "wrongInLefff",
     "restrictedWords",
     "restrictedHeadwords",
     "restrictedKeywords",

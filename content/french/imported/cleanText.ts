@@ -30,8 +30,8 @@ const SPACING_REPLACEMENTS: Replacement[] = [
   [/(?:[dD]érivé|[cC]omposé)(?<=(?:[a-z]{3}|[,.])(?:[dD]érivé|[cC]omposé))(?=e? d)/g, " $&"],
 ];
 
-/** A definition that quotes a work, which may be in copyright. */
-const INLINE_CITATION = /— \(.*\d{4}/;
+/** A definition that quotes a work of 1900 or later, which may be in copyright. */
+const INLINE_CITATION = /— \(.*(?:19|20)\d\d/;
 
 /** What remains at the start of a text once the source has taken its labels out. */
 const LEADING_RESIDUE =
@@ -39,7 +39,7 @@ const LEADING_RESIDUE =
 
 const INFLECTED_FORM = new RegExp(
   "^(?:ancienne forme de \\S+ |(?:un des|ancien|autre|variante du) )?" +
-    "(?:(?:(?:masculin|féminin|singulier|pluriels?|participe passé|participe présent) )+" +
+    "(?:(?:(?:masculin|féminin|singulier|pluriels?|participe passé|participe présent) )+(?:\\(.*?\\) )?" +
     "(?:\\p{L}+ ){0,2}?|\\p{L}+ personne du (?:singulier|pluriel) .*)(?:de|d’|du verbe)(?![sr] )",
   "iu"
 );

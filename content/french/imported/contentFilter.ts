@@ -103,7 +103,7 @@ export function createContentFilter(getWordList: WordListGetter): ContentFilter 
     const base = findBaseWord(rawEtymology) ?? "";
     return (
       isCrudeText(headword) ||
-      blockedHeadwords.has(headword) ||
+      blockedHeadwords.has(headword.toLowerCase()) ||
       blockedHeadwords.has(findStandardSpelling(sense?.text ?? "") ?? "") ||
       (base !== HARMLESS_BASE && blockedWords.has(base)) ||
       (sense !== undefined && isCrudeSense(sense))

@@ -20,7 +20,10 @@ function createDeclension(section: CoreSection): Declension {
     feminines: listForms(section, "féminin"),
     plurals: listForms(section, "pluriel", "masculin pluriel"),
     femininePlurals: listForms(section, "féminin pluriel"),
-    isExhaustive: section.grammar.endsWith("invariable") || section.forms.length === 0,
+    isExhaustive:
+      !["noun", "adj"].includes(section.partOfSpeech) ||
+      section.grammar.endsWith("invariable") ||
+      section.forms.length === 0,
   };
 }
 

@@ -43,12 +43,12 @@ function findVerbUsage(sections: Section[]): VerbUsage | undefined {
 
 function findDeclension(headword: string, sections: Section[]): Declension | undefined {
   const nominalSections = sections.filter((section) => hasWordClass(section, "noun", "adjective"));
-  const declensions = nominalSections.flatMap(({ declension }) => declension ?? []);
+  const declensions = sections.flatMap(({ declension }) => declension ?? []);
   // The plurals of demonyms would take 3 MB, and the spelling suggestions already find them.
   if (declensions.length > 0 || nominalSections.length === 0 || /^\p{Lu}/u.test(headword)) {
     return (
       declensions.find(({ feminines }) => feminines.length > 0) ??
-      declensions.find(({ isExhaustive }) => !isExhaustive)
+      declensions.find(({ plurals, isExhaustive }) => plurals.length > 0 || !isExhaustive)
     );
   }
   return nominalSections.some((section) => hasWordClass(section, "adjective"))
@@ -87,13 +87,15 @@ export function createImportedLexeme(
     ...createImportedLinks(context, headword, mainSection),
     etymons: etymology?.etymons,
   };
-  const sourceIds: string[] = [...new Set(sections.map(({ sourceId }) => sourceId))];
-  const isSimplified = senses.some(({ textByLevel }) => textByLevel[SIMPLIFIED_LEVEL]);
+  const sourceIds = new Set(sections.map(({ sourceId }) => sourceId));
+  if (senses.some(({ textByLevel }) => textByLevel[SIMPLIFIED_LEVEL])) {
+    sourceIds.add(SIMPLIFIED_SOURCE.id);
+  }
   const entry: EntryDraft = {
     id: createEntryId("french", headword),
     domain: "general",
     minLevel: MIN_FREQUENCIES.find(([, minimum]) => (frequency ?? 0) >= minimum)?.[0] ?? MAX_LEVEL,
-    sourceIds: isSimplified ? [...sourceIds, SIMPLIFIED_SOURCE.id] : sourceIds,
+    sourceIds: [...sourceIds],
     grammar,
     pronunciation: cleanPronunciation(mainSection.rawPronunciation),
     senses,

@@ -59,7 +59,7 @@ export function createImportedSenses(
   const restrictedSenses = findRestrictedSenses(context, headword, sections);
   const senses = deduplicateBy(
     sections.flatMap((section) => section.senses.map((sense) => ({ sense, section }))),
-    ({ sense }) => sense.text
+    ({ sense, section }) => section.grammar + sense.text
   );
 
   return senses.map(({ sense, section: { grammar } }) => {

@@ -20,8 +20,9 @@ export type ExtendedWord = {
 
 type Definition = ExtendedRecord & { headword: string; tags: string[] };
 
-/** Misspellings such as « oeil », which the search folds anyway. */
+/** Spellings such as « oeil ». The source files inflected forms under this label too. */
 const TYPOGRAPHIC_VARIANT_LABEL = "Variante par contrainte typographique";
+const INFLECTION_ENDING = /(?:[^i]s|nt|ez|ai?t?|ée?)$/;
 const MATCHED_PREFIX_LENGTH = 50;
 
 function getPartOfSpeech(label: string): string {
@@ -53,7 +54,9 @@ function resolveDefinitions(
     const prefix = text.slice(0, MATCHED_PREFIX_LENGTH);
     const match = taggedSenses.find((sense) => sense.text.startsWith(prefix));
     const isDemonym = /^Habitante? d(?:e |u |es |’|')\p{Lu}/u.test(text);
-    headword = match?.headword ?? (isDemonym ? capitalizeName(word.key) : headword);
+    const taggedHeadword = match?.headword ?? headword;
+    headword =
+      isDemonym && !/^\p{Lu}/u.test(taggedHeadword) ? capitalizeName(word.key) : taggedHeadword;
     return { label, text, headword, tags: match?.tags ?? [] };
   });
 }
@@ -72,7 +75,9 @@ function createSection(word: ExtendedWord, definitions: [Definition, ...Definiti
 /** Splits `word` into sections, each with its case-sensitive headword. */
 export function createExtendedSections(word: ExtendedWord): [string, Section][] {
   return [...groupBy(word.definitions, ({ label }) => label)]
-    .filter(([label]) => !label.startsWith(TYPOGRAPHIC_VARIANT_LABEL))
+    .filter(
+      ([label]) => !label.startsWith(TYPOGRAPHIC_VARIANT_LABEL) || !INFLECTION_ENDING.test(word.key)
+    )
     .flatMap(([label, records]) =>
       Array.from(
         groupBy(resolveDefinitions(word, label, records), ({ headword }) => headword),

@@ -3,11 +3,15 @@ import type { BuildContext } from "../../types";
 import type { WordClass } from "../grammar";
 import { readLexique } from "../sources/lexique";
 import { readDerivations } from "../sources/morphynet";
-import { type LearnerRecord, readLearnerRecords } from "../sources/wiktionnaireLearner";
+import {
+  type LearnerRecord,
+  readLearnerRecords,
+  SIMPLIFIED_SOURCE,
+} from "../sources/wiktionnaireLearner";
 import { readWordLists } from "../wordLists";
 import { type ContentFilter, createContentFilter } from "./contentFilter";
 import { createFamilyLookup, type FamilyLookup } from "./families";
-import type { ImportedWords } from "./importedWord";
+import { addSection, type ImportedWords } from "./importedWord";
 import { readImportedWords } from "./readImportedWords";
 
 /** Everything that the creation of an imported entry looks up. */
@@ -24,9 +28,31 @@ export type ImportContext = {
 /** Above the number of times that a word occurs in the examples of its own entry. */
 const MIN_MENTION_COUNT = 6;
 
+/** Adds the few words that have a simplified text and no other definition. */
+function addSimplifiedWords(
+  words: ImportedWords,
+  records: ImportContext["simplifiedRecords"]
+): void {
+  const missingRecords = [...records].flatMap(([headword, group]) =>
+    words.has(headword) ? [] : group
+  );
+  for (const { headword, grammar, senses } of missingRecords) {
+    addSection(words, headword, {
+      sourceId: SIMPLIFIED_SOURCE.id,
+      grammar,
+      senses: senses.map(({ text }) => ({ text, labels: [] })),
+    });
+  }
+}
+
 export function createImportContext(context: BuildContext): ImportContext {
   const { sourcesDirectory, dataDirectory } = context;
   const { words, mentionCounts } = readImportedWords(sourcesDirectory);
+  const simplifiedRecords = groupBy(
+    readLearnerRecords(sourcesDirectory, "learner"),
+    ({ headword }) => headword.replaceAll("'", "’")
+  );
+  addSimplifiedWords(words, simplifiedRecords);
   const findLexiqueWord = readLexique(sourcesDirectory);
   const totalMentionCount = sumBy([...mentionCounts.values()], (count) => count);
 
@@ -49,9 +75,7 @@ export function createImportContext(context: BuildContext): ImportContext {
 
   return {
     words,
-    simplifiedRecords: groupBy(readLearnerRecords(sourcesDirectory, "learner"), ({ headword }) =>
-      headword.replaceAll("'", "’")
-    ),
+    simplifiedRecords,
     filter: createContentFilter(readWordLists(dataDirectory)),
     findFamily: createFamilyLookup(words, readDerivations(sourcesDirectory)),
     findFrequency: (headword) => frequencies.get(headword),

@@ -1,6 +1,5 @@
 import type { Quote } from "../../../domain/entry";
 import { MAX_QUERY_LENGTH } from "../../../domain/search/cleanQuery";
-import type { SourceName } from "../../sources/sources";
 import type { Declension } from "../declension";
 import { getWordClass, PRONOMINAL_VERB_GRAMMAR, type WordClass } from "../grammar";
 import type { CoreRelatedWord } from "../sources/wiktionnaireCore";
@@ -16,7 +15,7 @@ export type ImportedSense = {
 
 /** The senses of one homograph for one part of speech, from one source. */
 export type Section = {
-  sourceId: SourceName;
+  sourceId: string;
   grammar: string;
   senses: ImportedSense[];
   rawPronunciation?: string;
@@ -41,13 +40,19 @@ export function hasWordClass(section: Section, ...wordClasses: WordClass[]): boo
   return wordClasses.includes(getWordClass(section.grammar));
 }
 
-/** Cleans `rawSenses`, and leaves out those that `knownSenses` repeat or reword. */
-function listNewSenses(rawSenses: ImportedSense[], knownSenses: ImportedSense[]): ImportedSense[] {
-  return rawSenses.flatMap((sense) => {
+function hasSense(sections: Section[], predicate: (text: string) => boolean): boolean {
+  return sections.some(({ senses }) => senses.some(({ text }) => predicate(text)));
+}
+
+/** Cleans the senses of `rawSection`, and leaves out those that `knownSections` repeat or reword. */
+function listNewSenses(rawSection: Section, knownSections: Section[]): ImportedSense[] {
+  const wordClass = getWordClass(rawSection.grammar);
+  const similarSections = knownSections.filter((section) => hasWordClass(section, wordClass));
+  return rawSection.senses.flatMap((sense) => {
     const prefix = sense.text.slice(0, MATCHED_PREFIX_LENGTH).replaceAll("'", "’");
-    const isRepeated = knownSenses.some((known) => known.text.startsWith(prefix));
+    const isRepeated = hasSense(knownSections, (knownText) => knownText.startsWith(prefix));
     const text = isRepeated ? undefined : cleanDefinition(sense.text);
-    return text && !knownSenses.some((known) => isRewording(text, known.text))
+    return text && !hasSense(similarSections, (knownText) => isRewording(text, knownText))
       ? [{ ...sense, text }]
       : [];
   });
@@ -72,13 +77,13 @@ export function addSection(words: ImportedWords, spelling: string, rawSection: S
   const infinitive = hasWordClass(rawSection, "verb") && PRONOMINAL_INFINITIVE.exec(phrase)?.[1];
   const headword = infinitive || phrase;
   const sections = words.get(headword);
-  const knownSenses = (sections ?? []).flatMap(({ sourceId, senses }) =>
-    sourceId === rawSection.sourceId ? [] : senses
+  const grammar = infinitive ? PRONOMINAL_VERB_GRAMMAR : rawSection.grammar;
+  const section = { ...rawSection, grammar };
+  section.senses = listNewSenses(
+    section,
+    sections?.filter(({ sourceId }) => sourceId !== section.sourceId) ?? []
   );
-  const senses = listNewSenses(rawSection.senses, knownSenses);
-  if (senses.length > 0) {
-    const grammar = infinitive ? PRONOMINAL_VERB_GRAMMAR : rawSection.grammar;
-    const section = { ...rawSection, grammar, senses };
+  if (section.senses.length > 0) {
     words.set(headword, sections ? [...sections, section] : [section]);
   }
 }

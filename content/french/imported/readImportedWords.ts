@@ -1,4 +1,5 @@
-import { groupBy } from "../../../domain/collections";
+import { groupBy, sumBy } from "../../../domain/collections";
+import { foldText } from "../../../domain/search/foldText";
 import { countMatches } from "../countMatches";
 import { readOfficialTerms } from "../sources/franceTerme";
 import { readCoreWords } from "../sources/wiktionnaireCore";
@@ -42,13 +43,14 @@ function addCoreWords(corpus: ImportedCorpus, directory: string, etymologies: Et
 function addExtendedWords(
   { words, mentionCounts }: ImportedCorpus,
   directory: string,
-  etymologies: Etymologies,
-  taggedRecords: LearnerRecord[]
+  etymologies: Etymologies
 ): void {
+  const taggedRecords = readLearnerRecords(directory, "monolingual");
   const pronunciations = readExtendedRecords(directory, "phonetique");
   const taggedRecordsByKey = groupBy(taggedRecords, ({ headword }) => headword.toLowerCase());
   const irregularSpellings = indexIrregularSpellings(mentionCounts);
-  for (const [key, definitions] of readExtendedRecords(directory, "definitions")) {
+  const definitionsByKey = readExtendedRecords(directory, "definitions");
+  for (const [key, definitions] of definitionsByKey) {
     const sections = createExtendedSections({
       key: key.replaceAll("'", "’"),
       definitions,
@@ -59,6 +61,15 @@ function addExtendedWords(
     });
     for (const [headword, section] of sections) {
       addSection(words, headword, section);
+    }
+  }
+  // The tagged source mixes the senses of words that differ by an accent: « plaque », « plaqué ».
+  const keysByFoldedKey = groupBy(definitionsByKey.keys(), foldText);
+  for (const [key, records] of taggedRecordsByKey) {
+    const knownCount = definitionsByKey.get(key)?.length ?? 0;
+    const hasMoreSenses = sumBy(records, ({ senses }) => senses.length) > knownCount;
+    if (knownCount === 0 || (hasMoreSenses && keysByFoldedKey.get(foldText(key))?.length === 1)) {
+      addTaggedWords(words, records);
     }
   }
 }
@@ -86,9 +97,7 @@ export function readImportedWords(sourcesDirectory: string): ImportedCorpus {
   const corpus: ImportedCorpus = { words: new Map(), mentionCounts: new Map() };
   const etymologies = readExtendedRecords(sourcesDirectory, "historique");
   addCoreWords(corpus, sourcesDirectory, etymologies);
-  const taggedRecords = readLearnerRecords(sourcesDirectory, "monolingual");
-  addExtendedWords(corpus, sourcesDirectory, etymologies, taggedRecords);
-  addTaggedWords(corpus.words, taggedRecords);
+  addExtendedWords(corpus, sourcesDirectory, etymologies);
   addOfficialTerms(corpus.words, sourcesDirectory);
   return corpus;
 }

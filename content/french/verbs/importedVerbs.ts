@@ -75,6 +75,7 @@ export function parseImportedVerb(records: ExtendedRecord[]): ImportedVerb {
       auxiliaries: (["avoir", "être"] as const).filter(hasAuxiliary),
       hasPronominalUse,
       hasAspiratedH: /\b[jm]e h/.test(present),
+      isImpersonal: present.split(", ").every((phrase) => phrase.startsWith("il ")),
     },
     parseTable: createTableParser(records.filter(({ label }) => STORED_LABELS.has(label))),
   };

@@ -7,6 +7,7 @@ export type VerbUsage = {
   isPronominalOnly?: boolean;
   hasPronominalUse?: boolean;
   hasAspiratedH?: boolean;
+  isImpersonal?: boolean;
 };
 
 /** Tells whether one of `texts` writes `infinitive` after « se » or « s’ ». */
@@ -53,6 +54,6 @@ export function createVerbGrammar(
     hasPronominalUse: hasPronominalUse || undefined,
     hasIndirectPronoun: hasIndirectPronoun || undefined,
     hasAspiratedH: usage.hasAspiratedH || getWordList("aspiratedH").has(infinitive) || undefined,
-    isImpersonal: getWordList("impersonal").has(infinitive) || undefined,
+    isImpersonal: usage.isImpersonal || getWordList("impersonal").has(infinitive) || undefined,
   };
 }

@@ -48,6 +48,10 @@ export function createVerbLexicon(
     readCollection(VERB_CORRECTION_COLLECTION, dataDirectory)
   );
 
+  for (const infinitive of getWordList("wrongInLefff")) {
+    tables.delete(infinitive);
+  }
+
   function findGrammar(infinitive: string, entryUsage: VerbUsage): VerbGrammar | undefined {
     if (!CONJUGABLE_INFINITIVE.test(infinitive) || infinitive.startsWith("s’")) {
       return undefined;

@@ -30,6 +30,11 @@
     subjunctivePresent: faillisse, faillisses, faillisse, faillissions, faillissiez, faillissent
     imperativePresent: "-"
     participlePresent: faillissant
+- headword: foutre
+  prefixes: [contre]
+  tenses:
+    indicativePresent: fous, fous, fout, foutons, foutez, foutent
+    imperativePresent: "-, fous, -, foutons, foutez, -"
 - headword: frire
   tenses:
     indicativePresent: fris, fris, frit, -, -, -

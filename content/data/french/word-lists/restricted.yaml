@@ -29,11 +29,11 @@
     allumeuse, baisage, baise-en-ville, baise, baisé, baisée, bamboula, bander mou, bistouquette,
     bitte, branler, braquemart, burne, camgirl, chaudasse, chiée, chleuh, cocu, con, débander, face
     de citron, face de craie, feuj, fion, fouf, foutu, gang bang, gang-bang, garce, gigolo, gode,
-    gogol, golden shower, gorge profonde, gouiner, inverti, michetonneuse, mongolien, nègre, néné,
-    nénés, niaque, nique, nude, orgie, pine, piner, pisse, pouffe, puter, queutard, queuter,
-    rebaiser, rebeu, renoi, romanichel, roploplo, sale race, salopiaud, scato, schneck, se faire
-    mettre, sidaïque, suçage, suce, suceur, suceuse, ta gueule, ta mère, tapin, tribade, triquard,
-    triquer, trouducuter, turlute, turlutte, uraniste, zézette, zigouigoui, zizi
+    gogol, golden shower, gorge profonde, gouiner, inverti, michetonneuse, mongolien, néné, nénés,
+    niaque, nique, nude, orgie, pine, piner, pisse, pouffe, puter, queutard, queuter, rebaiser,
+    rebeu, renoi, romanichel, roploplo, sale race, salopiaud, scato, schneck, se faire mettre,
+    sidaïque, suçage, suce, suceur, suceuse, ta gueule, ta mère, tapin, tribade, triquard, triquer,
+    trouducuter, turlute, turlutte, uraniste, zézette, zigouigoui, zizi
 
 # A headword, definition, example or etymology that contains one of these is hidden from children.
 # * stands for any ending.
@@ -41,28 +41,29 @@
   words: >-
     à caractère sexuel, abus* sexuellement, acte charnel, acte* sexuel*, activité* sexuel*,
     aphrodisiaque*, appellation injurieuse, appétit* sexuel*, attir* sexuellement, aventure*
-    sexuel*, bdsm, bondage, charnellement, coït*, commerce charnel, connotation sexuelle, copuler,
-    couche avec, coucher avec, cunnili*, dépucel*, désignation injurieuse, désir* sexuel*, ébat*
-    sexuel*, ébats amoureux, échangis*, éjacul*, en érection, érogène*, érotique*, érotis*,
-    érotoman*, excit* sexuellement, excitation sexuelle, expérience* sexuel*, faire l’amour, faisant
-    l’amour, fait l’amour, fantasme* sexuel*, faveur* sexuel*, fellat*, femme* de mauvaise vie,
-    femme* facile*, fille* de joie, fille* facile*, fille* publique*, fins sexuelles, font l’amour,
-    fornicat*, forniqu*, injure adressée, injure homophobe, injure raciste, insulte à l’égard,
-    insulte adressée, insulte antisémite, insulte désignant, insulte envers, insulte homophobe,
-    insulte pour, insulte raciste, insulte sexiste, insulte visant, jeu* sexuel*, jouet* sexuel*,
-    jouir sexuellement, jouissance sexuelle, libidineu*, lubricité, lubrique*, maison* close*,
-    maison* de passe, maison* de tolérance, masturb*, membre viril, mœurs dissolues, mœurs légères,
-    nécrophili*, nom injurieux, nymphoman*, objet* sexuel*, obsédé* sexuel*, onanis*, orgasm*,
-    paraphili*, partenaire* sexuel*, pédérast*, pédoporno*, pénétr* sexuellement, pénétration anale,
-    pénétration sexuelle, pénétration vaginale, pénètre sexuellement, perversion sexuelle, plaisir*
-    charnel*, plaisir* sexuel*, porno*, position* sexuel*, possé* sexuellement, pratique* sexuel*,
-    prestation* sexuel*, prostitu*, proxén*, pulsion* sexuel*, rapport* charnel*, rapport* sexuel*,
-    relation* charnel*, relation* sexuel*, sado-maso*, sadomaso*, salace*, satisf* sexuellement,
-    satisfaction sexuelle, scatophil*, service* sexuel*, sexe anal, sexe oral, sexuellement attir*,
-    sexuellement excit*, sodomi*, stimulation sexuelle, strip-teas*, striptease*, surnom injurieux,
-    surnom péjoratif, terme de mépris, terme d’injure, terme insultant, terme offensant, terme*
-    injurieux, terme* raciste*, travail* du sexe, une érection, vibromasseur*, vie sexuelle,
-    zoophili*
+    sexuel*, bdsm, bondage, bougnoul*, charnellement, coït*, commerce charnel, connotation sexuelle,
+    copuler, couche avec, coucher avec, couillard, couillasse, couiller, cunnili*, dépucel*,
+    désignation injurieuse, désir* sexuel*, ébat* sexuel*, ébats amoureux, échangis*, éjacul*, en
+    érection, encul*, érogène*, érotique*, érotis*, érotoman*, excit* sexuellement, excitation
+    sexuelle, expérience* sexuel*, faire l’amour, faisant l’amour, fait l’amour, fantasme* sexuel*,
+    faveur* sexuel*, fellat*, femme* de mauvaise vie, femme* facile*, fille* de joie, fille*
+    facile*, fille* publique*, fins sexuelles, font l’amour, fornicat*, forniqu*, injure adressée,
+    injure homophobe, injure raciste, insulte à l’égard, insulte adressée, insulte antisémite,
+    insulte désignant, insulte envers, insulte homophobe, insulte pour, insulte raciste, insulte
+    sexiste, insulte visant, jeu* sexuel*, jouet* sexuel*, jouir sexuellement, jouissance sexuelle,
+    libidineu*, lubricité, lubrique*, maison* close*, maison* de passe, maison* de tolérance,
+    masturb*, membre viril, merdas*, merdeu*, merdicole, merdigère, merdoie, merdoyer, mœurs
+    dissolues, mœurs légères, nécrophili*, nègre, nègrerie, négrerie, nom injurieux, nymphoman*,
+    objet* sexuel*, obsédé* sexuel*, onanis*, orgasm*, paraphili*, partenaire* sexuel*, pédérast*,
+    pédoporno*, pénétr* sexuellement, pénétration anale, pénétration sexuelle, pénétration vaginale,
+    pénètre sexuellement, perversion sexuelle, plaisir* charnel*, plaisir* sexuel*, porno*, porn,
+    position* sexuel*, possé* sexuellement, pratique* sexuel*, prestation* sexuel*, prostitu*,
+    proxén*, pulsion* sexuel*, rapport* charnel*, rapport* sexuel*, relation* charnel*, relation*
+    sexuel*, sado-maso*, sadomaso*, salace*, salopement, satisf* sexuellement, satisfaction
+    sexuelle, scatophil*, service* sexuel*, sexe anal, sexe oral, sexuellement attir*, sexuellement
+    excit*, sodomi*, stimulation sexuelle, strip-teas*, striptease*, surnom injurieux, surnom
+    péjoratif, terme de mépris, terme d’injure, terme insultant, terme offensant, terme* injurieux,
+    terme* raciste*, travail* du sexe, une érection, vibromasseur*, vie sexuelle, zoophili*
 
 # Neutral words of anatomy, health, prevention and history. Their main sense stays visible.
 - name: allowedWords
@@ -71,11 +72,11 @@
     barbarie, bisexualité, bisexuel, chaste, chasteté, chauffard, circoncision, clitoris, collabo,
     consentement, contraceptif, contraception, cul-blanc, cul-de-four, cul-de-jatte, cul-de-lampe,
     cul-de-poule, cul-de-sac, culs-de-sac, éjaculation, érection, eunuque, fasciste, fécondation,
-    fessée, fesse, fripouille, führer, gargouiller, gay, génital, hermaphrodite, hétérosexualité,
-    hétérosexuel, homosexualité, homosexuel, homosexuelle, inceste, lesbienne, métèque, mobylette,
-    nazi, négrier, négritude, orientation sexuelle, paperasse, papier toilette, pardi, pédophile,
-    pédophilie, pénis, pipelette, poilu, prépuce, préservatif, puberté, pubis, racisme, raciste,
-    raté, récré, rengorger, roter, sans-culotte, scrotum, sein, serviette hygiénique, sexe,
-    sexualité, sexuellement, sexuel, sida, snobisme, soutien-gorge, spermatozoïde, sperme,
-    subterfuge, suppositoire, testicule, transgenre, utérus, vaginal, vagin, vaurien, verge, vierge,
-    violer, violeur, viol, virginité, vulve
+    fessée, fesse, flirt, fripouille, führer, gargouiller, gay, génital, hermaphrodite,
+    hétérosexualité, hétérosexuel, homosexualité, homosexuel, homosexuelle, inceste, lesbienne,
+    mandragore, métèque, mobylette, nazi, négrier, négritude, orientation sexuelle, paperasse,
+    papier toilette, pardi, pédophile, pédophilie, pénis, pet, pipelette, poilu, prépuce,
+    préservatif, puberté, pubis, racisme, raciste, raté, récré, rengorger, roter, sans-culotte,
+    scrotum, sein, serviette hygiénique, sexe, sexualité, sexuellement, sexuel, sida, slip,
+    snobisme, soutien-gorge, spermatozoïde, sperme, subterfuge, suppositoire, testicule, transgenre,
+    utérus, vaginal, vagin, vaurien, verge, vierge, violer, violeur, viol, virginité, vulve

@@ -81,6 +81,11 @@
     sourire, succéder, suffire, surgir, sursauter, survivre, tarder, tousser, trembler, tricher,
     triompher, voyager
 
+# Lefff has a wrong stem. The forms come from Wiktionnaire, or by analogy.
+- name: wrongInLefff
+  words: >-
+    bêcheveter, bégueter, caleter, enamourer, fileter, moufeter, raller
+
 # No elision: « je hais ».
 - name: aspiratedH
   words: >-
