@@ -39,6 +39,28 @@
   etymology: Du latin vector, « celui qui transporte », de vehere, « transporter ».
   etymons: [{ dictId: latin, headword: vector, meaning: celui qui transporte }, { dictId: latin, headword: vehere, meaning: transporter }]
   family: [vectoriel, vectoriser, véhicule]
+- headword: végétation
+  partOfSpeech: noun
+  gender: feminine
+  minLevel: 3
+  emoji: 🌿
+  levels:
+    1: Tous les arbres, les herbes et les fleurs qui poussent dans un endroit.
+    2: Ensemble des plantes d'un lieu.
+    3: Ensemble des plantes qui couvrent une région, en fonction de son sol et de son climat.
+    4: Couverture de plantes, maigre ou luxuriante, qui donne à un paysage sa physionomie.
+    5: Masse des plantes d'un territoire, considérée dans son aspect et sa densité. La « flore » est l'inventaire des espèces qui la composent.
+    6: En biogéographie, couvert de plantes organisé en formations, forêt, savane ou toundra, qui se répartissent en zones selon la latitude et en étages selon l'altitude.
+    7: D'un verbe latin signifiant animer, le mot a désigné la croissance des plantes, degré premier de la vie selon Aristote, avant de nommer l'ensemble de ce qui pousse.
+  childExample: Dans la jungle, la végétation est si épaisse qu'on ne voit plus le ciel.
+  example: En altitude, la végétation se réduit à quelques mousses et herbes rases.
+  otherSenses:
+    - { minLevel: 3, text: "Au pluriel, tissu du fond du nez qui, en grossissant, gêne la respiration de l'enfant." }
+  plainEtymology: Vient d'un verbe latin qui veut dire « donner de la vie ».
+  etymology: Du latin vegetatio, « animation », puis « croissance », de vegetare, « vivifier ».
+  etymons: [{ dictId: latin, headword: vegetatio, meaning: animation }, { dictId: latin, headword: vegetare, meaning: vivifier }]
+  synonyms: [flore, verdure]
+  family: [végétal, végéter, végétatif]
 - headword: véhémence
   partOfSpeech: noun
   gender: feminine
@@ -387,7 +409,7 @@
     3: Disposition habituelle à faire ce que la morale condamne.
     4: Penchant mauvais et enraciné, auquel on prend plaisir et qui finit par dominer.
     5: Défaut grave d'une personne ou d'une chose. C'est une disposition durable, alors que la « faute » est un acte et le « travers » une faiblesse légère.
-    6: En éthique, habitude acquise contraire à la vertu ; Mandeville fit scandale en soutenant que celles des particuliers font la prospérité publique.
+    6: En éthique, habitude acquise contraire à la vertu ; Mandeville fit scandale en soutenant que les mauvais penchants des particuliers font la prospérité publique.
     7: Tare physique ou défectuosité en latin, sens que conserve le droit, le mot est devenu avec les moralistes le nom du penchant au mal.
   childExample: L'avarice est le vice de ce vieux roi, qui ne partage jamais rien.
   example: Dans ce roman moral, la vertu finit par l'emporter sur le vice.
