@@ -18,18 +18,24 @@ const date = z.iso.date();
 const instant = z.iso.datetime();
 const savedWord = { entryId, dictId, headword: z.string().min(1), addedAt: instant };
 
+function hasMatchingDictId(record: { entryId: string; dictId: string }): boolean {
+  return record.entryId.startsWith(`${record.dictId}:`);
+}
+
 /** One schema per table of a profile. Names are those of the tables and columns, in camel case. */
 export const profileRecordsSchema = z.object({
-  favourites: z.array(z.object(savedWord)),
+  favourites: z.array(z.object(savedWord).refine(hasMatchingDictId)),
   reviewCards: z.array(
-    z.object({
-      ...savedWord,
-      reps: z.int().nonnegative(),
-      interval: z.int().nonnegative(),
-      ease: z.number().min(MIN_EASE),
-      due: date,
-      lastGrade: z.literal(GRADES).nullable(),
-    })
+    z
+      .object({
+        ...savedWord,
+        reps: z.int().nonnegative(),
+        interval: z.int().nonnegative(),
+        ease: z.number().min(MIN_EASE),
+        due: date,
+        lastGrade: z.literal(GRADES).nullable(),
+      })
+      .refine(hasMatchingDictId)
   ),
   cardFeedback: z.array(
     z.object({

@@ -16,7 +16,7 @@ export type FeedCandidate = { entryId: string; isSeen: boolean };
 export type FeedDraw = {
   pools: FeedPool[];
   level: Level;
-  /** The `minLevel` of each card recently marked too hard. */
+  /** The `minLevel` of the sense of each card recently marked too hard. */
   tooHardLevels: Level[];
   random: Random;
   /** Returns the entries at `positions`, without those that the feed must not show today. */
@@ -38,13 +38,16 @@ export function calculateLevelWeight(minLevel: Level, tooHardLevels: Level[] = [
   return 2 ** (minLevel - tooHardLevels.filter((cardLevel) => cardLevel < minLevel).length);
 }
 
-/** Scans `pools` in order, each from a random offset, for an unseen entry, else for a seen one. */
+/**
+ * Scans `pools` in order, each from a random offset, for an unseen entry, else for a seen one.
+ * Imported pools are large, so their scan stops at the first batch that has a candidate.
+ */
 async function findCandidate(
   pools: FeedPool[],
   draw: FeedDraw
 ): Promise<FeedCandidate | undefined> {
   let seenCandidate: FeedCandidate | undefined;
-  for (const { firstPosition, count } of pools) {
+  for (const { firstPosition, count, isAuthored: isAuthoredPool } of pools) {
     const offset = pickIndex(count, draw.random);
     for (let start = 0; start < count; start += BATCH_SIZE) {
       const positions = Array.from(
@@ -57,6 +60,9 @@ async function findCandidate(
         return unseenCandidate;
       }
       seenCandidate ??= candidates[0];
+      if (!isAuthoredPool && candidates.length > 0) {
+        break;
+      }
     }
   }
   return seenCandidate;

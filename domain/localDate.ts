@@ -14,7 +14,12 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return getLocalDate(addDays(parseISO(date), dayCount));
 }
 
-export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
+/** Returns the number of days since 1970-01-01. */
+export function getDayNumber(date: LocalDate): number {
   // Date.parse reads a date without a time as UTC, where every day has the same length.
-  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
+  return Date.parse(date) / millisecondsInDay;
+}
+
+export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
+  return getDayNumber(laterDate) - getDayNumber(earlierDate);
 }

@@ -6,10 +6,17 @@ import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from "./textScale";
 
 export const MAX_PROFILE_NAME_LENGTH = 30;
 
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
 export const profileNameSchema = z
   .string()
-  .overwrite((name) => name.normalize("NFC").replace(/\s+/g, " ").trim())
-  .min(1)
+  .overwrite((name) =>
+    name
+      .normalize("NFC")
+      .replace(/[\s\p{Cc}]+/gu, " ")
+      .trim()
+  )
+  .regex(VISIBLE_CHARACTER_PATTERN)
   .refine((name) => Array.from(name).length <= MAX_PROFILE_NAME_LENGTH);
 
 export const profileSchema = z.object({

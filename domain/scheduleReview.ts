@@ -29,10 +29,14 @@ export function createReviewSchedule(today: LocalDate): ReviewSchedule {
   return { reps: 0, interval: 0, ease: INITIAL_EASE, due: today, lastGrade: null };
 }
 
+/** Exact values are multiples of 0.01, but 25 * 2.3 evaluates to 57.49999999999999. */
+function removeFloatingPointError(value: number): number {
+  return Math.round(value * 1e6) / 1e6;
+}
+
 function calculateEase(ease: number, grade: Grade): number {
   const nextEase = ease + 0.1 - (5 - grade) * (0.08 + (5 - grade) * 0.02);
-  // Every step is a multiple of 0.01, so rounding only removes floating-point error.
-  return Math.max(MIN_EASE, Math.round(nextEase * 1e6) / 1e6);
+  return Math.max(MIN_EASE, removeFloatingPointError(nextEase));
 }
 
 /** SM-2. The interval uses the ease from before this grade. */
@@ -42,7 +46,8 @@ export function scheduleReview<Card extends ReviewSchedule>(
   today: LocalDate
 ): Card {
   const isPassing = isPassingGrade(grade);
-  const passingInterval = FIRST_INTERVALS[card.reps] ?? Math.round(card.interval * card.ease);
+  const passingInterval =
+    FIRST_INTERVALS[card.reps] ?? Math.round(removeFloatingPointError(card.interval * card.ease));
   const interval = isPassing ? passingInterval : 1;
   return {
     ...card,
