@@ -1,5 +1,5 @@
 import { sumBy } from "../domain/collections";
-import type { DictId } from "../domain/dictionary";
+import { DICT_IDS, type DictId } from "../domain/dictionary";
 import { createRandom, shuffleItems } from "../domain/random";
 import type { ProfileScope } from "./user/profileScope";
 import { countWordsByDictionary, listWordIds, type WordFilter } from "./user/wordLists";
@@ -15,12 +15,15 @@ export async function drawReviewQueue(
   filter: WordFilter,
   installedDictIds: DictId[]
 ): Promise<ReviewQueue> {
-  const counts = await countWordsByDictionary(scope, filter);
-  const entryIdLists = await Promise.all(
-    counts
-      .filter(({ dictId }) => installedDictIds.includes(dictId))
-      .map(({ dictId }) => listWordIds(scope, { list: filter.list, dictId }))
-  );
-  const entryIds = shuffleItems(entryIdLists.flat(), createRandom(scope.now.toISOString()));
-  return { entryIds, skippedCount: sumBy(counts, ({ count }) => count) - entryIds.length };
+  let entryIds: string[] = [];
+  let skippedCount = 0;
+  for (const dictId of filter.dictId ? [filter.dictId] : DICT_IDS) {
+    if (installedDictIds.includes(dictId)) {
+      entryIds = entryIds.concat(await listWordIds(scope, { ...filter, dictId }));
+    } else {
+      const counts = await countWordsByDictionary(scope, { ...filter, dictId });
+      skippedCount += sumBy(counts, ({ count }) => count);
+    }
+  }
+  return { entryIds: shuffleItems(entryIds, createRandom(scope.now.toISOString())), skippedCount };
 }

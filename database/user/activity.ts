@@ -1,6 +1,6 @@
 import { getLocalDate, type LocalDate } from "../../domain/localDate";
-import { readColumn } from "../sqlConnection";
 import type { ProfileScope } from "./profileScope";
+import { readLongColumn } from "./readLongColumn";
 
 export type Activity = { date: LocalDate; actions: number };
 
@@ -17,7 +17,7 @@ export async function incrementActivity({
 }
 
 export function listActivityDates({ connection, profileId }: ProfileScope): Promise<LocalDate[]> {
-  return readColumn(connection, "SELECT date AS value FROM activity WHERE profile_id = ?", [
+  return readLongColumn(connection, "SELECT date AS value FROM activity WHERE profile_id = ?", [
     profileId,
   ]);
 }

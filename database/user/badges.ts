@@ -1,6 +1,7 @@
 import { type Badge, BADGES } from "../../domain/badges";
+import { groupBy } from "../../domain/collections";
 import { readColumn } from "../sqlConnection";
-import { readMetrics } from "./metrics";
+import { METRIC_READERS } from "./metrics";
 import type { ProfileScope } from "./profileScope";
 
 export function listEarnedBadgeIds({ connection, profileId }: ProfileScope): Promise<string[]> {
@@ -12,10 +13,13 @@ export function listEarnedBadgeIds({ connection, profileId }: ProfileScope): Pro
 /** Stores and returns the badges whose threshold has just been reached. */
 export async function awardBadges(scope: ProfileScope): Promise<Badge[]> {
   const earnedIds = await listEarnedBadgeIds(scope);
-  const metrics = await readMetrics(scope);
-  const newBadges = BADGES.filter(
-    ({ id, metric, threshold }) => !earnedIds.includes(id) && metrics[metric] >= threshold
-  );
+  const lockedBadges = BADGES.filter(({ id }) => !earnedIds.includes(id));
+  const newBadges: Badge[] = [];
+  // A metric whose badges are all earned is not read: its table is the largest to count.
+  for (const [metric, badges] of groupBy(lockedBadges, (badge) => badge.metric)) {
+    const value = await METRIC_READERS[metric](scope);
+    newBadges.push(...badges.filter(({ threshold }) => value >= threshold));
+  }
   for (const badge of newBadges) {
     await scope.connection.runAsync(
       "INSERT INTO badges (profile_id, badge_id, earned_at) VALUES (?, ?, ?)",

@@ -8,7 +8,10 @@ import { getLocalDate } from "../../domain/localDate";
 import { readColumn } from "../sqlConnection";
 import type { ProfileScope } from "./profileScope";
 
-export type CardFeedback = { entry: Pick<Entry, "id" | "dictId" | "minLevel">; verdict: Verdict };
+export type CardFeedback = {
+  entry: Pick<Entry, "id" | "dictId" | "minLevel" | "senses">;
+  verdict: Verdict;
+};
 
 export async function saveEntryView(
   { connection, profileId, now }: ProfileScope,
@@ -24,10 +27,12 @@ export async function saveCardFeedback(
   { connection, profileId, now }: ProfileScope,
   { entry, verdict }: CardFeedback
 ): Promise<void> {
+  // A card shows the first sense.
+  const { minLevel } = entry.senses[0] ?? entry;
   await connection.runAsync(
     `INSERT OR REPLACE INTO card_feedback (profile_id, verdict, entry_id, dict_id, min_level, at)
      VALUES (?, ?, ?, ?, ?, ?)`,
-    [profileId, verdict, entry.id, entry.dictId, entry.minLevel, now.toISOString()]
+    [profileId, verdict, entry.id, entry.dictId, minLevel, now.toISOString()]
   );
 }
 

@@ -25,7 +25,7 @@ export const MIGRATIONS = [
     PRIMARY KEY (profile_id, entry_id)
   ) WITHOUT ROWID;
   CREATE INDEX favourites_by_date ON favourites (profile_id, added_at DESC, dict_id);
-  CREATE INDEX favourites_by_dictionary ON favourites (profile_id, dict_id);
+  CREATE INDEX favourites_by_dictionary ON favourites (profile_id, dict_id, added_at DESC);
 
   CREATE TABLE review_cards (
     profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,

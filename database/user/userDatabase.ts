@@ -51,6 +51,9 @@ export async function migrateDatabase(
 export async function createUserDatabase(connection: SqlConnection): Promise<UserDatabase> {
   await connection.execAsync("PRAGMA foreign_keys = ON");
   await migrateDatabase(connection, MIGRATIONS);
+  // A commit then survives a kill without waiting for an fsync. This changes the file, so it
+  // comes after the version check.
+  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL");
 
   let previousTask: Promise<unknown> = Promise.resolve();
   function enqueueTask<Result>(task: Task<Result>): Promise<Result> {

@@ -1,7 +1,8 @@
 import type { DictId } from "../../domain/dictionary";
 import { addLocalDays, getLocalDate, type LocalDate } from "../../domain/localDate";
-import { readColumn, type SqlValue } from "../sqlConnection";
+import type { SqlValue } from "../sqlConnection";
 import type { ProfileScope } from "./profileScope";
+import { readLongColumn } from "./readLongColumn";
 
 export const WORD_LISTS = ["favourites", "learning", "due"] as const;
 
@@ -64,7 +65,7 @@ export function listWords(
 
 export function listWordIds(scope: ProfileScope, filter: WordFilter): Promise<string[]> {
   const { clauses, parameters } = buildSelection(scope, filter);
-  return readColumn(scope.connection, `SELECT entry_id AS value ${clauses}`, parameters);
+  return readLongColumn(scope.connection, `SELECT entry_id AS value ${clauses}`, parameters);
 }
 
 export function countWordsByDictionary(
