@@ -6,22 +6,24 @@ import { isDictId } from "../../domain/dictionary";
 import { ServerError } from "./packApi";
 import type { components, paths } from "./schema";
 
-const manifestSchema: z.ZodType<components["schemas"]["ManifestEntry"][]> = z.array(
-  z.object({
-    dictId: z.string(),
-    version: z.int().positive(),
-    sizeBytes: z.int().positive(),
-    url: z.string().regex(/^https?:\/\/\S+$/),
-    sha256: z.hash("sha256").toLowerCase(),
-  })
-);
+const releaseSchema: z.ZodType<Omit<components["schemas"]["ManifestEntry"], "dictId">> = z.object({
+  version: z.int().positive(),
+  sizeBytes: z.int().positive(),
+  url: z.string().regex(/^https?:\/\/\S+$/),
+  sha256: z.hash("sha256").toLowerCase(),
+});
+
+const dictIdsSchema = z.array(z.looseObject({ dictId: z.string() }));
 
 /** Returns undefined when `text` is malformed. Leaves out the dictIds that the app does not know. */
 export function parseManifest(text: string): ManifestEntry[] | undefined {
   try {
-    return manifestSchema
+    // An entry for a later version of the app can have another shape, so it is not validated.
+    return dictIdsSchema
       .parse(JSON.parse(text))
-      .flatMap(({ dictId, ...release }) => (isDictId(dictId) ? [{ dictId, ...release }] : []));
+      .flatMap(({ dictId, ...release }) =>
+        isDictId(dictId) ? [{ dictId, ...releaseSchema.parse(release) }] : []
+      );
   } catch {
     return undefined;
   }

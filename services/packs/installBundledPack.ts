@@ -1,7 +1,7 @@
 import { BUNDLED_DICT_ID } from "../../domain/dictionary";
 import type { InstallerContext } from "./installerContext";
 import { installTemporaryFile } from "./installPackFile";
-import { getTemporaryFileName } from "./packFiles";
+import { deletePackFiles, getTemporaryFileName } from "./packFiles";
 
 async function copyBundledPack({ packStorage }: InstallerContext, fileName: string): Promise<void> {
   const { sizeBytes } = packStorage.bundledPack;
@@ -25,15 +25,18 @@ export async function installBundledPack(context: InstallerContext): Promise<voi
     dictId: BUNDLED_DICT_ID,
     version: packStorage.bundledPack.version,
   } as const;
-  const { version, state } = store.getInstall(BUNDLED_DICT_ID);
-  if (version >= packVersion.version || state === "downloading") {
+  if (store.getInstall(BUNDLED_DICT_ID).version >= packVersion.version) {
     return;
   }
   const fileName = getTemporaryFileName(packVersion);
   store.dispatchEvent(BUNDLED_DICT_ID, { type: "downloadProgressed", progress: 0 });
   try {
-    // An interrupted copy leaves a partial file under this name.
-    await packStorage.deleteFile(fileName);
+    // An interrupted copy leaves a partial file, possibly under the version of an older app.
+    await deletePackFiles(
+      packStorage,
+      BUNDLED_DICT_ID,
+      ({ isTemporary, version }) => isTemporary && version <= packVersion.version
+    );
     await copyBundledPack(context, fileName);
     await installTemporaryFile(context, packVersion);
   } catch {

@@ -19,11 +19,14 @@ export async function activatePack(
   const sizeBytes = await packStorage.getFileSize(fileName);
   await store.replacePack(dictId, await openPack(packStorage, fileName, dictId));
   store.dispatchEvent(dictId, { type: "installed", version, sizeBytes });
-  await deletePackFiles(
-    packStorage,
-    dictId,
-    (file) => file.version <= version && file.fileName !== fileName
-  );
+  // The pack is in use whether or not this succeeds, and the next launch deletes what is left.
+  await Promise.allSettled([
+    deletePackFiles(
+      packStorage,
+      dictId,
+      (file) => file.version <= version && file.fileName !== fileName
+    ),
+  ]);
 }
 
 /** Checks the dictId and format of a complete temporary file, renames it, and puts it in use. */
@@ -42,11 +45,15 @@ export async function installTemporaryFile(
       error
     );
   }
-  await packStorage.renameFile(temporaryFileName, getPackFileName(packVersion));
-  await activatePack(context, packVersion);
+  // The status goes first, so that a kill cannot leave an installed pack without its `everUsed` row.
   await userDatabase.write((connection) =>
     saveInstallStatus(connection, packVersion.dictId, "installed")
   );
+  const fileName = getPackFileName(packVersion);
+  // An earlier attempt can have renamed its file without putting it in use.
+  await packStorage.deleteFile(fileName);
+  await packStorage.renameFile(temporaryFileName, fileName);
+  await activatePack(context, packVersion);
 }
 
 export async function removePack(
@@ -56,4 +63,16 @@ export async function removePack(
   await store.replacePack(dictId, undefined);
   store.dispatchEvent(dictId, { type: "removed" });
   await deletePackFiles(packStorage, dictId, () => true);
+}
+
+/** Removes the pack at the user's request, so that a later launch does not report it as missing. */
+export async function deletePack(context: InstallerContext, dictId: DictId): Promise<void> {
+  const saveDeletion = (): Promise<void> =>
+    context.userDatabase.write((connection) => saveInstallStatus(connection, dictId, "deleted"));
+  const [{ status }] = await Promise.allSettled([saveDeletion()]);
+  await removePack(context, dictId);
+  // On a full disk, the status cannot be written until the files are gone.
+  if (status === "rejected") {
+    await saveDeletion();
+  }
 }

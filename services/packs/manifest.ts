@@ -23,19 +23,27 @@ export async function loadCachedManifest(context: InstallerContext): Promise<voi
   applyManifest(context, parseManifest(text ?? "") ?? []);
 }
 
-export async function refreshManifest(context: InstallerContext): Promise<ManifestOutcome> {
+export async function refreshManifest(
+  context: InstallerContext,
+  cancelSignal?: AbortSignal
+): Promise<ManifestOutcome> {
   if (!(await context.network.isOnline())) {
     return "offline";
   }
   let manifest: ManifestEntry[];
   try {
-    manifest = await runWithTimeout(MANIFEST_TIMEOUT_MS, (signal) =>
-      context.packApi.fetchManifest(signal)
+    manifest = await runWithTimeout(
+      MANIFEST_TIMEOUT_MS,
+      (signal) => context.packApi.fetchManifest(signal),
+      cancelSignal
     );
   } catch (error) {
     return error instanceof ServerError ? "serverError" : "offline";
   }
   applyManifest(context, manifest);
-  await context.keyValueStorage.setItem(MANIFEST_STORAGE_KEY, JSON.stringify(manifest));
+  // The cache is optional: a full disk must end in a refusal that shows the needed size.
+  await Promise.allSettled([
+    context.keyValueStorage.setItem(MANIFEST_STORAGE_KEY, JSON.stringify(manifest)),
+  ]);
   return "received";
 }

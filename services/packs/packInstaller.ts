@@ -1,11 +1,12 @@
 import { listUsedDictionaries, saveInstallStatus } from "../../database/user/dictInstalls";
 import type { UserDatabase } from "../../database/user/userDatabase";
-import { BUNDLED_DICT_ID, type DictId } from "../../domain/dictionary";
+import { BUNDLED_DICT_ID, DICT_IDS, type DictId } from "../../domain/dictionary";
 import { downloadPack, type Refusal } from "./downloadPack";
 import { installBundledPack } from "./installBundledPack";
 import type { InstallerContext, InstallerServices } from "./installerContext";
-import { removePack } from "./installPackFile";
+import { deletePack, removePack } from "./installPackFile";
 import { loadCachedManifest, type ManifestOutcome, refreshManifest } from "./manifest";
+import { createOperationRunner } from "./operationRunner";
 import { createPackStore, type PackStore } from "./packStore";
 import { reconcilePacks } from "./reconcilePacks";
 
@@ -30,46 +31,43 @@ export async function createPackInstaller(
 ): Promise<PackInstaller> {
   const store = createPackStore();
   const context: InstallerContext = { ...services, userDatabase, store };
-  const activeDownloads = new Map<DictId, AbortController>();
+  const { runOperation, cancelOperation } = createOperationRunner();
 
-  async function startDownload(dictId: DictId): Promise<Refusal | undefined> {
-    if (activeDownloads.has(dictId) || store.getInstall(dictId).state === "downloading") {
-      return undefined;
-    }
-    const controller = new AbortController();
-    activeDownloads.set(dictId, controller);
-    try {
-      return await downloadPack(context, dictId, controller.signal);
-    } finally {
-      activeDownloads.delete(dictId);
-    }
+  function startDownload(dictId: DictId): Promise<Refusal | undefined> {
+    return runOperation(dictId, (cancelSignal) => downloadPack(context, dictId, { cancelSignal }));
   }
 
-  async function deletePack(dictId: DictId): Promise<void> {
-    // The files go first: on a full disk, the status cannot be written until they have.
-    await removePack(context, dictId);
-    await userDatabase.write((connection) => saveInstallStatus(connection, dictId, "deleted"));
-  }
-
-  async function reinstallPack(dictId: DictId): Promise<Refusal | undefined> {
-    await removePack(context, dictId);
-    if (dictId !== BUNDLED_DICT_ID) {
-      return startDownload(dictId);
+  async function startDeletion(dictId: DictId): Promise<void> {
+    if (dictId === BUNDLED_DICT_ID) {
+      throw new Error(`The bundled pack dictId=${dictId} cannot be deleted`);
     }
-    await installBundledPack(context);
-    return undefined;
+    await cancelOperation(dictId);
+    await runOperation(dictId, () => deletePack(context, dictId));
   }
 
-  async function restorePendingPacks(): Promise<void> {
-    const usedDictionaries = await userDatabase.read(listUsedDictionaries);
-    for (const { dictId } of usedDictionaries.filter(({ status }) => status === "restorePending")) {
-      if (dictId === BUNDLED_DICT_ID || store.getPacks()[dictId]) {
-        await userDatabase.write((connection) =>
-          saveInstallStatus(connection, dictId, "installed")
-        );
-      } else {
-        await startDownload(dictId);
+  function reinstallPack(dictId: DictId): Promise<Refusal | undefined> {
+    return runOperation(dictId, async (cancelSignal) => {
+      if (dictId !== BUNDLED_DICT_ID) {
+        return downloadPack(context, dictId, { cancelSignal, isReinstall: true });
       }
+      await removePack(context, dictId);
+      await installBundledPack(context);
+      return undefined;
+    });
+  }
+
+  async function restorePack(dictId: DictId): Promise<void> {
+    // Read per dictionary: the user can cancel this one while an earlier one downloads.
+    const usedDictionaries = await userDatabase.read(listUsedDictionaries);
+    if (usedDictionaries.find((used) => used.dictId === dictId)?.status !== "restorePending") {
+      return;
+    }
+    const { version, failure } = store.getInstall(dictId);
+    if (dictId === BUNDLED_DICT_ID || version > 0) {
+      await userDatabase.write((connection) => saveInstallStatus(connection, dictId, "installed"));
+    } else if (failure !== "corrupted" && failure !== "unsupportedFormat") {
+      // Those failures would cost a whole download at every network change.
+      await startDownload(dictId);
     }
   }
 
@@ -77,12 +75,16 @@ export async function createPackInstaller(
   await loadCachedManifest(context);
   return {
     store,
-    installBundledPack: () => installBundledPack(context),
+    installBundledPack: () => runOperation(BUNDLED_DICT_ID, () => installBundledPack(context)),
     checkForUpdates: () => refreshManifest(context),
     downloadPack: startDownload,
-    cancelDownload: (dictId) => activeDownloads.get(dictId)?.abort(),
-    deletePack,
+    cancelDownload: (dictId) => void cancelOperation(dictId),
+    deletePack: startDeletion,
     reinstallPack,
-    restorePendingPacks,
+    restorePendingPacks: async () => {
+      for (const dictId of DICT_IDS) {
+        await restorePack(dictId);
+      }
+    },
   };
 }

@@ -11,6 +11,9 @@ export async function runWithTimeout<Result>(
   task: TimedTask<Result>,
   cancelSignal?: AbortSignal
 ): Promise<Result> {
+  if (cancelSignal?.aborted) {
+    throw new Error("cancelSignal was aborted before the task started");
+  }
   const controller = new AbortController();
   const abortTask = (): void => controller.abort();
   // On Android, a cancelled download can leave its promise unsettled.
@@ -37,5 +40,7 @@ export async function runWithTimeout<Result>(
   } finally {
     clearInterval(timer);
     cancelSignal?.removeEventListener("abort", abortTask);
+    // Stops a transfer that is still running, and marks its late progress events as obsolete.
+    abortTask();
   }
 }
