@@ -20,8 +20,11 @@ function RootStack(): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={profiles.length > 0}>
         <Stack.Screen name="profiles" />
+        <Stack.Screen name="new-profile" />
       </Stack.Protected>
-      <Stack.Screen name="new-profile" options={{ headerShown: profiles.length > 0 }} />
+      <Stack.Protected guard={profiles.length === 0}>
+        <Stack.Screen name="onboarding" options={{ headerShown: false }} />
+      </Stack.Protected>
     </AppStack>
   );
 }

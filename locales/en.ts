@@ -286,7 +286,7 @@ export const en: typeof fr = {
       area: "Area",
       elevation: "Elevation",
       depth: "Depth",
-      population: "Population",
+      population: "Urban area",
     },
   },
   law: {

@@ -285,7 +285,7 @@ export const fr = {
       area: "Superficie",
       elevation: "Altitude",
       depth: "Profondeur",
-      population: "Population",
+      population: "Agglomération",
     },
   },
   law: {

@@ -12,8 +12,11 @@ function LoadedProvider({
   lastActiveProfileId,
   children,
 }: PropsWithChildren<StoredProfiles>): ReactNode {
-  // On a shared device, each launch starts at the profile grid.
-  const [selectedId, selectProfile] = useState(profiles.length === 1 ? profiles[0]?.id : undefined);
+  const [selectedId, selectProfile] = useState<string>();
+  // An only profile is entered at once. On a shared device, each launch starts at the grid.
+  if (selectedId === undefined && profiles.length === 1) {
+    selectProfile(profiles[0]?.id);
+  }
   const activeProfile = profiles.find(({ id }) => id === selectedId);
   const latestId = activeProfile?.id ?? lastActiveProfileId;
   const saveProfileIds = useSaveProfileIds().mutate;

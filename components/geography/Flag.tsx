@@ -14,7 +14,7 @@ export function Flag({ name, description, width }: Props): ReactNode {
   return (
     <Image
       accessible
-      alt={description}
+      accessibilityLabel={description}
       source={uri}
       cachePolicy="memory"
       style={[styles.flag, { width }]}

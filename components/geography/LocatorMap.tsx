@@ -19,7 +19,7 @@ export function LocatorMap({
   return (
     <Image
       accessible
-      alt={t("geography.map", { name: countryName })}
+      accessibilityLabel={t("geography.map", { name: countryName })}
       source={uri}
       cachePolicy="memory"
       style={styles.map}

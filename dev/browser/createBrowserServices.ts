@@ -3,6 +3,7 @@ import { createDeviceServices } from "../../services/device/createDeviceServices
 import { downloadWithFetch } from "../downloadWithFetch";
 import { BROWSER_PACK_STORAGE, openFileWriter } from "./browserPackStorage";
 import { BrowserTabLayout } from "./BrowserTabLayout";
+import { labelDialogs } from "./labelDialogs";
 
 const FILE_SHARING: FileSharing = {
   shareJsonFile: async (fileName, text) => {
@@ -27,6 +28,7 @@ const FILE_SHARING: FileSharing = {
 
 /** Replaces the device services whose Expo module does nothing in a browser. */
 export function createBrowserServices(serverUrl: string): AppServices {
+  labelDialogs();
   const deviceServices = createDeviceServices(serverUrl, BrowserTabLayout);
   return {
     ...deviceServices,
