@@ -6,6 +6,7 @@ import { createAuthoredLexemes } from "./authoredLexemes";
 import { listDeclinedForms } from "./declension";
 import { addImportedLexemes, IMPORTED_SOURCES } from "./imported/addImportedLexemes";
 import type { Lexeme } from "./lexeme";
+import { QUIZ_COLLECTIONS } from "./quiz/collections";
 import { createQuizItems } from "./quiz/createQuizItems";
 import { LEFFF_SOURCE } from "./sources/lefff";
 import { VERB_CORRECTION_COLLECTION } from "./verbs/corrections";
@@ -51,6 +52,11 @@ function loadContent(context: BuildContext): PackContent {
 }
 
 export const FRENCH_BUILDER: DictionaryBuilder = {
-  collections: [WORD_COLLECTION, WORD_LIST_COLLECTION, VERB_CORRECTION_COLLECTION],
+  collections: [
+    WORD_COLLECTION,
+    WORD_LIST_COLLECTION,
+    VERB_CORRECTION_COLLECTION,
+    ...QUIZ_COLLECTIONS,
+  ],
   loadContent,
 };

@@ -1,5 +1,14 @@
+import { readCollection } from "../../authored/readCollection";
 import type { PackContent, QuizItemDraft } from "../../types";
+import { REGISTER_COLLECTION, WORD_PAIR_COLLECTION } from "./collections";
+import { createDistinctionItems } from "./distinctionItems";
+import { createEntryLookup } from "./entryLookup";
+import { createEtymologyItems } from "./etymologyItems";
+import { createFamilyItems } from "./familyItems";
 import { createFillInTheBlankItems } from "./fillInTheBlankItems";
+import { createOddOneOutItems } from "./oddOneOutItems";
+import { createRegisterItems } from "./registerItems";
+import { createRephrasingItems } from "./rephrasingItems";
 import { createSafetyCheck } from "./safetyCheck";
 import { createFormLookup } from "./sentences";
 import { createSynonymItems } from "./synonymItems";
@@ -11,8 +20,15 @@ export function createQuizItems(
 ): QuizItemDraft[] {
   const vocabulary = createVocabulary(entries);
   const getForms = createFormLookup(listFormGroups);
+  const findEntry = createEntryLookup(entries);
   return [
     ...createSynonymItems(vocabulary),
+    ...createFamilyItems(vocabulary),
+    ...createEtymologyItems(vocabulary),
     ...createFillInTheBlankItems(vocabulary, getForms),
+    ...createOddOneOutItems(vocabulary),
+    ...createRephrasingItems(vocabulary, getForms),
+    ...createRegisterItems(readCollection(REGISTER_COLLECTION, dataDirectory), findEntry),
+    ...createDistinctionItems(readCollection(WORD_PAIR_COLLECTION, dataDirectory), findEntry),
   ].filter(createSafetyCheck(entries, dataDirectory));
 }

@@ -12,8 +12,8 @@ type WordQuestion = Omit<QuizItemDraft, "choices" | "answer"> & {
   answerWord: VocabularyWord;
   candidates: VocabularyWord[];
   isDistractor: (candidate: VocabularyWord) => boolean;
-  /** Defaults to the headword. */
-  getChoice?: (word: VocabularyWord) => string;
+  /** Defaults to the headword. A candidate for which it returns undefined is skipped. */
+  getChoice?: (word: VocabularyWord) => string | undefined;
 };
 
 export function createItemRandom({ entryId, type, variant = "" }: ItemKey): Random {
@@ -46,14 +46,15 @@ export function createWordItem({
     candidates,
     (candidate, picked) =>
       isDistractor(candidate) &&
+      getChoice(candidate) !== undefined &&
       !areRelated(answerWord, candidate) &&
       [answerWord, ...picked].every((other) => getChoice(other) !== getChoice(candidate)),
     random
   );
-  return (
-    distractors && {
-      ...question,
-      ...createChoices(getChoice(answerWord), distractors.map(getChoice), random),
-    }
-  );
+  const rightChoice = getChoice(answerWord);
+  if (!distractors || !rightChoice) {
+    return undefined;
+  }
+  const wrongChoices = distractors.flatMap((distractor) => getChoice(distractor) ?? []);
+  return { ...question, ...createChoices(rightChoice, wrongChoices, random) };
 }

@@ -12,8 +12,12 @@ const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=[\p{Lu}«])/u;
 const UNUSABLE_DEFINITION =
   /\b(?:variante|orthographe|synonyme|abréviation|apocope|pluriel d|féminin d|participe p|définition manquante)|^voir\b|[→[…:]\.?$|[→[]/i;
 
+export function getFirstSentence(text: string): string {
+  return text.split(SENTENCE_BOUNDARY, 1).join("");
+}
+
 export function createDefinition({ level, text: fullText }: LevelText): Definition | undefined {
-  const [text = ""] = fullText.split(SENTENCE_BOUNDARY, 1);
+  const text = getFirstSentence(fullText);
   return text.length > MAX_DEFINITION_LENGTH || UNUSABLE_DEFINITION.test(text)
     ? undefined
     : { level, text, foldedText: foldText(text), stems: listStems(text) };

@@ -44,11 +44,10 @@ function createSenseItems(
   word: VocabularyWord,
   sense: QuizSense
 ): QuizItemDraft[] {
-  const hints = sense.definitions.filter(({ foldedText }) => !containsRoot(foldedText, word.key));
   return listOccurrences(word, sense, getForms).flatMap((occurrence) => {
     const { before, after, morphKey } = occurrence;
     // Many words fit a bare blank. The definition leaves one.
-    const hint = selectDefinition(hints, getHighestLevel(word, occurrence));
+    const hint = selectDefinition(sense.clues, getHighestLevel(word, occurrence));
     if (!hint || containsRoot(foldText(before + after), word.key)) {
       return [];
     }
@@ -56,17 +55,15 @@ function createSenseItems(
       type: "fillInTheBlank",
       entryId: word.entry.id,
       variant: `${sense.index}${occurrence.sentenceKey}`,
-      minLevel: getHighestLevel(word, occurrence, hint),
+      minLevel: getHighestLevel(word, sense, occurrence, hint),
       instruction: `Complétez la phrase. Indice\u00A0: ${hint.text}`,
       prompt: before + BLANK + after,
       explanation: occurrence.text,
       answerWord: word,
       candidates: vocabulary.listPeers(word),
       isDistractor: (candidate) =>
-        fitsBlank(word, occurrence, candidate) &&
-        !mayMatchDefinition(candidate, hint) &&
-        getForms(candidate).has(morphKey),
-      getChoice: (choice) => getForms(choice).get(morphKey) ?? choice.headword,
+        fitsBlank(word, occurrence, candidate) && !mayMatchDefinition(candidate, hint),
+      getChoice: (choice) => getForms(choice).get(morphKey),
     });
     return item ?? [];
   });

@@ -10,13 +10,17 @@ import { foldText } from "../../../domain/search/foldText";
 import type { EntryDraft } from "../../types";
 import { hasRestrictedLabel } from "../imported/contentFilter";
 import { createDefinition, type Definition } from "./definition";
+import { containsRoot } from "./roots";
 
 export type QuizSense = {
   /** The index in `entry.senses`. */
   index: number;
+  level: Level;
   body: SenseBody;
   /** From the lowest level up. */
   definitions: Definition[];
+  /** The definitions that show no root of the word, and may therefore ask for it. */
+  clues: Definition[];
 };
 
 export type QuizWord = {
@@ -35,10 +39,14 @@ export type QuizWord = {
 const QUIZ_GRAMMAR = /^(?:nom (?:masculin ou féminin|masculin|féminin)|verbe|adjectif|adverbe)/;
 const SIMPLE_HEADWORD = /^\p{Ll}{3,}(?:-\p{Ll}+)*$/u;
 const OBSCURE_LABEL =
-  /vieilli|désuet|archaï|rare|vieux|région|québec|canada|belgique|suisse|afrique|acadie|louisiane|jargon|néolog|anglicisme/i;
+  /vieilli|désuet|archaï|rare|vieux|région|jargon|néolog|héraldique|ellipse|pronominal|^(?!France|Antiquité|Industrie|Internet)\p{Lu}/u;
+const GENERAL_LABEL =
+  /^(?:figuré|par .*|en particulier|familier|(?:in)?transitif|littéraire|soutenu|(?:plus )?courant)$/;
 
 /** Wiktionnaire lists the marginal senses of a word last. */
 const MAX_IMPORTED_SENSE_COUNT = 4;
+const SECONDARY_SENSE_LEVEL = 4;
+const TECHNICAL_SENSE_LEVEL = 6;
 
 function isQuizSense(sense: SenseBody): boolean {
   const { labels = [] } = sense;
@@ -51,16 +59,29 @@ function isQuizSense(sense: SenseBody): boolean {
   );
 }
 
-function createSenses(entry: EntryDraft): QuizSense[] {
+function getSenseLevel(entry: EntryDraft, { labels = [] }: SenseBody, index: number): Level {
+  if (index === 0 || isAuthored(entry)) {
+    return entry.minLevel;
+  }
+  return labels.every((label) => GENERAL_LABEL.test(label))
+    ? SECONDARY_SENSE_LEVEL
+    : TECHNICAL_SENSE_LEVEL;
+}
+
+function createSense(entry: EntryDraft, key: string, body: SenseBody, index: number): QuizSense {
+  const definitions = listLevelTexts(body.textByLevel).flatMap(
+    (text) => createDefinition(text) ?? []
+  );
+  const clues = definitions.filter(
+    ({ foldedText, stems }) => stems.size > 0 && !containsRoot(foldedText, key)
+  );
+  return { index, level: getSenseLevel(entry, body, index), body, definitions, clues };
+}
+
+function createSenses(entry: EntryDraft, key: string): QuizSense[] {
   return entry.senses
     .slice(0, isAuthored(entry) ? undefined : MAX_IMPORTED_SENSE_COUNT)
-    .map((body, index) => ({ index, body }))
-    .filter(({ body }) => isQuizSense(body))
-    .map(({ index, body }) => ({
-      index,
-      body,
-      definitions: listLevelTexts(body.textByLevel).flatMap((text) => createDefinition(text) ?? []),
-    }));
+    .flatMap((body, index) => (isQuizSense(body) ? createSense(entry, key, body, index) : []));
 }
 
 /** Returns undefined for a rare, obscure or restricted word, a proper name or a function word. */
@@ -74,14 +95,15 @@ export function createQuizWord(entry: EntryDraft): QuizWord | undefined {
   if (!QUIZ_GRAMMAR.test(grammar) || !SIMPLE_HEADWORD.test(headword)) {
     return undefined;
   }
+  const key = foldText(headword);
   return {
     entry,
     headword,
-    key: foldText(headword),
+    key,
     grammar,
     level: clampLevel(Math.max(entry.minLevel, isAuthored(entry) ? 1 : MIN_IMPORTED_CONTENT_LEVEL)),
     isAuthored: isAuthored(entry),
-    senses: createSenses(entry),
+    senses: createSenses(entry, key),
   };
 }
 

@@ -2,8 +2,7 @@ import { parseEntryId } from "../../../domain/entryId";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { createContentFilter, hasIntimateTerm } from "../imported/contentFilter";
 import { readWordLists } from "../wordLists";
-
-const WORD_PATTERN = /[a-zà-ÿœ-]+/g;
+import { listTokens } from "./roots";
 
 /** Returns a predicate that rejects an item with a restricted word in any of its texts. */
 export function createSafetyCheck(
@@ -15,11 +14,11 @@ export function createSafetyCheck(
     entries.filter((entry) => entry.isRestricted).map(({ id }) => parseEntryId(id).headword)
   );
   return ({ instruction, prompt, choices, explanation }) => {
-    const text = [instruction, prompt, ...choices, explanation].join("\n").toLowerCase();
+    const text = [instruction, prompt, ...choices, explanation].join("\n");
     return (
       !isCrudeText(text) &&
       !hasIntimateTerm(text) &&
-      !text.match(WORD_PATTERN)?.some((token) => restrictedHeadwords.has(token))
+      !listTokens(text).some((token) => restrictedHeadwords.has(token))
     );
   };
 }

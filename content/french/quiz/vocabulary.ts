@@ -12,6 +12,8 @@ export type VocabularyWord = QuizWord & {
   mainSenseStems: Set<string>;
   /** The stems of the headword, of its synonyms and of all its senses. */
   meaningStems: Set<string>;
+  /** The stems of the headword, of its etymons and of their meanings. */
+  originStems: Set<string>;
 };
 
 export type Vocabulary = {
@@ -24,6 +26,9 @@ export type Vocabulary = {
 
 /** Higher levels comment on the word more than they define it. */
 const PLAIN_TEXT_LEVELS = [2, 3, 4] as const;
+
+const ETYMOLOGY_TERMS =
+  /latin|grec|ancien|français|moyen|dérivé|composé|suffixe|préfixe|emprunté?|verbe|déverbal|participe|formé|même|issu|siècle|sens|populaire| -\p{L}+/giu;
 
 export function hasIntersection(left: Set<string>, right: Set<string>): boolean {
   for (const value of left) {
@@ -63,6 +68,7 @@ function createVocabularyWord(word: QuizWord): VocabularyWord {
       ...listLinkedHeadwords(entry, "antonyms", "family"),
     ]),
     headwordStems: listStems(headword),
+    originStems: listStems(`${headword} ${entry.etymology?.replace(ETYMOLOGY_TERMS, " ") ?? ""}`),
     mainSenseStems: listStems(senseTexts[0] ?? ""),
     meaningStems: listStems([headword, ...synonyms, ...senseTexts].join(" ")),
   };

@@ -1,0 +1,46 @@
+- { minLevel: 2, familiar: bagnole, standard: voiture, formal: automobile }
+- { minLevel: 2, familiar: baraque, standard: maison, formal: demeure }
+- { minLevel: 2, familiar: bouquin, standard: livre, formal: ouvrage }
+- { minLevel: 2, familiar: boulot, standard: travail, formal: labeur }
+- { minLevel: 2, familiar: trouille, standard: peur, formal: effroi }
+- { minLevel: 3, familiar: frousse, standard: crainte, formal: appréhension }
+- { minLevel: 3, familiar: fringues, standard: vêtements, formal: atours }
+- { minLevel: 2, familiar: godasse, standard: chaussure, formal: soulier }
+- { minLevel: 3, familiar: toubib, standard: médecin, formal: praticien }
+- { minLevel: 3, familiar: pieu, standard: lit, formal: couche }
+- { minLevel: 2, familiar: baffe, standard: gifle, formal: soufflet }
+- { minLevel: 2, familiar: boucan, standard: bruit, formal: tumulte }
+- { minLevel: 3, familiar: flotte, standard: eau, formal: onde }
+- { minLevel: 2, familiar: rogne, standard: colère, formal: courroux }
+- { minLevel: 3, familiar: cafard, standard: tristesse, formal: affliction }
+- { minLevel: 3, familiar: flemme, standard: paresse, formal: indolence }
+- { minLevel: 3, familiar: poisse, standard: malchance, formal: infortune }
+- { minLevel: 3, familiar: gaffe, standard: maladresse, formal: impair }
+- { minLevel: 2, familiar: blague, standard: plaisanterie, formal: facétie }
+- { minLevel: 3, familiar: bobard, standard: mensonge, formal: affabulation }
+- { minLevel: 3, familiar: pépin, standard: ennui, formal: désagrément }
+- { minLevel: 3, familiar: patelin, standard: village, formal: bourgade }
+- { minLevel: 3, familiar: gueuleton, standard: repas, formal: agapes }
+- { minLevel: 3, familiar: taule, standard: prison, formal: geôle }
+- { minLevel: 3, familiar: bafouille, standard: lettre, formal: missive }
+- { minLevel: 3, familiar: canasson, standard: cheval, formal: destrier }
+- { minLevel: 3, familiar: rafiot, standard: bateau, formal: nef }
+- { minLevel: 3, familiar: culot, standard: audace, formal: hardiesse }
+- { minLevel: 3, familiar: arnaque, standard: tromperie, formal: duperie }
+- { minLevel: 3, familiar: combine, standard: ruse, formal: stratagème }
+- { minLevel: 3, familiar: jugeote, standard: bon sens, formal: discernement }
+- { minLevel: 3, familiar: prise de bec, standard: dispute, formal: altercation }
+- { minLevel: 3, familiar: coup de main, standard: aide, formal: assistance }
+- { minLevel: 4, familiar: laïus, standard: discours, formal: allocution }
+- { minLevel: 4, familiar: frime, standard: vantardise, formal: forfanterie }
+- { minLevel: 4, familiar: dèche, standard: pauvreté, formal: indigence }
+- { minLevel: 4, familiar: radinerie, standard: avarice, formal: ladrerie }
+- { minLevel: 4, familiar: magouille, standard: manœuvre, formal: machination }
+- { minLevel: 4, familiar: savon, standard: reproche, formal: admonestation }
+- { minLevel: 4, familiar: toquade, standard: caprice, formal: foucade }
+- { minLevel: 4, familiar: trouillard, standard: lâche, formal: pleutre }
+- { minLevel: 4, familiar: macchabée, standard: cadavre, formal: dépouille }
+- { minLevel: 4, familiar: mouchard, standard: dénonciateur, formal: délateur }
+- { minLevel: 4, familiar: bourde, standard: erreur, formal: méprise }
+- { minLevel: 4, familiar: lèche-bottes, standard: flatteur, formal: flagorneur }
+- { minLevel: 4, familiar: rigolade, standard: rire, formal: hilarité }

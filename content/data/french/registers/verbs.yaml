@@ -1,0 +1,46 @@
+- { minLevel: 2, familiar: bouffer, standard: manger, formal: se restaurer }
+- { minLevel: 2, familiar: piquer, standard: voler, formal: dérober }
+- { minLevel: 2, familiar: roupiller, standard: dormir, formal: sommeiller }
+- { minLevel: 2, familiar: bosser, standard: travailler, formal: œuvrer }
+- { minLevel: 3, familiar: piger, standard: comprendre, formal: appréhender }
+- { minLevel: 2, familiar: se grouiller, standard: se dépêcher, formal: se hâter }
+- { minLevel: 2, familiar: embêter, standard: déranger, formal: importuner }
+- { minLevel: 3, familiar: clamser, standard: mourir, formal: trépasser }
+- { minLevel: 3, familiar: crécher, standard: habiter, formal: résider }
+- { minLevel: 2, familiar: papoter, standard: bavarder, formal: deviser }
+- { minLevel: 3, familiar: enguirlander, standard: gronder, formal: admonester }
+- { minLevel: 3, familiar: rouspéter, standard: protester, formal: récriminer }
+- { minLevel: 2, familiar: se balader, standard: se promener, formal: déambuler }
+- { minLevel: 2, familiar: planquer, standard: cacher, formal: dissimuler }
+- { minLevel: 3, familiar: dégringoler, standard: tomber, formal: choir }
+- { minLevel: 3, familiar: zieuter, standard: regarder, formal: contempler }
+- { minLevel: 3, familiar: embobiner, standard: tromper, formal: leurrer }
+- { minLevel: 3, familiar: virer, standard: renvoyer, formal: congédier }
+- { minLevel: 3, familiar: se tirer, standard: partir, formal: prendre congé }
+- { minLevel: 3, familiar: zigouiller, standard: tuer, formal: occire }
+- { minLevel: 3, familiar: amocher, standard: abîmer, formal: détériorer }
+- { minLevel: 3, familiar: charrier, standard: se moquer, formal: railler }
+- { minLevel: 3, familiar: épater, standard: étonner, formal: ébahir }
+- { minLevel: 3, familiar: barber, standard: ennuyer, formal: lasser }
+- { minLevel: 3, familiar: brailler, standard: crier, formal: vociférer }
+- { minLevel: 3, familiar: se chamailler, standard: se disputer, formal: se quereller }
+- { minLevel: 3, familiar: frimer, standard: se vanter, formal: se targuer }
+- { minLevel: 3, familiar: claquer, standard: dépenser, formal: dilapider }
+- { minLevel: 3, familiar: cogiter, standard: réfléchir, formal: méditer }
+- { minLevel: 3, familiar: plaquer, standard: abandonner, formal: délaisser }
+- { minLevel: 3, familiar: se gourer, standard: se tromper, formal: se fourvoyer }
+- { minLevel: 3, familiar: crever, standard: fatiguer, formal: harasser }
+- { minLevel: 3, familiar: pincer, standard: arrêter, formal: appréhender }
+- { minLevel: 4, familiar: filer, standard: donner, formal: octroyer }
+- { minLevel: 4, familiar: débiner, standard: critiquer, formal: vilipender }
+- { minLevel: 4, familiar: tabasser, standard: battre, formal: molester }
+- { minLevel: 4, familiar: flipper, standard: avoir peur, formal: s'alarmer }
+- { minLevel: 4, familiar: cochonner, standard: salir, formal: maculer }
+- { minLevel: 4, familiar: requinquer, standard: réconforter, formal: revigorer }
+- { minLevel: 4, familiar: lambiner, standard: traîner, formal: musarder }
+- { minLevel: 4, familiar: turlupiner, standard: inquiéter, formal: tourmenter }
+- { minLevel: 4, familiar: pleurnicher, standard: se plaindre, formal: se lamenter }
+- { minLevel: 4, familiar: se fringuer, standard: s'habiller, formal: se vêtir }
+- { minLevel: 4, familiar: bousiller, standard: détruire, formal: anéantir }
+- { minLevel: 4, familiar: écluser, standard: boire, formal: s'abreuver }
+- { minLevel: 4, familiar: rabâcher, standard: répéter, formal: réitérer }

@@ -1,0 +1,117 @@
+import { foldText } from "../../../domain/search/foldText";
+import { createChoices, pickDistractors } from "../../quiz/createChoices";
+import type { QuizItemDraft } from "../../types";
+import { listStems } from "../imported/similarity";
+import { createItemRandom, createWordItem, getHighestLevel, quoteText } from "./createWordItem";
+import { getFirstSentence } from "./definition";
+import { containsRoot, shareRoot } from "./roots";
+import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
+
+type Etymon = { language: string; spelling: string; gloss: string };
+
+const MIN_ETYMOLOGY_LEVEL = 2;
+const MAX_EXPLANATION_LENGTH = 140;
+
+/** Latin and Greek stand behind too many loanwords to be wrong choices. */
+const LOAN_LANGUAGES =
+  "anglais italien espagnol allemand arabe russe néerlandais portugais japonais turc hébreu persan chinois breton".split(
+    " "
+  );
+
+const ORIGIN = "^(?:\\([^)]*\\) )?(?:Du |De l’|Emprunté? (?:au |à l’|du |de l’))";
+const LOAN_PATTERN = new RegExp(`${ORIGIN}(${LOAN_LANGUAGES.join("|")}) `);
+const ETYMON_PATTERN = new RegExp(
+  `${ORIGIN}(?:bas )?(latin|grec)(?: ancien| classique| tardif| médiéval| chrétien)? ` +
+    "([\\p{L}\\p{M}]+)(?:, ([\\p{L}\\p{M}]+))?(?:, | \\()«\\s([^»;()]{3,45})\\s»",
+  "u"
+);
+const UNCERTAIN_ORIGIN =
+  /peut-être|probabl|incertain|obscur|hypoth|discuté|controvers|\bou (?:bien |plutôt )?d[ue’]/i;
+
+function parseEtymon({ entry: { etymology = "" }, key }: VocabularyWord): Etymon | undefined {
+  const [, language, spelling, transliteration, gloss] = ETYMON_PATTERN.exec(etymology) ?? [];
+  return language && spelling && gloss && !containsRoot(foldText(gloss), key)
+    ? { language, spelling: language === "grec" ? (transliteration ?? spelling) : spelling, gloss }
+    : undefined;
+}
+
+function createLanguageItem(word: VocabularyWord): QuizItemDraft | undefined {
+  const { id: entryId, etymology = "" } = word.entry;
+  const language = LOAN_PATTERN.exec(etymology)?.[1];
+  const explanation = getFirstSentence(etymology);
+  if (
+    !language ||
+    explanation.length > MAX_EXPLANATION_LENGTH ||
+    shareRoot(word.key, foldText(language))
+  ) {
+    return undefined;
+  }
+  const key = { type: "etymology", entryId, variant: "language" } as const;
+  const random = createItemRandom(key);
+  const distractors = pickDistractors(
+    LOAN_LANGUAGES,
+    (other) => !etymology.includes(other),
+    random
+  );
+  return (
+    distractors && {
+      ...key,
+      minLevel: getHighestLevel(word, { level: MIN_ETYMOLOGY_LEVEL }),
+      prompt: `À quelle langue le français a-t-il emprunté ${quoteText(word.headword)}\u00A0?`,
+      explanation,
+      ...createChoices(language, distractors, random),
+    }
+  );
+}
+
+function createEtymonItems(
+  vocabulary: Vocabulary,
+  etymons: Map<VocabularyWord, Etymon | undefined>,
+  word: VocabularyWord
+): (QuizItemDraft | undefined)[] {
+  const etymon = etymons.get(word);
+  if (!etymon) {
+    return [];
+  }
+  const { language, spelling, gloss } = etymon;
+  const glossStems = listStems(gloss);
+  const origin = `Le mot ${quoteText(word.headword)} vient du ${language} ${spelling}`;
+  const question = {
+    type: "etymology",
+    entryId: word.entry.id,
+    minLevel: getHighestLevel(word, { level: MIN_ETYMOLOGY_LEVEL }),
+    explanation: `${origin}, ${quoteText(gloss)}.`,
+    answerWord: word,
+    candidates: vocabulary.listPeers(word),
+    isDistractor: (candidate: VocabularyWord) =>
+      etymons.get(candidate) !== undefined &&
+      !hasIntersection(glossStems, candidate.meaningStems) &&
+      !hasIntersection(glossStems, candidate.originStems) &&
+      !hasIntersection(candidate.originStems, word.meaningStems),
+  } as const;
+  return [
+    createWordItem({
+      ...question,
+      variant: "word",
+      prompt: `Quel mot vient d’un mot ${language} qui signifiait ${quoteText(gloss)}\u00A0?`,
+    }),
+    createWordItem({
+      ...question,
+      variant: "gloss",
+      prompt: `${origin}. Que signifiait ce mot ${language}\u00A0?`,
+      getChoice: (choice) => etymons.get(choice)?.gloss,
+    }),
+  ];
+}
+
+/** Asks for the language of a loanword, and for the meaning of an etymon in both directions. */
+export function createEtymologyItems(vocabulary: Vocabulary): QuizItemDraft[] {
+  const words = vocabulary.words.filter(
+    ({ entry }) =>
+      entry.etymology && !entry.isEtymologyRestricted && !UNCERTAIN_ORIGIN.test(entry.etymology)
+  );
+  const etymons = new Map(words.map((word) => [word, parseEtymon(word)]));
+  return words
+    .flatMap((word) => [createLanguageItem(word), ...createEtymonItems(vocabulary, etymons, word)])
+    .filter((item) => item !== undefined);
+}

@@ -1,0 +1,117 @@
+import { deduplicateBy, groupBy } from "../../../domain/collections";
+import { createChoices, DISTRACTOR_COUNT, pickDistractors } from "../../quiz/createChoices";
+import type { QuizItemDraft } from "../../types";
+import { capitalizeText } from "../../typography";
+import { findCategory } from "./categories";
+import { createItemRandom, getHighestLevel } from "./createWordItem";
+import { shareRoot } from "./roots";
+import { listSynonyms } from "./synonymItems";
+import { areRelated, type Vocabulary, type VocabularyWord } from "./vocabulary";
+
+type WordGroup = {
+  word: VocabularyWord;
+  companions: VocabularyWord[];
+  variant: string;
+  /** What the explanation says of the three words. */
+  predicate: string;
+  intruders: VocabularyWord[];
+};
+
+const COMPANION_COUNT = DISTRACTOR_COUNT - 1;
+const LIST_FORMAT = new Intl.ListFormat("fr");
+
+function createItem({
+  word,
+  companions,
+  variant,
+  predicate,
+  intruders,
+}: WordGroup): QuizItemDraft[] {
+  const members = [word, ...companions];
+  const key = { type: "oddOneOut", entryId: word.entry.id, variant } as const;
+  const random = createItemRandom(key);
+  const [intruder] =
+    pickDistractors(
+      intruders,
+      (candidate) => !members.some((member) => areRelated(member, candidate)),
+      random
+    ) ?? [];
+  if (!intruder) {
+    return [];
+  }
+  const headwords = members.map(({ headword }) => headword);
+  return [
+    {
+      ...key,
+      minLevel: getHighestLevel(intruder, ...members),
+      prompt: "Par son sens, quel mot est l’intrus\u00A0?",
+      explanation: `${capitalizeText(LIST_FORMAT.format(headwords))} ${predicate}.`,
+      ...createChoices(intruder.headword, headwords, random),
+    },
+  ];
+}
+
+function listSynonymGroups(vocabulary: Vocabulary): WordGroup[] {
+  return vocabulary.words.flatMap((word) => {
+    const synonyms = listSynonyms(vocabulary, word);
+    // Two synonyms of a word may go with two of its senses, so they must be linked to each other.
+    const companions = synonyms
+      .flatMap((first, index) =>
+        synonyms.slice(index + 1).map((second) => [first, second] as const)
+      )
+      .find(
+        ([first, second]) =>
+          first.neighbours.has(second.headword) && !shareRoot(first.key, second.key)
+      );
+    return companions
+      ? {
+          word,
+          companions: [...companions],
+          variant: "synonyms",
+          predicate: "ont des sens voisins",
+          intruders: vocabulary.listPeers(word),
+        }
+      : [];
+  });
+}
+
+function listCategoryGroups(vocabulary: Vocabulary): WordGroup[] {
+  const members = vocabulary.words.flatMap((word) => {
+    const category = findCategory(word);
+    return category ? { word, category } : [];
+  });
+  return [...groupBy(members, ({ word }) => word.grammar).values()].flatMap((pool) =>
+    pool.flatMap(({ word, category }) => {
+      const knownMembers = pool.filter((member) => member.word.level <= word.level);
+      const companions = pickDistractors(
+        knownMembers.filter((member) => member.category === category).map((member) => member.word),
+        (candidate, picked) => ![word, ...picked].some(({ key }) => shareRoot(key, candidate.key)),
+        createItemRandom({ type: "oddOneOut", entryId: word.entry.id })
+      )?.slice(0, COMPANION_COUNT);
+      const intruders = knownMembers
+        .filter((member) => member.category.group !== category.group)
+        .map((member) => member.word);
+      return companions
+        ? {
+            word,
+            companions,
+            variant: "category",
+            predicate: `désignent des ${category.name}`,
+            intruders,
+          }
+        : [];
+    })
+  );
+}
+
+/** Sets three synonyms, or three nouns of one category, against a word unrelated to them all. */
+export function createOddOneOutItems(vocabulary: Vocabulary): QuizItemDraft[] {
+  return deduplicateBy(
+    [...listSynonymGroups(vocabulary), ...listCategoryGroups(vocabulary)],
+    ({ word, companions }) =>
+      [word, ...companions]
+        .map(({ headword }) => headword)
+        .sort()
+        .join()
+  ).flatMap(createItem);
+}
