@@ -782,7 +782,7 @@
     2: Lieu où des œuvres et des objets intéressants sont gardés et montrés à tous.
     3: Établissement qui conserve et expose des collections d'intérêt artistique, historique ou scientifique.
     4: Institution qui retire des objets de l'usage pour les étudier et les transmettre ; le mot évoque parfois un passé figé.
-    5: Lieu de conservation ouvert au public et, au figuré, endroit où plus rien ne change. À la différence de la galerie marchande d'art, il n'expose pas pour vendre.
+    5: Lieu de conservation ouvert au public et, au figuré, endroit où plus rien ne change. À la différence de la galerie d'art, il n'expose pas pour vendre.
     6: En droit français, collection permanente d'intérêt public organisée pour la connaissance et le plaisir des visiteurs ; les œuvres des collections publiques sont en principe inaliénables.
     7: Sanctuaire des Muses, puis communauté savante d'Alexandrie, il prend au XVIIIe siècle le sens de collection publique, que consacre l'ouverture du Louvre en 1793.
   childExample: Au musée, nous avons vu des momies et de très vieux tableaux.

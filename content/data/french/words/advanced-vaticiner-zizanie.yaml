@@ -310,7 +310,7 @@
     4: Si prompt à se retourner qu'on ne peut compter ni sur ses avis ni sur sa fidélité.
     5: Qui change aisément de parti. Concerne les opinions, « lunatique » l'humeur ; le sens de « polyvalent » est un anglicisme.
     6: Qui tourne facilement ; se dit en sociologie électorale d'un votant sans attache stable, et en botanique d'une anthère qui pivote sur son filet.
-    7: Mobile en latin, où Tite-Live en loue l'esprit de Caton, apte à tout ; l'anglais a gardé l'éloge, tandis que le français n'y entend que l'inconstance.
+    7: Le mot latin signifiait « mobile », et Tite-Live l'applique à l'esprit de Caton, apte à tout ; l'anglais a gardé l'éloge, tandis que le français n'y entend que l'inconstance.
   childExample: Ce roi versatile dit oui le matin et non le soir.
   example: L'opinion, versatile, brûle aujourd'hui ce qu'elle adorait hier.
   plainEtymology: Vient d'un mot latin qui veut dire « qui tourne facilement ».

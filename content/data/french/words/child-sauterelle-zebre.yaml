@@ -223,7 +223,7 @@
     4: Opération qui retranche une quantité d'une autre, pour mesurer un reste, un manque ou un écart.
     5: Opération qui retranche et, plus largement, action d'ôter. Le mot désigne le calcul, « différence » ce que l'on obtient.
     6: En algèbre, addition de l'opposé, ni commutative ni associative ; c'est pour la rendre toujours possible que l'on étend les entiers naturels aux entiers relatifs.
-    7: Proprement action de « tirer par-dessous », le mot nomme le retranchement arithmétique, mais garde son sens furtif en droit pénal, où, frauduleuse, elle définit le vol.
+    7: Proprement action de « tirer par-dessous », le mot nomme le retranchement arithmétique, mais garde son sens furtif en droit pénal, où la soustraction frauduleuse définit le vol.
   childExample: Pour calculer 42 moins 15, je pose une soustraction.
   example: Une simple soustraction donne la différence entre les deux prix.
   otherSenses:
@@ -311,7 +311,7 @@
     4: Instrument à peau tendue, dont le roulement règle la marche, rassemble ou annonce.
     5: Instrument à membrane, puis celui qui en joue et tout objet cylindrique. Il ne donne d'ordinaire pas de note précise, contrairement à la timbale.
     6: En organologie, membranophone frappé ; en Afrique de l'Ouest, certains modèles à tension variable reproduisent les tons de la langue et transmettent de véritables énoncés.
-    7: Cet instrument à peau résonne du côté sarrasin dans la Chanson de Roland, sous la forme « tabor » ; celle-ci a donné, par analogie de forme, « tabouret ».
+    7: Cet instrument à peau résonne du côté sarrasin dans la Chanson de Roland ; son ancien nom, « tabour », a donné « tabouret » par analogie de forme.
   childExample: Ran-tan-plan ! Je tape sur mon tambour avec deux baguettes.
   example: Un roulement de tambour précéda le saut de la trapéziste.
   otherSenses:
@@ -710,7 +710,7 @@
     2: Masse d'eau qui monte et descend à la surface de la mer, poussée par le vent.
     3: Ondulation produite à la surface d'une étendue d'eau, le plus souvent par le vent.
     4: Soulèvement de l'eau qui enfle, déferle et se retire, image d'une force qui revient sans cesse.
-    5: Ondulation de la mer ; au figuré, phénomène massif et passager. Elle se compte une à une, la houle étant le mouvement d'ensemble.
+    5: Ondulation de la mer ; au figuré, phénomène massif et passager. Le mot désigne une seule ondulation, la houle étant le mouvement d'ensemble.
     6: En océanographie, onde de gravité de surface, qui transporte de l'énergie bien plus que de l'eau ; elle déferle quand la profondeur devient comparable à sa hauteur.
     7: D'origine scandinave et sans lien avec l'adjectif homonyme, ce nom du flot a relégué « onde » à la poésie et à la physique, avant de désigner une génération de cinéastes.
   childExample: Une grosse vague a emporté mon château de sable.

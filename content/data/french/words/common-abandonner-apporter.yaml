@@ -359,7 +359,7 @@
     4: Ensemble de faits et d'intérêts à traiter ; le mot, volontiers vague, évite de préciser ce dont il s'agit.
     5: Ce qu'on a à traiter, du souci privé au dossier d'État. Elle appelle une démarche et se règle, alors qu'une « question » appelle un examen et se discute.
     6: Cas à régler. En histoire politique, le modèle des affaires Calas et Dreyfus désigne un procès porté devant l'opinion, où l'accusation se retourne contre les accusateurs.
-    7: Soudure de « à faire », d'abord masculine, le mot nomme la tâche en attente ; son indétermination lui a permis de couvrir le procès, le duel, le négoce et les effets personnels.
+    7: Né de la soudure de « à faire » et d'abord masculin, le mot nomme la tâche en attente ; son indétermination lui a permis de couvrir le procès, le duel, le négoce et les effets personnels.
   childExample: Ne t'en mêle pas, ce n'est pas ton affaire !
   example: Ce n'est qu'un retard, inutile d'en faire une affaire d'État.
   otherSenses:

@@ -11,7 +11,7 @@
     6: Limite latérale. En géométrie, chacun des segments qui bordent un polygone, ou chacune des deux demi-droites qui forment un angle.
     7: D'abord région des côtes, le mot a évincé l'ancien « lez » pour toute partie latérale ; chez Proust, deux directions de promenade ainsi nommées deviennent deux mondes sociaux.
   childExample: L'école est de l'autre côté de la rue.
-  example: Optimiste, elle voit toujours le bon côté des choses.
+  example: Le choc a enfoncé le côté droit de la voiture, sans toucher l'avant ni l'arrière.
   otherSenses:
     - { minLevel: 1, text: "Chacun des traits qui forment un carré ou un triangle." }
     - { minLevel: 2, text: "Aspect d'une chose ou d'un caractère." }

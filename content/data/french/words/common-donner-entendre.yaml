@@ -876,7 +876,7 @@
     6: Lier par une obligation. En finances publiques, engager une dépense, c'est faire naître l'obligation de payer, avant la liquidation, l'ordonnancement et le paiement.
     7: D'abord « mettre en gage » un bien, puis sa parole ou sa personne, le verbe lie l'avenir ; avec Sartre, le pronominal dit la responsabilité de l'écrivain devant son époque.
   childExample: Le cirque veut engager un nouveau clown.
-  example: Ne sachant comment engager la conversation, il parla du temps.
+  example: Débordée de commandes, la boulangère a dû engager un second vendeur.
   otherSenses:
     - { minLevel: 2, text: "« S'engager », promettre ; entrer dans l'armée ou se mettre au service d'une cause." }
     - { minLevel: 3, text: "Commencer une discussion, un combat ou une action." }

@@ -9,7 +9,7 @@
     5: Être à deux doigts de ; dans la langue soutenue, manquer à un devoir. Employé surtout au passé, il affirme que rien n'a eu lieu, contrairement à « être sur le point de ».
     6: En linguistique, semi-auxiliaire de l'imminence contrecarrée, dite aussi valeur avertive, qui présente un procès comme tout proche de sa réalisation tout en impliquant qu'il ne s'est pas accompli.
     7: D'abord « manquer, faire défaut », puis « manquer de peu ». Son ancienne troisième personne, « il faut », a engendré « falloir », et le verbe, ainsi dédoublé, est devenu défectif.
-  childExample: Sur son fil, le clown fait semblant de faillir tomber, puis il se rattrape.
+  childExample: Glisser et se rattraper juste à temps, c'est faillir tomber.
   example: Se taire devant une telle injustice, ce serait faillir à son devoir.
   otherSenses:
     - { register: formal, minLevel: 4, text: "Manquer à un devoir, à une promesse ; commettre une faute." }
@@ -283,7 +283,7 @@
     4: Adulte de sexe féminin, considérée dans sa personne comme dans la place que la société lui fait.
     5: Personne adulte de sexe féminin ; avec un possessif, épouse. Terme neutre face à « dame », marque de politesse, il répond à lui seul à « homme » et à « mari ».
     6: Être humain adulte de sexe ou de genre féminin. Les sciences sociales, après Le Deuxième Sexe de Simone de Beauvoir, distinguent les données biologiques de la condition façonnée par l'éducation.
-    7: Adulte de sexe féminin. Le latin femina, « femelle », a évincé en Gaule mulier et uxor, dont il cumule les sens ; la prononciation en a témoigne d'une ancienne voyelle nasale.
+    7: Adulte de sexe féminin. Le latin femina, « femelle », a évincé en Gaule mulier et uxor, dont il cumule les sens ; le son « a » de la première syllabe témoigne d'une ancienne voyelle nasale.
   childExample: Le garçon deviendra un homme et la fille deviendra une femme.
   example: Marie Curie fut la première femme à recevoir un prix Nobel.
   otherSenses:
