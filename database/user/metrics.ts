@@ -36,7 +36,8 @@ export const METRIC_READERS: Record<BadgeMetric, MetricReader> = {
   favourites: createAggregateReader("count(*)", "favourites"),
   quizAnswers: createAggregateReader("sum(answer_count)", "quiz_totals"),
   correctFlagAnswers: createAggregateReader("sum(correct_count)", "quiz_totals", "type = 'flags'"),
-  reviewedWords: createAggregateReader("count(last_grade)", "review_cards"),
+  // Only a card that was never graded has an interval of 0.
+  reviewedWords: createAggregateReader("count(*)", "review_cards", "interval > 0"),
   masteredWords: createAggregateReader(
     "count(*)",
     "review_cards",

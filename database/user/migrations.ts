@@ -42,6 +42,7 @@ export const MIGRATIONS = [
   ) WITHOUT ROWID;
   CREATE INDEX review_cards_by_due ON review_cards (profile_id, due, dict_id);
   CREATE INDEX review_cards_by_dictionary ON review_cards (profile_id, dict_id, due);
+  CREATE INDEX review_cards_by_interval ON review_cards (profile_id, interval);
 
   CREATE TABLE card_feedback (
     profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,

@@ -1,4 +1,4 @@
-import type { DictId } from "../../domain/dictionary";
+import { DICT_IDS, type DictId } from "../../domain/dictionary";
 import { addLocalDays, getLocalDate, type LocalDate } from "../../domain/localDate";
 import type { SqlValue } from "../sqlConnection";
 import type { ProfileScope } from "./profileScope";
@@ -68,15 +68,19 @@ export function listWordIds(scope: ProfileScope, filter: WordFilter): Promise<st
   return readLongColumn(scope.connection, `SELECT entry_id AS value ${clauses}`, parameters);
 }
 
-export function countWordsByDictionary(
+/** Leaves out the dictionaries that have no word. */
+export async function countWordsByDictionary(
   scope: ProfileScope,
-  filter: WordFilter
+  { list, dictId }: WordFilter
 ): Promise<WordCount[]> {
-  const { clauses, parameters } = buildSelection(scope, filter);
-  return scope.connection.getAllAsync(
-    `SELECT dict_id AS dictId, count(*) AS count ${clauses} GROUP BY dict_id`,
-    parameters
+  const { clauses, parameters } = buildSelection(scope, { list });
+  // One index range per dictionary is faster than GROUP BY, which compares every row.
+  const counts = await scope.connection.getAllAsync<WordCount>(
+    `SELECT value AS dictId, (SELECT count(*) ${clauses} AND dict_id = value) AS count
+     FROM json_each(?)`,
+    [...parameters, JSON.stringify(dictId ? [dictId] : DICT_IDS)]
   );
+  return counts.filter(({ count }) => count > 0);
 }
 
 /** Counts the cards due on each of the next seven days. Overdue cards count toward today. */
