@@ -1,7 +1,7 @@
 import { execSync } from "node:child_process";
 import path from "node:path";
 
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from "./dev/paths";
 import { TEST_PREVIEW_PORT, TEST_SERVER_PORT } from "./dev/ports";
@@ -10,6 +10,24 @@ const STARTUP_TIMEOUT_MS = 300_000;
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim();
+
+export function createWebServers(expoFlags: string[]): PlaywrightTestConfig["webServer"] {
+  return [
+    {
+      command: "npx tsx dev/scripts/startTestServer.ts",
+      cwd: ROOT_DIRECTORY,
+      url: `http://localhost:${TEST_SERVER_PORT}/health`,
+      timeout: STARTUP_TIMEOUT_MS,
+    },
+    {
+      command: `npx expo start --port ${TEST_PREVIEW_PORT} ${expoFlags.join(" ")}`,
+      cwd: path.join(ROOT_DIRECTORY, "dev"),
+      env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+      port: TEST_PREVIEW_PORT,
+      timeout: STARTUP_TIMEOUT_MS,
+    },
+  ];
+}
 
 export default defineConfig({
   testDir: path.join(ROOT_DIRECTORY, "e2e"),
@@ -28,19 +46,5 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: { executablePath: chromiumPath },
   },
-  webServer: [
-    {
-      command: "npx tsx dev/scripts/startTestServer.ts",
-      cwd: ROOT_DIRECTORY,
-      url: `http://localhost:${TEST_SERVER_PORT}/health`,
-      timeout: STARTUP_TIMEOUT_MS,
-    },
-    {
-      command: `npx expo start --port ${TEST_PREVIEW_PORT} ${process.env.EXPO_START_FLAGS ?? ""}`,
-      cwd: path.join(ROOT_DIRECTORY, "dev"),
-      env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
-      port: TEST_PREVIEW_PORT,
-      timeout: STARTUP_TIMEOUT_MS,
-    },
-  ],
+  webServer: createWebServers([]),
 });
