@@ -55,6 +55,7 @@ module.exports = {
         dark: { image: "./assets/logo.png", backgroundColor: "#191510" },
       },
     ],
-    "./plugins/withPackBackupRules",
+    "./plugins/withAndroidBackupRules",
+    "./plugins/withIosBackupExclusion",
   ],
 };

@@ -9,7 +9,7 @@ import { BUNDLED_PACK, BUNDLED_PACK_ASSET_ID } from "./bundledPack";
 
 const READ_CHUNK_BYTES = 4 * 1024 * 1024;
 
-/** plugins/withPackBackupRules.js excludes this directory from Android backups. */
+/** The config plugins in plugins/ exclude this directory from system backups. */
 function getPackDirectory(): Directory {
   return new Directory(Paths.document, "packs");
 }

@@ -36,7 +36,7 @@ function withRuleFiles(config) {
  *
  * @type {import("expo/config-plugins").ConfigPlugin}
  */
-module.exports = function withPackBackupRules(config) {
+module.exports = function withAndroidBackupRules(config) {
   return withAndroidManifest(withRuleFiles(config), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$["android:fullBackupContent"] = "@xml/backup_rules";
