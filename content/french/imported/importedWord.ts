@@ -47,7 +47,11 @@ function hasSense(sections: Section[], predicate: (text: string) => boolean): bo
 /** Cleans the senses of `rawSection`, and leaves out those that `knownSections` repeat or reword. */
 function listNewSenses(rawSection: Section, knownSections: Section[]): ImportedSense[] {
   const wordClass = getWordClass(rawSection.grammar);
-  const similarSections = knownSections.filter((section) => hasWordClass(section, wordClass));
+  // An official definition is worth reading beside the one that it resembles.
+  const similarSections =
+    rawSection.sourceId === "franceterme"
+      ? []
+      : knownSections.filter((section) => hasWordClass(section, wordClass));
   return rawSection.senses.flatMap((sense) => {
     const prefix = sense.text.slice(0, MATCHED_PREFIX_LENGTH).replaceAll("'", "’");
     const isRepeated = hasSense(knownSections, (knownText) => knownText.startsWith(prefix));

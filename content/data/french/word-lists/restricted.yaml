@@ -52,18 +52,19 @@
     insulte désignant, insulte envers, insulte homophobe, insulte pour, insulte raciste, insulte
     sexiste, insulte visant, jeu* sexuel*, jouet* sexuel*, jouir sexuellement, jouissance sexuelle,
     libidineu*, lubricité, lubrique*, maison* close*, maison* de passe, maison* de tolérance,
-    masturb*, membre viril, merdas*, merdeu*, merdicole, merdigère, merdoie, merdoyer, mœurs
-    dissolues, mœurs légères, nécrophili*, nègre, nègrerie, négrerie, nom injurieux, nymphoman*,
-    objet* sexuel*, obsédé* sexuel*, onanis*, orgasm*, paraphili*, partenaire* sexuel*, pédérast*,
-    pédoporno*, pénétr* sexuellement, pénétration anale, pénétration sexuelle, pénétration vaginale,
-    pénètre sexuellement, perversion sexuelle, plaisir* charnel*, plaisir* sexuel*, porno*, porn,
-    position* sexuel*, possé* sexuellement, pratique* sexuel*, prestation* sexuel*, prostitu*,
-    proxén*, pulsion* sexuel*, rapport* charnel*, rapport* sexuel*, relation* charnel*, relation*
-    sexuel*, sado-maso*, sadomaso*, salace*, salopement, satisf* sexuellement, satisfaction
-    sexuelle, scatophil*, service* sexuel*, sexe anal, sexe oral, sexuellement attir*, sexuellement
-    excit*, sodomi*, stimulation sexuelle, strip-teas*, striptease*, surnom injurieux, surnom
-    péjoratif, terme de mépris, terme d’injure, terme insultant, terme offensant, terme* injurieux,
-    terme* raciste*, travail* du sexe, une érection, vibromasseur*, vie sexuelle, zoophili*
+    masturb*, membre viril, merdas*, merdeu*, merdicole, merdif*, merdigère, merdoie, merdouill*,
+    merdoyer, merdum, mœurs dissolues, mœurs légères, nécrophili*, nègre, nègrerie, négrerie, nom
+    injurieux, nymphoman*, objet* sexuel*, obsédé* sexuel*, onanis*, orgasm*, paraphili*,
+    partenaire* sexuel*, pédérast*, pédoporno*, pénétr* sexuellement, pénétration anale, pénétration
+    sexuelle, pénétration vaginale, pénètre sexuellement, perversion sexuelle, plaisir* charnel*,
+    plaisir* sexuel*, porno*, porn, position* sexuel*, possé* sexuellement, pratique* sexuel*,
+    prestation* sexuel*, prostitu*, proxén*, pulsion* sexuel*, rapport* charnel*, rapport* sexuel*,
+    relation* charnel*, relation* sexuel*, sado-maso*, sadomaso*, salace*, salopement, satisf*
+    sexuellement, satisfaction sexuelle, scatophil*, service* sexuel*, sexe anal, sexe oral,
+    sexuellement attir*, sexuellement excit*, sodomi*, stimulation sexuelle, strip-teas*,
+    striptease*, surnom injurieux, surnom péjoratif, terme de mépris, terme d’injure, terme
+    insultant, terme offensant, terme* injurieux, terme* raciste*, travail* du sexe, une érection,
+    vibromasseur*, vie sexuelle, zoophili*
 
 # Neutral words of anatomy, health, prevention and history. Their main sense stays visible.
 - name: allowedWords
