@@ -17,7 +17,14 @@ export type Pool = { firstPosition: number; count: number; minLevel: Level };
 
 export type FeedPool = Pool & { isAuthored: boolean };
 
-export type QuizPool = Pool & { type: QuizType; domain: string };
+export type QuizPool = Pool & {
+  type: QuizType;
+  domain: string;
+  /** The entries whose lowest-level item of this type is in this pool. */
+  entryCount: number;
+  /** The entries whose lowest-level item of any type is in this pool. */
+  mixedEntryCount: number;
+};
 
 /** A browsable list of entries. The list of a domain has that domain as its `id`. */
 export type ListMetadata = { id: string; title: LocalizedText; count: number };

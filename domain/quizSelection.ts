@@ -24,9 +24,12 @@ export function filterQuizPools(
   );
 }
 
-/** Tells whether there are enough items for a whole quiz. */
+/** Tells whether there are enough entries for a whole quiz, which asks about each only once. */
 export function isQuizPlayable(pools: QuizPool[], filter: QuizFilter, level: Level): boolean {
-  return sumBy(filterQuizPools(pools, filter, level), ({ count }) => count) >= QUESTION_COUNT;
+  const entryCount = sumBy(filterQuizPools(pools, filter, level), (pool) =>
+    filter.type ? pool.entryCount : pool.mixedEntryCount
+  );
+  return entryCount >= QUESTION_COUNT;
 }
 
 export function findOpeningLevel(pools: QuizPool[], filter: QuizFilter): Level | undefined {

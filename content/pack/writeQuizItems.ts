@@ -1,6 +1,6 @@
 import type { Database } from "better-sqlite3";
 
-import { groupBy } from "../../domain/collections";
+import { deduplicateBy, groupBy } from "../../domain/collections";
 import { isAuthored } from "../../domain/entry";
 import { clampLevel, MIN_IMPORTED_CONTENT_LEVEL } from "../../domain/level";
 import type { QuizPool } from "../../domain/packMetadata";
@@ -76,6 +76,10 @@ export function writeQuizItems(
   const insertItem = database.prepare("INSERT INTO quiz_items VALUES (?, ?, ?, ?)");
   const groups = groupBy(rows, ({ type, domain, minLevel }) => `${type} ${domain} ${minLevel}`);
 
+  const rowsByLevel = [...rows].sort((left, right) => left.minLevel - right.minLevel);
+  const firstOfType = new Set(deduplicateBy(rowsByLevel, ({ rank, type }) => `${rank} ${type}`));
+  const firstOfEntry = new Set(deduplicateBy(rowsByLevel, ({ rank }) => rank));
+
   let position = 0;
   const pools = Array.from(groups.values(), (poolRows) => {
     const firstPosition = position;
@@ -83,7 +87,15 @@ export function writeQuizItems(
       insertItem.run(position++, rank, variant, deflateBody(body, dictionary));
     }
     const [{ type, domain, minLevel }] = poolRows;
-    return { firstPosition, count: poolRows.length, type, domain, minLevel };
+    return {
+      firstPosition,
+      count: poolRows.length,
+      type,
+      domain,
+      minLevel,
+      entryCount: poolRows.filter((row) => firstOfType.has(row)).length,
+      mixedEntryCount: poolRows.filter((row) => firstOfEntry.has(row)).length,
+    };
   });
   return { pools, dictionary };
 }

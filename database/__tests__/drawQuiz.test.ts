@@ -1,6 +1,7 @@
 import { openPackFile } from "../../content/pack/openPackFile";
 import { buildTinyPack, createEntryDraft, createQuizItemDraft } from "../../dev/node/buildTinyPack";
 import { createTemporaryDirectory } from "../../dev/node/temporaryDirectory";
+import { findOpeningLevel } from "../../domain/quizSelection";
 import { createRandom } from "../../domain/random";
 import { drawQuiz, type QuizDraw } from "../drawQuiz";
 import type { Pack } from "../pack/pack";
@@ -75,3 +76,24 @@ it("repeats answered items once none is unanswered", async () => {
   await answerQuiz({ type: "meaning", domain: "civil" });
   expect(await drawItems({ type: "meaning", domain: "civil" })).toHaveLength(10);
 });
+
+it.each([undefined, "meaning"] as const)(
+  "opens type=%s at ten entries, not ten items",
+  async (type) => {
+    const entries = Array.from({ length: 10 }, (_, index) =>
+      createEntryDraft(`law:terme ${index}`)
+    );
+    const quizItems = entries.flatMap(({ id }, index) => [
+      createQuizItemDraft(id, { type: "meaning", minLevel: index === 0 ? 5 : 1 }),
+      createQuizItemDraft(id, {
+        type: "meaning",
+        minLevel: index === 0 ? 6 : 2,
+        variant: "advanced",
+      }),
+      createQuizItemDraft(id, { type: "term", minLevel: index === 0 ? 6 : 1 }),
+    ]);
+    const { file } = await buildTinyPack(testDirectory, { dictId: "law", entries, quizItems });
+    const { metadata } = await openPackFile(file, "law");
+    expect(findOpeningLevel(metadata.quizPools, { type })).toBe(5);
+  }
+);

@@ -3,7 +3,16 @@ import { findOpeningLevel, type QuizFilter, sampleQuizPositions } from "../quizS
 import { createRandom } from "../random";
 
 function createPool(firstPosition: number, count: number, overrides?: Partial<QuizPool>): QuizPool {
-  return { firstPosition, count, minLevel: 1, type: "meaning", domain: "civil", ...overrides };
+  return {
+    firstPosition,
+    count,
+    entryCount: count,
+    mixedEntryCount: count,
+    minLevel: 1,
+    type: "meaning",
+    domain: "civil",
+    ...overrides,
+  };
 }
 
 function measureFirstPoolShare(pools: [QuizPool, QuizPool]) {
@@ -22,7 +31,7 @@ it.each<[QuizFilter, number | undefined]>([
   [{ type: "meaning" }, 5],
   [{ domain: "civil" }, 5],
   [{ type: "term" }, undefined],
-])("opens filter %j at the first level with ten items", (filter, expectedLevel) => {
+])("opens filter %j at the first level with ten entries", (filter, expectedLevel) => {
   expect(findOpeningLevel(SMALL_POOLS, filter)).toBe(expectedLevel);
 });
 
