@@ -8,7 +8,7 @@ import { ScreenTitle } from "../components/ui/ScreenTitle";
 export default function NewProfileScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen hasTextField>
       <ProfileCreation heading={<ScreenTitle text={t("profiles.add")} />} />
     </Screen>
   );

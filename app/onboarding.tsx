@@ -11,7 +11,7 @@ export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const importBackup = useImportBackup();
   return (
-    <Screen edges={["top", "bottom"]}>
+    <Screen hasTextField edges={["top", "bottom"]}>
       <ProfileCreation
         heading={<Welcome />}
         secondaryAction={

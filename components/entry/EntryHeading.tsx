@@ -55,9 +55,15 @@ export function EntryHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
-        <FittedText text={entry.headword} variant="headword">
+        <FittedText
+          text={principalParts ? `${entry.headword},` : entry.headword}
+          variant="headword"
+          containerStyle={styles.headword}
+        >
           {principalParts !== undefined && (
-            <AppText variant="definition" color="textMuted">{`, ${principalParts}`}</AppText>
+            <AppText variant="definition" color="textMuted" style={styles.principalParts}>
+              {principalParts}
+            </AppText>
           )}
         </FittedText>
         <AppText font="italic" color="textMuted">
@@ -82,4 +88,11 @@ export function EntryHeading({
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   texts: { flex: 1 },
+  headword: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+  },
+  principalParts: { flexShrink: 1 },
 });

@@ -33,11 +33,15 @@ function StreakButton(): ReactNode {
   );
 }
 
-export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export function TabScreen({
+  title,
+  hasTextField,
+  children,
+}: PropsWithChildren<{ title: string; hasTextField?: boolean }>): ReactNode {
   const { t } = useTranslation();
   const { name } = useProfile();
   return (
-    <Screen edges={["top", "bottom"]}>
+    <Screen hasTextField={hasTextField} edges={["top", "bottom"]}>
       <View style={styles.header}>
         <FittedText
           text={title}

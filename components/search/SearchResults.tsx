@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import type { DictId } from "../../domain/dictionary";
 import type { SearchResult } from "../../domain/search/types";
@@ -16,6 +17,11 @@ export function SearchResults({ dictId, query }: { dictId: DictId; query: string
   const { t } = useTranslation();
   const searchQuery = useSearch(dictId, query);
   const openResult = useOpenSearchResult();
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   function renderRows(results: SearchResult[]): ReactNode {
     return (
@@ -30,7 +36,7 @@ export function SearchResults({ dictId, query }: { dictId: DictId; query: string
   return (
     <PackQueryView dictId={dictId} query={searchQuery}>
       {({ results, suggestions, otherMatches }) => (
-        <ScreenContent>
+        <ScreenContent ref={scrollRef}>
           <OtherDictionaryMatches matches={otherMatches} onOpen={openResult} />
           {results.length > 0 ? (
             renderRows(results)

@@ -1,5 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { type StyleProp, useWindowDimensions, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { TEXT_VARIANTS, type TextVariant } from "../../constants/typography";
 import { AppText, type AppTextProps } from "./AppText";
@@ -33,14 +39,17 @@ export function FittedText({
   return (
     <View style={containerStyle} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <AppText
+        style={styles.text}
         role="heading"
         {...props}
         variant={variant}
         maxScale={Math.min(maxScale, fittedScale)}
       >
         {text}
-        {children}
       </AppText>
+      {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ text: { maxWidth: "100%" } });

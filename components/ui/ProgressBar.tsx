@@ -4,7 +4,12 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { RADIUS } from "../../constants/layout";
 import { createStyleHook } from "../../contexts/theme";
 
-type Props = { label: string; /** From 0 to 1. */ progress: number; style?: StyleProp<ViewStyle> };
+type Props = {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+  style?: StyleProp<ViewStyle>;
+};
 
 export function ProgressBar({ label, progress, style }: Props): ReactNode {
   const styles = useStyles();

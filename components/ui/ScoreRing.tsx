@@ -4,7 +4,11 @@ import { Circle, Svg } from "react-native-svg";
 
 import { useColors } from "../../contexts/theme";
 
-type Props = PropsWithChildren<{ /** From 0 to 1. */ progress: number; size: number }>;
+type Props = PropsWithChildren<{
+  /** From 0 to 1. */
+  progress: number;
+  size: number;
+}>;
 
 const STROKE_RATIO = 0.085;
 

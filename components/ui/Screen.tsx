@@ -1,20 +1,36 @@
-import type { PropsWithChildren, ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import { HeaderHeightContext } from "expo-router/react-navigation";
+import { type PropsWithChildren, type ReactNode, type Ref, use } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { type Edge, SafeAreaView } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "../../constants/layout";
 import { createStyleHook } from "../../contexts/theme";
 
 type ScreenProps = PropsWithChildren<{
-  /** The edges that no header or tab bar covers. */ edges?: Edge[];
+  /** The edges that no header or tab bar covers. */
+  edges?: Edge[];
+  hasTextField?: boolean;
 }>;
 
-export function Screen({ edges = ["bottom"], children }: ScreenProps): ReactNode {
+export function Screen({
+  edges = ["bottom"],
+  hasTextField = false,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
+  const headerHeight = use(HeaderHeightContext);
   return (
-    <SafeAreaView edges={[...edges, "left", "right"]} style={styles.screen}>
-      <View style={styles.column}>{children}</View>
-    </SafeAreaView>
+    // Android draws edge to edge, so it does not resize the window for the keyboard either.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={hasTextField}
+      keyboardVerticalOffset={headerHeight}
+      style={styles.screen}
+    >
+      <SafeAreaView edges={[...edges, "left", "right"]} style={styles.safeArea}>
+        <View style={styles.column}>{children}</View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -27,7 +43,6 @@ export function ScreenContent({
   return (
     <ScrollView
       ref={ref}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
@@ -49,7 +64,8 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  screen: { flex: 1, alignItems: "center", backgroundColor: colors.background },
+  safeArea: { flex: 1, alignItems: "center" },
+  screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   content: {
     flexGrow: 1,

@@ -17,7 +17,7 @@ export default function SearchScreen(): ReactNode {
   const [input, setInput] = useState("");
   const query = cleanQuery(input);
   return (
-    <TabScreen title={t("tabs.search")}>
+    <TabScreen hasTextField title={t("tabs.search")}>
       <ScreenToolbar>
         <SearchField query={input} onChange={setInput} />
         <DictionarySwitcher />

@@ -16,5 +16,5 @@ export default function ProfileScreen(): ReactNode {
     }
   }, [isDeleted]);
 
-  return <Screen>{profile && <ProfileEditor profile={profile} />}</Screen>;
+  return <Screen hasTextField>{profile && <ProfileEditor profile={profile} />}</Screen>;
 }
