@@ -1,7 +1,7 @@
 import { applyReplacements, type Replacement } from "../domain/replacements";
 
 const TYPOGRAPHY_REPLACEMENTS: Replacement[] = [
-  [/[ \t\r\n]+/g, " "],
+  [/[ \t\r\n]{2,}|[\t\r\n]/g, " "],
   [/'/g, "’"],
   [/\.\.\./g, "…"],
   [/"([^"]+)"/g, "«$1»"],

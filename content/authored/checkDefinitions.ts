@@ -1,20 +1,18 @@
-import { groupBy } from "../../domain/collections";
+import { listWords } from "../../domain/words";
 import type { Collection, Definition, RecordIssue } from "./collection";
 
 const MAX_LEVEL_1_WORD_COUNT = 20;
 const MAX_LEVEL_WITHOUT_HEADWORD = 4;
-const PHRASE_WORD_COUNT = 8;
-const MAX_USES_PER_PHRASE = 8;
 
-function listWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\d]+(?:[-’][\p{L}\d]+)*/gu) ?? [];
+function joinWords(text: string): string {
+  return listWords(text.toLowerCase()).join(" ").replaceAll("’", " ");
 }
 
 /** A word between guillemets is mentioned, not used. */
 function usesWord(text: string, word: string): boolean {
-  const joinWords = (value: string): string => listWords(value).join(" ").replaceAll("’", " ");
   const paddedText = ` ${joinWords(text.replace(/«.*?»/g, ""))} `;
-  return ["", "s"].some((suffix) => paddedText.includes(` ${joinWords(word)}${suffix} `));
+  const phrase = joinWords(word);
+  return paddedText.includes(` ${phrase} `) || paddedText.includes(` ${phrase}s `);
 }
 
 function findDefinitionFault(
@@ -26,8 +24,8 @@ function findDefinitionFault(
   if (repeated) {
     return `repeats the text of ${repeated.path.map(String).join(".")}`;
   }
-  const wordCount = listWords(text).length;
-  if (level === 1 && wordCount > MAX_LEVEL_1_WORD_COUNT) {
+  const wordCount = level === 1 ? listWords(text).length : 0;
+  if (wordCount > MAX_LEVEL_1_WORD_COUNT) {
     return `a level 1 text has at most ${MAX_LEVEL_1_WORD_COUNT} words, received ${wordCount}`;
   }
   if (definedWord && level <= MAX_LEVEL_WITHOUT_HEADWORD && usesWord(text, definedWord)) {
@@ -45,32 +43,4 @@ export function checkDefinitions<Item>(
     const message = findDefinitionFault(definition, definitions.slice(0, index), definedWord);
     return message ? [{ record, path: definition.path, message }] : [];
   });
-}
-
-function listPhrases(text: string): string[] {
-  const words = listWords(text);
-  return words
-    .slice(PHRASE_WORD_COUNT - 1)
-    .map((_, index) => words.slice(index, index + PHRASE_WORD_COUNT).join(" "));
-}
-
-/** A long phrase that many entries share is the mark of templated prose. */
-export function checkRecurringPhrases<Item>(
-  collection: Collection<Item>,
-  records: Item[]
-): RecordIssue<Item>[] {
-  const uses = records.flatMap((record) =>
-    collection
-      .listDefinitions(record)
-      .flatMap(({ text, path }) => listPhrases(text).map((phrase) => ({ record, path, phrase })))
-  );
-  return [...groupBy(uses, ({ phrase }) => phrase).values()]
-    .filter((phraseUses) => phraseUses.length > MAX_USES_PER_PHRASE)
-    .flatMap((phraseUses) =>
-      phraseUses.map(({ record, path, phrase }) => ({
-        record,
-        path,
-        message: `"${phrase}" recurs in ${phraseUses.length} definitions, at most ${MAX_USES_PER_PHRASE} allowed`,
-      }))
-    );
 }

@@ -3,7 +3,8 @@ import path from "node:path";
 
 import { groupBy } from "../../domain/collections";
 import { type ContentIssue, createIssueError } from "../contentError";
-import { checkDefinitions, checkRecurringPhrases } from "./checkDefinitions";
+import { checkDefinitions } from "./checkDefinitions";
+import { checkRecurringPhrases } from "./checkRecurringPhrases";
 import type { Collection, RecordIssue } from "./collection";
 import { type AuthoredFile, parseAuthoredFile } from "./parseAuthoredFile";
 
@@ -45,23 +46,29 @@ function locateIssue<Item>(files: AuthoredFile<Item>[], issue: RecordIssue<Item>
   });
 }
 
+/** Reports the issues of `files`. The rules that span records also read `contextFiles`. */
 export function parseCollection<Item>(
   collection: Collection<Item>,
-  files: string[]
+  files: string[],
+  contextFiles: string[] = []
 ): ParsedCollection<Item> {
-  const parsedFiles = files.map((file) => parseAuthoredFile(file, collection.schema));
-  const records = parsedFiles.flatMap((parsedFile) => parsedFile.records);
-  const fileIssues = parsedFiles.flatMap((parsedFile) => parsedFile.issues);
+  const allFiles = [...contextFiles, ...files].map((file) =>
+    parseAuthoredFile(file, collection.schema)
+  );
+  const checkedFiles = allFiles.slice(contextFiles.length);
+  const allRecords = allFiles.flatMap((file) => file.records);
+  const records = checkedFiles.flatMap((file) => file.records);
+  // `checkRecords` may look up other records, so it needs every file to have parsed.
+  const isComplete = allFiles.every((file) => file.issues.length === 0);
   const recordIssues = [
     ...records.flatMap((record) => checkDefinitions(collection, record)),
-    ...checkDuplicates(collection, records),
-    ...checkRecurringPhrases(collection, records),
-    // These rules may look up other records, so they need every file to have parsed.
-    ...(fileIssues.length === 0 ? (collection.checkRecords?.(records) ?? []) : []),
+    ...checkDuplicates(collection, allRecords),
+    ...checkRecurringPhrases(collection, allRecords),
+    ...(isComplete ? (collection.checkRecords?.(allRecords) ?? []) : []),
   ];
   const issues = [
-    ...fileIssues,
-    ...recordIssues.flatMap((issue) => locateIssue(parsedFiles, issue)),
+    ...checkedFiles.flatMap((file) => file.issues),
+    ...recordIssues.flatMap((issue) => locateIssue(checkedFiles, issue)),
   ];
   return { records, issues };
 }

@@ -34,9 +34,7 @@ export function validateFiles(requestedFiles: string[], dataDirectory: string): 
     const otherFiles = listCollectionFiles(collection, dataDirectory).filter(
       (file) => !checkedNames.has(path.basename(file))
     );
-    return parseCollection(collection, [...otherFiles, ...checkedFiles]).issues.filter(({ file }) =>
-      checkedFiles.includes(file)
-    );
+    return parseCollection(collection, checkedFiles, otherFiles).issues;
   });
   if (issues.length > 0) {
     throw createIssueError(issues);
