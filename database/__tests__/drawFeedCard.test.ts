@@ -130,7 +130,7 @@ it.each([
 ])("too hard %s", async (_, ageInDays, expectedShare) => {
   const { scope, pack } = await createFeed([EASY, HARD]);
   await saveCardFeedback(shiftDays(scope, -ageInDays), {
-    entry: createEntry(HARD.id, HARD),
+    entry: createEntry(EASY.id, EASY),
     verdict: "tooHard",
   });
   // The number of cards already drawn is part of the seed.

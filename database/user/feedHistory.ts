@@ -27,8 +27,8 @@ export async function saveCardFeedback(
   { connection, profileId, now }: ProfileScope,
   { entry, verdict }: CardFeedback
 ): Promise<void> {
-  // A card shows the first sense.
-  const { minLevel } = entry.senses[0] ?? entry;
+  // A card shows the first sense, which the feed does not offer below the entry's own minLevel.
+  const minLevel = Math.max(entry.minLevel, entry.senses[0]?.minLevel ?? 1);
   await connection.runAsync(
     `INSERT OR REPLACE INTO card_feedback (profile_id, verdict, entry_id, dict_id, min_level, at)
      VALUES (?, ?, ?, ?, ?, ?)`,
