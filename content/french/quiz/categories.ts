@@ -3,6 +3,9 @@ import type { VocabularyWord } from "./vocabulary";
 /** One word may belong to several categories of a `group`: « café » is a fruit, a tree and a drink. */
 export type Category = { name: string; group: string; genusPattern: RegExp };
 
+/** With more senses, the first is no longer the one that a reader thinks of: « navette ». */
+const MAX_SENSE_COUNT = 5;
+
 const QUALIFIERS =
   "(?:(?:(?:sorte|espèce|genre|variété) d(?:e |’))|(?:une?|petite?s?|grande?s?|gros(?:se)?|ancien(?:ne)?) )*";
 
@@ -58,8 +61,15 @@ const CATEGORIES = [
 ];
 
 /** Reads the category of a noun from the first words of its main definition. */
-export function findCategory({ grammar, senses }: VocabularyWord): Category | undefined {
-  const definitions = grammar.startsWith("nom") ? (senses[0]?.definitions ?? []) : [];
+export function findCategory({
+  entry,
+  grammar,
+  isAuthored,
+  senses,
+}: VocabularyWord): Category | undefined {
+  const hasClearMeaning = isAuthored || entry.senses.length <= MAX_SENSE_COUNT;
+  const definitions =
+    hasClearMeaning && grammar.startsWith("nom") ? (senses[0]?.definitions ?? []) : [];
   return CATEGORIES.find(({ genusPattern }) =>
     definitions.some(({ text }) => genusPattern.test(text))
   );

@@ -1,6 +1,7 @@
 import { readCollection } from "../../authored/readCollection";
 import type { PackContent, QuizItemDraft } from "../../types";
 import { REGISTER_COLLECTION, WORD_PAIR_COLLECTION } from "./collections";
+import { createDerivativeItems } from "./derivativeItems";
 import { createDistinctionItems } from "./distinctionItems";
 import { createEntryLookup } from "./entryLookup";
 import { createEtymologyItems } from "./etymologyItems";
@@ -12,6 +13,7 @@ import { createRephrasingItems } from "./rephrasingItems";
 import { createSafetyCheck } from "./safetyCheck";
 import { createFormLookup } from "./sentences";
 import { createSynonymItems } from "./synonymItems";
+import { createSynonymLookup } from "./synonyms";
 import { createVocabulary } from "./vocabulary";
 
 export function createQuizItems(
@@ -20,13 +22,15 @@ export function createQuizItems(
 ): QuizItemDraft[] {
   const vocabulary = createVocabulary(entries);
   const getForms = createFormLookup(listFormGroups);
+  const listSynonyms = createSynonymLookup(vocabulary);
   const findEntry = createEntryLookup(entries);
   return [
-    ...createSynonymItems(vocabulary),
+    ...createSynonymItems(vocabulary, listSynonyms),
     ...createFamilyItems(vocabulary),
+    ...createDerivativeItems(vocabulary),
     ...createEtymologyItems(vocabulary),
     ...createFillInTheBlankItems(vocabulary, getForms),
-    ...createOddOneOutItems(vocabulary),
+    ...createOddOneOutItems(vocabulary, listSynonyms),
     ...createRephrasingItems(vocabulary, getForms),
     ...createRegisterItems(readCollection(REGISTER_COLLECTION, dataDirectory), findEntry),
     ...createDistinctionItems(readCollection(WORD_PAIR_COLLECTION, dataDirectory), findEntry),

@@ -46,8 +46,8 @@ export function createWordItem({
     candidates,
     (candidate, picked) =>
       isDistractor(candidate) &&
-      getChoice(candidate) !== undefined &&
       !areRelated(answerWord, candidate) &&
+      getChoice(candidate) !== undefined &&
       [answerWord, ...picked].every((other) => getChoice(other) !== getChoice(candidate)),
     random
   );

@@ -5,12 +5,16 @@ import { listStems } from "../imported/similarity";
 /** The first sentence of a level text. */
 export type Definition = LevelText & { foldedText: string; stems: Set<string> };
 
-const MAX_DEFINITION_LENGTH = 150;
+const MAX_DEFINITION_LENGTH = 180;
 const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=[\p{Lu}«])/u;
 
 /** A cross-reference, a remark on the word itself, or a cut text. */
 const UNUSABLE_DEFINITION =
   /\b(?:variante|orthographe|synonyme|abréviation|apocope|pluriel d|féminin d|participe p|définition manquante)|^voir\b|[→[…:]\.?$|[→[]/i;
+
+/** The text leans on the sense before it: « Résultat de cette action. » */
+const DEPENDENT_DEFINITION =
+  /(?:^| )(?:cet|cette|ces|celle-ci|celui-ci|ce(?! qu| dont| à | sur | par | en | soit| pour | avec )|(?:dit|désigne|emploie) (?:aussi|encore|également)|même sens)[ ,.]/i;
 
 export function getFirstSentence(text: string): string {
   return text.split(SENTENCE_BOUNDARY, 1).join("");
@@ -18,7 +22,9 @@ export function getFirstSentence(text: string): string {
 
 export function createDefinition({ level, text: fullText }: LevelText): Definition | undefined {
   const text = getFirstSentence(fullText);
-  return text.length > MAX_DEFINITION_LENGTH || UNUSABLE_DEFINITION.test(text)
+  return text.length > MAX_DEFINITION_LENGTH ||
+    UNUSABLE_DEFINITION.test(text) ||
+    DEPENDENT_DEFINITION.test(text)
     ? undefined
     : { level, text, foldedText: foldText(text), stems: listStems(text) };
 }

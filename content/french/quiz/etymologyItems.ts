@@ -4,7 +4,7 @@ import type { QuizItemDraft } from "../../types";
 import { listStems } from "../imported/similarity";
 import { createItemRandom, createWordItem, getHighestLevel, quoteText } from "./createWordItem";
 import { getFirstSentence } from "./definition";
-import { containsRoot, shareRoot } from "./roots";
+import { containsRoot, shareInitials } from "./roots";
 import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 type Etymon = { language: string; spelling: string; gloss: string };
@@ -18,6 +18,9 @@ const LOAN_LANGUAGES =
     " "
   );
 
+/** They share too many words to be told apart: « skipper » is English, from Dutch. */
+const GERMANIC_LANGUAGES = new Set(["anglais", "allemand", "néerlandais"]);
+
 const ORIGIN = "^(?:\\([^)]*\\) )?(?:Du |De l’|Emprunté? (?:au |à l’|du |de l’))";
 const LOAN_PATTERN = new RegExp(`${ORIGIN}(${LOAN_LANGUAGES.join("|")}) `);
 const ETYMON_PATTERN = new RegExp(
@@ -25,12 +28,26 @@ const ETYMON_PATTERN = new RegExp(
     "([\\p{L}\\p{M}]+)(?:, ([\\p{L}\\p{M}]+))?(?:, | \\()«\\s([^»;()]{3,45})\\s»",
   "u"
 );
+const INFINITIVE_GLOSS = /^(?:se |s’)?\p{L}+(?:er|ir|[dt]re|[au]ire|[dlr]ire)(?![\p{L}-])/u;
+/** Several languages coined such words from the same Latin or Greek parts. */
+const LEARNED_ENDING = /(?:ion|ène|ine|is[mt]e|ique|iser|ité|ie|el|al|if|[ae]nce)$/;
 const UNCERTAIN_ORIGIN =
   /peut-être|probabl|incertain|obscur|hypoth|discuté|controvers|\bou (?:bien |plutôt )?d[ue’]/i;
 
-function parseEtymon({ entry: { etymology = "" }, key }: VocabularyWord): Etymon | undefined {
-  const [, language, spelling, transliteration, gloss] = ETYMON_PATTERN.exec(etymology) ?? [];
-  return language && spelling && gloss && !containsRoot(foldText(gloss), key)
+function parseEtymon(word: VocabularyWord): Etymon | undefined {
+  const [, language, spelling, transliteration, gloss] =
+    ETYMON_PATTERN.exec(word.entry.etymology ?? "") ?? [];
+  if (!language || !spelling || !gloss) {
+    return undefined;
+  }
+  const foldedGloss = foldText(gloss);
+  const isRevealing = containsRoot(foldedGloss, word) || shareInitials(foldedGloss, word.key);
+  // Such a gloss would stand out among those of the peers of the word.
+  const hasOtherPartOfSpeech = INFINITIVE_GLOSS.test(gloss) !== word.grammar.startsWith("verbe");
+  // The first Latin word of an imported etymology may be that of one component only.
+  const isComponent =
+    !word.isAuthored && language === "latin" && !foldText(spelling).startsWith(word.key.charAt(0));
+  return !isRevealing && !hasOtherPartOfSpeech && !isComponent
     ? { language, spelling: language === "grec" ? (transliteration ?? spelling) : spelling, gloss }
     : undefined;
 }
@@ -42,7 +59,8 @@ function createLanguageItem(word: VocabularyWord): QuizItemDraft | undefined {
   if (
     !language ||
     explanation.length > MAX_EXPLANATION_LENGTH ||
-    shareRoot(word.key, foldText(language))
+    containsRoot(foldText(language), word) ||
+    LEARNED_ENDING.test(word.headword)
   ) {
     return undefined;
   }
@@ -50,7 +68,9 @@ function createLanguageItem(word: VocabularyWord): QuizItemDraft | undefined {
   const random = createItemRandom(key);
   const distractors = pickDistractors(
     LOAN_LANGUAGES,
-    (other) => !etymology.includes(other),
+    (other) =>
+      !etymology.includes(other) &&
+      !(GERMANIC_LANGUAGES.has(language) && GERMANIC_LANGUAGES.has(other)),
     random
   );
   return (

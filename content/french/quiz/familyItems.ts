@@ -7,12 +7,11 @@ import { getFirstSentence } from "./definition";
 import { listTokens, shareRoot } from "./roots";
 import { areRelated, hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
-const SHARED_PREFIX_LENGTH = 3;
+const PREFIX_LENGTHS = [3, 2, 1];
 const MAX_EXPLANATION_LENGTH = 110;
-const MAX_ITEMS_PER_WORD = 2;
 
-function getLookalikeKey({ grammar, key }: VocabularyWord): string {
-  return `${getWordClass(grammar)} ${key.slice(0, SHARED_PREFIX_LENGTH)}`;
+function getLookalikeKey({ grammar, key }: VocabularyWord, prefixLength: number): string {
+  return `${getWordClass(grammar)} ${key.slice(0, prefixLength)}`;
 }
 
 /** Returns the etymology of `derivative` when it names `base` and their meanings agree. */
@@ -37,27 +36,37 @@ function explainKinship(word: VocabularyWord, relative: VocabularyWord): string 
   );
 }
 
+/** Catches distant cousins that no link joins: « meunier » and « meule ». */
 function mayBeRelatives(word: VocabularyWord, candidate: VocabularyWord): boolean {
   return (
     hasIntersection(word.originStems, candidate.originStems) ||
+    hasIntersection(word.originStems, candidate.meaningStems) ||
+    hasIntersection(candidate.originStems, word.meaningStems) ||
     areRelated(word, candidate) ||
-    shareRoot(word.key, candidate.key)
+    shareRoot(word, candidate)
   );
 }
 
-/** The distractors start with the same letters as the answer, so that its start does not tell it. */
+/**
+ * Asks for a relative whose spelling does not show the root: « fureur » and « furie ». The
+ * distractors share as many initial letters with the word as the answer does.
+ */
 export function createFamilyItems(vocabulary: Vocabulary): QuizItemDraft[] {
-  const lookalikes = groupBy(
-    vocabulary.words.filter(({ entry }) => entry.etymology),
-    getLookalikeKey
+  const documentedWords = vocabulary.words.filter(({ entry }) => entry.etymology);
+  const lookalikes = new Map(
+    PREFIX_LENGTHS.flatMap((length) => [
+      ...groupBy(documentedWords, (word) => getLookalikeKey(word, length)),
+    ])
   );
 
   function createItem(word: VocabularyWord, relative: VocabularyWord): QuizItemDraft | undefined {
-    const explanation = explainKinship(word, relative);
+    const explanation = !shareRoot(word, relative) && explainKinship(word, relative);
     if (!explanation) {
       return undefined;
     }
     const minLevel = getHighestLevel(word, relative);
+    const prefixLength =
+      PREFIX_LENGTHS.find((length) => relative.key.startsWith(word.key.slice(0, length))) ?? 1;
     return createWordItem({
       type: "families",
       entryId: word.entry.id,
@@ -66,20 +75,15 @@ export function createFamilyItems(vocabulary: Vocabulary): QuizItemDraft[] {
       prompt: `Quel mot est de la même famille que ${quoteText(word.headword)}\u00A0?`,
       explanation,
       answerWord: relative,
-      candidates: lookalikes.get(getLookalikeKey(relative)) ?? [],
+      candidates: lookalikes.get(getLookalikeKey(relative, prefixLength)) ?? [],
       isDistractor: (candidate) =>
         candidate.level <= minLevel &&
-        !hasIntersection(relative.originStems, candidate.originStems) &&
-        !mayBeRelatives(word, candidate),
+        !mayBeRelatives(word, candidate) &&
+        !mayBeRelatives(relative, candidate),
     });
   }
 
   return vocabulary.words.flatMap((word) =>
-    vocabulary
-      .listLinkedWords(word, "family")
-      // The prompt must not spell out the answer: « lent » in « lentement ».
-      .filter((relative) => !word.key.includes(relative.key) && !relative.headword.includes("-"))
-      .flatMap((relative) => createItem(word, relative) ?? [])
-      .slice(0, MAX_ITEMS_PER_WORD)
+    vocabulary.findWords(word.family).flatMap((relative) => createItem(word, relative) ?? [])
   );
 }

@@ -4,7 +4,7 @@ import { createWordItem, getHighestLevel } from "./createWordItem";
 import { selectDefinition } from "./definition";
 import type { QuizSense } from "./quizWord";
 import { containsRoot } from "./roots";
-import { type FormLookup, listOccurrences, type Occurrence } from "./sentences";
+import { type FormLookup, HEADWORD_MORPH_KEY, listOccurrences, type Occurrence } from "./sentences";
 import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 export const BLANK = "_____";
@@ -31,7 +31,7 @@ function fitsBlank(
     : [INVARIABLE_ENDING];
   return (
     (needsVowel ? VOWEL_INITIAL : CONSONANT_INITIAL).test(candidate.key) &&
-    (morphKey !== "" ||
+    (morphKey !== HEADWORD_MORPH_KEY ||
       ambiguousEndings.every(
         (ending) => !ending.test(word.headword) || ending.test(candidate.headword)
       ))
@@ -48,7 +48,7 @@ function createSenseItems(
     const { before, after, morphKey } = occurrence;
     // Many words fit a bare blank. The definition leaves one.
     const hint = selectDefinition(sense.clues, getHighestLevel(word, occurrence));
-    if (!hint || containsRoot(foldText(before + after), word.key)) {
+    if (!hint || containsRoot(foldText(before + after), word)) {
       return [];
     }
     const item = createWordItem({
@@ -63,7 +63,8 @@ function createSenseItems(
       candidates: vocabulary.listPeers(word),
       isDistractor: (candidate) =>
         fitsBlank(word, occurrence, candidate) && !mayMatchDefinition(candidate, hint),
-      getChoice: (choice) => getForms(choice).get(morphKey),
+      getChoice: (choice) =>
+        morphKey === HEADWORD_MORPH_KEY ? choice.headword : getForms(choice).get(morphKey),
     });
     return item ?? [];
   });

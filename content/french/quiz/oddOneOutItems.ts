@@ -5,7 +5,7 @@ import { capitalizeText } from "../../typography";
 import { findCategory } from "./categories";
 import { createItemRandom, getHighestLevel } from "./createWordItem";
 import { shareRoot } from "./roots";
-import { listSynonyms } from "./synonymItems";
+import type { SynonymLookup } from "./synonyms";
 import { areRelated, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 type WordGroup = {
@@ -51,17 +51,16 @@ function createItem({
   ];
 }
 
-function listSynonymGroups(vocabulary: Vocabulary): WordGroup[] {
+function listSynonymGroups(vocabulary: Vocabulary, listSynonyms: SynonymLookup): WordGroup[] {
   return vocabulary.words.flatMap((word) => {
-    const synonyms = listSynonyms(vocabulary, word);
+    const synonyms = listSynonyms(word);
     // Two synonyms of a word may go with two of its senses, so they must be linked to each other.
     const companions = synonyms
       .flatMap((first, index) =>
         synonyms.slice(index + 1).map((second) => [first, second] as const)
       )
       .find(
-        ([first, second]) =>
-          first.neighbours.has(second.headword) && !shareRoot(first.key, second.key)
+        ([first, second]) => first.neighbours.has(second.headword) && !shareRoot(first, second)
       );
     return companions
       ? {
@@ -85,7 +84,7 @@ function listCategoryGroups(vocabulary: Vocabulary): WordGroup[] {
       const knownMembers = pool.filter((member) => member.word.level <= word.level);
       const companions = pickDistractors(
         knownMembers.filter((member) => member.category === category).map((member) => member.word),
-        (candidate, picked) => ![word, ...picked].some(({ key }) => shareRoot(key, candidate.key)),
+        (candidate, picked) => ![word, ...picked].some((other) => shareRoot(other, candidate)),
         createItemRandom({ type: "oddOneOut", entryId: word.entry.id })
       )?.slice(0, COMPANION_COUNT);
       const intruders = knownMembers
@@ -105,9 +104,12 @@ function listCategoryGroups(vocabulary: Vocabulary): WordGroup[] {
 }
 
 /** Sets three synonyms, or three nouns of one category, against a word unrelated to them all. */
-export function createOddOneOutItems(vocabulary: Vocabulary): QuizItemDraft[] {
+export function createOddOneOutItems(
+  vocabulary: Vocabulary,
+  listSynonyms: SynonymLookup
+): QuizItemDraft[] {
   return deduplicateBy(
-    [...listSynonymGroups(vocabulary), ...listCategoryGroups(vocabulary)],
+    [...listSynonymGroups(vocabulary, listSynonyms), ...listCategoryGroups(vocabulary)],
     ({ word, companions }) =>
       [word, ...companions]
         .map(({ headword }) => headword)

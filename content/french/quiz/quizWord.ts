@@ -10,7 +10,7 @@ import { foldText } from "../../../domain/search/foldText";
 import type { EntryDraft } from "../../types";
 import { hasRestrictedLabel } from "../imported/contentFilter";
 import { createDefinition, type Definition } from "./definition";
-import { containsRoot } from "./roots";
+import { containsRoot, listRoots, type Spelling } from "./roots";
 
 export type QuizSense = {
   /** The index in `entry.senses`. */
@@ -23,11 +23,10 @@ export type QuizSense = {
   clues: Definition[];
 };
 
-export type QuizWord = {
+export type QuizWord = Spelling & {
   entry: EntryDraft;
   headword: string;
-  /** The folded headword. */
-  key: string;
+
   grammar: string;
   /** The lowest level at which an item may show the word. */
   level: Level;
@@ -36,17 +35,22 @@ export type QuizWord = {
   senses: QuizSense[];
 };
 
-const QUIZ_GRAMMAR = /^(?:nom (?:masculin ou féminin|masculin|féminin)|verbe|adjectif|adverbe)/;
+const QUIZ_GRAMMAR =
+  /^(?:nom (?:masculin ou féminin|masculin|féminin)|verbe|adjectif|adverbe|locution (?:verbale|adverbiale|adjectivale))/;
 const SIMPLE_HEADWORD = /^\p{Ll}{3,}(?:-\p{Ll}+)*$/u;
+const PHRASE_HEADWORD = /^[\p{Ll} ’-]{5,35}$/u;
 const OBSCURE_LABEL =
   /vieilli|désuet|archaï|rare|vieux|région|jargon|néolog|héraldique|ellipse|pronominal|^(?!France|Antiquité|Industrie|Internet)\p{Lu}/u;
+const COLLOQUIAL_LABEL = /familier|plaisanterie|euphémisme|ironique/;
 const GENERAL_LABEL =
-  /^(?:figuré|par .*|en particulier|familier|(?:in)?transitif|littéraire|soutenu|(?:plus )?courant)$/;
+  /^(?:figuré|par .*|en particulier|(?:in)?transitif|littéraire|soutenu|(?:plus )?courant)$/;
 
 /** Wiktionnaire lists the marginal senses of a word last. */
 const MAX_IMPORTED_SENSE_COUNT = 4;
 const SECONDARY_SENSE_LEVEL = 4;
 const TECHNICAL_SENSE_LEVEL = 6;
+/** The expert texts of an everyday word comment on it more than they define it. */
+const MAX_TEXT_LEVEL_GAP = 4;
 
 function isQuizSense(sense: SenseBody): boolean {
   const { labels = [] } = sense;
@@ -59,6 +63,15 @@ function isQuizSense(sense: SenseBody): boolean {
   );
 }
 
+/** Such a sense is often dated or an innuendo, and seldom labelled so. */
+function isSecondaryColloquialism(
+  entry: EntryDraft,
+  { labels = [] }: SenseBody,
+  index: number
+): boolean {
+  return index > 0 && !isAuthored(entry) && labels.some((label) => COLLOQUIAL_LABEL.test(label));
+}
+
 function getSenseLevel(entry: EntryDraft, { labels = [] }: SenseBody, index: number): Level {
   if (index === 0 || isAuthored(entry)) {
     return entry.minLevel;
@@ -68,20 +81,29 @@ function getSenseLevel(entry: EntryDraft, { labels = [] }: SenseBody, index: num
     : TECHNICAL_SENSE_LEVEL;
 }
 
-function createSense(entry: EntryDraft, key: string, body: SenseBody, index: number): QuizSense {
-  const definitions = listLevelTexts(body.textByLevel).flatMap(
-    (text) => createDefinition(text) ?? []
-  );
+function createSense(
+  entry: EntryDraft,
+  spelling: Spelling,
+  body: SenseBody,
+  index: number
+): QuizSense {
+  const definitions = listLevelTexts(body.textByLevel)
+    .filter(({ level }) => level <= entry.minLevel + MAX_TEXT_LEVEL_GAP)
+    .flatMap((text) => createDefinition(text) ?? []);
   const clues = definitions.filter(
-    ({ foldedText, stems }) => stems.size > 0 && !containsRoot(foldedText, key)
+    ({ foldedText, stems }) => stems.size > 0 && !containsRoot(foldedText, spelling)
   );
   return { index, level: getSenseLevel(entry, body, index), body, definitions, clues };
 }
 
-function createSenses(entry: EntryDraft, key: string): QuizSense[] {
+function createSenses(entry: EntryDraft, spelling: Spelling): QuizSense[] {
   return entry.senses
     .slice(0, isAuthored(entry) ? undefined : MAX_IMPORTED_SENSE_COUNT)
-    .flatMap((body, index) => (isQuizSense(body) ? createSense(entry, key, body, index) : []));
+    .flatMap((body, index) =>
+      isQuizSense(body) && !isSecondaryColloquialism(entry, body, index)
+        ? createSense(entry, spelling, body, index)
+        : []
+    );
 }
 
 /** Returns undefined for a rare, obscure or restricted word, a proper name or a function word. */
@@ -92,18 +114,20 @@ export function createQuizWord(entry: EntryDraft): QuizWord | undefined {
   }
   const { headword } = parseEntryId(entry.id);
   const { grammar = "" } = entry;
-  if (!QUIZ_GRAMMAR.test(grammar) || !SIMPLE_HEADWORD.test(headword)) {
+  const headwordPattern = grammar.startsWith("locution") ? PHRASE_HEADWORD : SIMPLE_HEADWORD;
+  if (!QUIZ_GRAMMAR.test(grammar) || !headwordPattern.test(headword)) {
     return undefined;
   }
   const key = foldText(headword);
+  const spelling = { key, roots: listRoots(key) };
   return {
+    ...spelling,
     entry,
     headword,
-    key,
     grammar,
     level: clampLevel(Math.max(entry.minLevel, isAuthored(entry) ? 1 : MIN_IMPORTED_CONTENT_LEVEL)),
     isAuthored: isAuthored(entry),
-    senses: createSenses(entry, key),
+    senses: createSenses(entry, spelling),
   };
 }
 

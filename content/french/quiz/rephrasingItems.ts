@@ -8,7 +8,7 @@ import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./voca
 
 /** Above this, two level texts of a sense make the same question. */
 const MAX_TEXT_SIMILARITY = 0.75;
-const MAX_CHOICE_LENGTH = 60;
+const MAX_CHOICE_LENGTH = 70;
 
 function listDistinctClues({ clues }: QuizSense): Definition[] {
   return clues.filter((clue, index) =>
@@ -29,7 +29,7 @@ function createWordChoiceItem(
     entryId: word.entry.id,
     variant: `${sense.index}d${clue.level}`,
     minLevel: getHighestLevel(word, sense, clue),
-    instruction: "Dites-le en un mot.",
+    instruction: "Comment le dire autrement\u00A0?",
     prompt: clue.text,
     explanation: formatDefinition(word, clue),
     answerWord: word,
@@ -38,39 +38,42 @@ function createWordChoiceItem(
   });
 }
 
-function findShortClue({ senses }: VocabularyWord): Definition | undefined {
-  return senses[0]?.clues.find(({ text }) => text.length <= MAX_CHOICE_LENGTH);
+function findShortClue(sense: QuizSense | undefined): Definition | undefined {
+  return sense?.clues.find(({ text }) => text.length <= MAX_CHOICE_LENGTH);
 }
 
 function createMeaningChoiceItem(
   vocabulary: Vocabulary,
   getForms: FormLookup,
-  word: VocabularyWord
+  word: VocabularyWord,
+  sense: QuizSense
 ): QuizItemDraft | undefined {
-  const [sense] = word.senses;
-  const clue = findShortClue(word);
-  const occurrence = sense && clue && listOccurrences(word, sense, getForms)[0];
-  if (!occurrence) {
+  const clue = findShortClue(sense);
+  const occurrence = clue && listOccurrences(word, sense, getForms)[0];
+  // Without a sentence, a word has its main sense.
+  if (!clue || (!occurrence && sense.index > 0)) {
     return undefined;
   }
-  const minLevel = getHighestLevel(word, clue, occurrence);
+  const minLevel = getHighestLevel(word, sense, clue, occurrence ?? word);
+  const question = `Comment reformuler ${quoteText(word.headword)}\u00A0?`;
   return createWordItem({
     type: "rephrasing",
     entryId: word.entry.id,
+    variant: String(sense.index),
     minLevel,
-    instruction: `Comment reformuler ${quoteText(word.headword)}\u00A0?`,
-    prompt: occurrence.text,
+    instruction: occurrence && question,
+    prompt: occurrence?.text ?? question,
     explanation: formatDefinition(word, clue),
     answerWord: word,
     candidates: vocabulary.listPeers(word),
     isDistractor: (candidate) =>
-      (findShortClue(candidate)?.level ?? Infinity) <= minLevel &&
+      (findShortClue(candidate.senses[0])?.level ?? Infinity) <= minLevel &&
       !mayMatchDefinition(candidate, clue),
-    getChoice: (choice) => findShortClue(choice)?.text,
+    getChoice: (choice) => findShortClue(choice.senses[0])?.text,
   });
 }
 
-/** Asks for the word that sums up a definition, and for the definition of a word in a sentence. */
+/** Asks for the word that sums up a definition, and for the definition of a word. */
 export function createRephrasingItems(
   vocabulary: Vocabulary,
   getForms: FormLookup
@@ -80,7 +83,7 @@ export function createRephrasingItems(
       ...word.senses.flatMap((sense) =>
         listDistinctClues(sense).map((clue) => createWordChoiceItem(vocabulary, word, sense, clue))
       ),
-      createMeaningChoiceItem(vocabulary, getForms, word),
+      ...word.senses.map((sense) => createMeaningChoiceItem(vocabulary, getForms, word, sense)),
     ])
     .filter((item) => item !== undefined);
 }

@@ -1,4 +1,8 @@
+/** `key` is the folded headword, and `roots` is `listRoots(key)`. */
+export type Spelling = { key: string; roots: string[] };
+
 const ROOT_LENGTH = 4;
+const INITIAL_COUNT = 3;
 const PREFIX =
   /^(?:anti|contre|entre|inter|super|trans|sous|sur|pre|des?|re?|in|im|ir|il|en|em|a|e)(?=.{4})/;
 const SHORT_WORD_ENDING = /(?<=^.{3})(?:e|er|ir|re|eur|age|ement)$/;
@@ -8,18 +12,24 @@ export function listTokens(text: string): string[] {
 }
 
 /** Returns the first letters of each part of a folded word, with and without its prefix. */
-function listRoots(key: string): string[] {
-  return key
+export function listRoots(key: string): string[] {
+  const roots = key
     .split(" ")
-    .filter((part) => part.length >= ROOT_LENGTH - 1)
+    .filter((part) => part.length >= INITIAL_COUNT)
     .flatMap((part) => [part, part.replace(PREFIX, "")])
     .map((part) => part.replace(SHORT_WORD_ENDING, "").slice(0, ROOT_LENGTH));
+  return [...new Set(roots)];
 }
 
-export function containsRoot(foldedText: string, key: string): boolean {
-  return listRoots(key).some((root) => foldedText.includes(root));
+export function containsRoot(foldedText: string, { roots }: Spelling): boolean {
+  return roots.some((root) => foldedText.includes(root));
 }
 
-export function shareRoot(leftKey: string, rightKey: string): boolean {
-  return containsRoot(leftKey, rightKey) || containsRoot(rightKey, leftKey);
+export function shareRoot(left: Spelling, right: Spelling): boolean {
+  return containsRoot(left.key, right) || containsRoot(right.key, left);
+}
+
+/** Tells whether a word of `foldedText` starts like `key`: « admettre » and « admission ». */
+export function shareInitials(foldedText: string, key: string): boolean {
+  return ` ${foldedText}`.includes(` ${key.slice(0, INITIAL_COUNT)}`);
 }

@@ -4,7 +4,7 @@ import { type LevelText, listLevelTexts } from "../../../domain/level";
 import type { EntryDraft } from "../../types";
 import type { QuizSense, QuizWord } from "./quizWord";
 
-/** Returns the forms of a word by their analyses. The headword has the empty key. */
+/** Returns the forms of a word by their analyses.  */
 export type FormLookup = (word: QuizWord) => Map<string, string>;
 
 /** A sentence that holds one form of a word, once. */
@@ -12,14 +12,16 @@ export type Occurrence = LevelText & {
   /** Tells apart the sentences of one sense. */
   sentenceKey: string;
   before: string;
-  form: string;
+
   after: string;
   morphKey: string;
 };
 
+export const HEADWORD_MORPH_KEY = "headword";
+
 const QUOTATION_LEVEL = 5;
 const MIN_SENTENCE_WORD_COUNT = 3;
-const MAX_SENTENCE_LENGTH = 160;
+const MAX_SENTENCE_LENGTH = 200;
 const WORD_PATTERN = /\p{L}+(?:-\p{L}+)*/gu;
 
 export function createFormLookup(
@@ -29,7 +31,7 @@ export function createFormLookup(
   return (word) => {
     let forms = cache.get(word);
     if (!forms) {
-      forms = new Map([["", word.headword]]);
+      forms = new Map([[HEADWORD_MORPH_KEY, word.headword]]);
       for (const [form, inflections] of groupBy(
         listFormGroups(word.entry).flat(),
         (inflection) => inflection.form
@@ -65,14 +67,16 @@ export function listOccurrences(
     const forms = [...getForms(word)];
     const tokens = [...sentence.text.matchAll(WORD_PATTERN)];
     const occurrences = tokens.flatMap(({ 0: token, index }) => {
-      const morphKey = forms.find(([, form]) => form === token)?.[0];
+      const morphKey = forms.find(
+        ([, form]) => form === (index === 0 ? token.toLowerCase() : token)
+      )?.[0];
       return morphKey === undefined
         ? []
         : {
             ...sentence,
             morphKey,
             before: sentence.text.slice(0, index),
-            form: token,
+
             after: sentence.text.slice(index + token.length),
           };
     });

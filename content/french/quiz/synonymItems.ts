@@ -1,36 +1,15 @@
 import type { QuizItemDraft } from "../../types";
-import { getWordClass } from "../grammar";
 import { createWordItem, formatDefinition, getHighestLevel, quoteText } from "./createWordItem";
 import { selectDefinition } from "./definition";
-import { shareRoot } from "./roots";
-import { areRelated, hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
+import type { SynonymLookup } from "./synonyms";
+import { areRelated, type Vocabulary } from "./vocabulary";
 
-/** Wiktionnaire lists loose synonyms, of any sense: a second sign must confirm each. */
-function isConfirmedSynonym(
+export function createSynonymItems(
   vocabulary: Vocabulary,
-  word: VocabularyWord,
-  synonym: VocabularyWord
-): boolean {
-  return (
-    vocabulary.listLinkedWords(synonym, "synonyms").includes(word) &&
-    hasIntersection(word.mainSenseStems, synonym.mainSenseStems)
-  );
-}
-
-export function listSynonyms(vocabulary: Vocabulary, word: VocabularyWord): VocabularyWord[] {
-  return vocabulary
-    .listLinkedWords(word, "childSynonyms", "synonyms")
-    .filter(
-      (synonym) =>
-        getWordClass(synonym.grammar) === getWordClass(word.grammar) &&
-        !shareRoot(word.key, synonym.key) &&
-        (word.isAuthored || isConfirmedSynonym(vocabulary, word, synonym))
-    );
-}
-
-export function createSynonymItems(vocabulary: Vocabulary): QuizItemDraft[] {
+  listSynonyms: SynonymLookup
+): QuizItemDraft[] {
   return vocabulary.words.flatMap((word) =>
-    listSynonyms(vocabulary, word).flatMap((synonym) => {
+    listSynonyms(word).flatMap((synonym) => {
       const minLevel = getHighestLevel(word, synonym);
       const definition = selectDefinition(word.senses[0]?.definitions ?? [], minLevel);
       const item =

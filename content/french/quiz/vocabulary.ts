@@ -1,11 +1,12 @@
 import { groupBy } from "../../../domain/collections";
-import type { LinkRelation } from "../../../domain/entry";
 import type { EntryDraft } from "../../types";
 import { listStems } from "../imported/similarity";
 import type { Definition } from "./definition";
 import { createQuizWord, listLinkedHeadwords, type QuizWord } from "./quizWord";
 
 export type VocabularyWord = QuizWord & {
+  synonyms: string[];
+  family: string[];
   /** The headword, and the words that a link of meaning or of family joins to it, either way. */
   neighbours: Set<string>;
   headwordStems: Set<string>;
@@ -18,8 +19,8 @@ export type VocabularyWord = QuizWord & {
 
 export type Vocabulary = {
   words: VocabularyWord[];
-  findWord: (headword: string) => VocabularyWord | undefined;
-  listLinkedWords: (word: VocabularyWord, ...relations: LinkRelation[]) => VocabularyWord[];
+  /** Skips the headwords that no item may show. */
+  findWords: (headwords: string[]) => VocabularyWord[];
   /** Returns the words that have the part of speech, the gender and the level of `word`. */
   listPeers: (word: VocabularyWord) => VocabularyWord[];
 };
@@ -60,12 +61,16 @@ function createVocabularyWord(word: QuizWord): VocabularyWord {
     PLAIN_TEXT_LEVELS.map((level) => textByLevel[level]).join(" ")
   );
   const synonyms = listLinkedHeadwords(entry, "synonyms", "childSynonyms");
+  const family = listLinkedHeadwords(entry, "family");
   return {
     ...word,
+    synonyms,
+    family,
     neighbours: new Set([
       headword,
       ...synonyms,
-      ...listLinkedHeadwords(entry, "antonyms", "family"),
+      ...family,
+      ...listLinkedHeadwords(entry, "antonyms"),
     ]),
     headwordStems: listStems(headword),
     originStems: listStems(`${headword} ${entry.etymology?.replace(ETYMOLOGY_TERMS, " ") ?? ""}`),
@@ -83,14 +88,14 @@ export function createVocabulary(entries: EntryDraft[]): Vocabulary {
     }
   }
   const getPoolKey = ({ grammar, level }: QuizWord): string => `${grammar} ${level}`;
-  const pools = groupBy(words, getPoolKey);
+  // A word without a definition of its own is a spelling variant or an inflected form.
+  const pools = groupBy(
+    words.filter(({ senses }) => senses[0]?.definitions.length),
+    getPoolKey
+  );
   return {
     words,
-    findWord: (headword) => wordByHeadword.get(headword),
-    listLinkedWords: ({ entry }, ...relations) =>
-      listLinkedHeadwords(entry, ...relations).flatMap(
-        (headword) => wordByHeadword.get(headword) ?? []
-      ),
+    findWords: (headwords) => headwords.flatMap((headword) => wordByHeadword.get(headword) ?? []),
     listPeers: (word) => pools.get(getPoolKey(word)) ?? [],
   };
 }

@@ -38,6 +38,5 @@
 - { minLevel: 4, familiar: mollasson, standard: mou, formal: apathique }
 - { minLevel: 4, familiar: jobard, standard: naïf, formal: ingénu }
 - { minLevel: 4, familiar: paumé, standard: perdu, formal: égaré }
-- { minLevel: 4, familiar: flippant, standard: effrayant, formal: effroyable }
 - { minLevel: 4, familiar: bidon, standard: faux, formal: fallacieux }
 - { minLevel: 4, familiar: veinard, standard: chanceux, formal: fortuné }

@@ -1,0 +1,51 @@
+import { groupBy } from "../../../domain/collections";
+import { getWordClass } from "../grammar";
+import { calculateSimilarity } from "../imported/similarity";
+import { shareInitials, shareRoot } from "./roots";
+import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
+
+export type SynonymLookup = (word: VocabularyWord) => VocabularyWord[];
+
+const MIN_SENSE_SIMILARITY = 0.25;
+
+/** Returns the first term of each main definition: « quittance » in « Quittance, décharge. » */
+function listGlosses({ senses: [sense] }: VocabularyWord): string[] {
+  return (sense?.definitions ?? []).flatMap(
+    ({ text }) => /^[\p{L}-]+(?=\.$|\s;|(?:, [\p{L}-]+)+\.$)/u.exec(text.toLowerCase()) ?? []
+  );
+}
+
+/** Wiktionnaire lists loose synonyms, of any sense: their main senses must confirm the link. */
+function isConfirmedSynonym(word: VocabularyWord, synonym: VocabularyWord): boolean {
+  return (
+    calculateSimilarity(word.mainSenseStems, synonym.mainSenseStems) >= MIN_SENSE_SIMILARITY ||
+    (word.synonyms.includes(synonym.headword) &&
+      (word.isAuthored ||
+        listGlosses(word).includes(synonym.headword) ||
+        listGlosses(synonym).includes(word.headword) ||
+        (synonym.synonyms.includes(word.headword) &&
+          hasIntersection(word.mainSenseStems, synonym.mainSenseStems))))
+  );
+}
+
+/** Returns the confirmed synonyms of a word, listed by either entry, that do not resemble it. */
+export function createSynonymLookup(vocabulary: Vocabulary): SynonymLookup {
+  const links = vocabulary.words.flatMap((word) =>
+    vocabulary
+      .findWords([...word.synonyms, ...listGlosses(word)])
+      .filter(
+        (synonym) =>
+          getWordClass(synonym.grammar) === getWordClass(word.grammar) &&
+          !shareRoot(word, synonym) &&
+          !shareInitials(word.key, synonym.key) &&
+          isConfirmedSynonym(word, synonym)
+      )
+      .map((synonym) => ({ word, synonym }))
+  );
+  // A link may lead to a broader word, or to one of its minor senses, and then has no converse.
+  const converseLinks = links
+    .filter(({ word, synonym }) => hasIntersection(word.mainSenseStems, synonym.mainSenseStems))
+    .map(({ word, synonym }) => ({ word: synonym, synonym: word }));
+  const linksByWord = groupBy([...links, ...converseLinks], ({ word }) => word);
+  return (word) => [...new Set(linksByWord.get(word)?.map(({ synonym }) => synonym))];
+}
