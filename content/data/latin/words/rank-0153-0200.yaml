@@ -2,7 +2,7 @@
   rank: 153
   partOfSpeech: properNoun
   gender: masculine
-  morphology: {model: consul, stem: Caesar, number: singular}
+  morphology: { model: consul, stem: Caesar, number: singular }
   child: César, le général romain qui a conquis la Gaule.
   senses:
     - César (Jules César)
@@ -50,7 +50,7 @@
 - headword: ullus
   rank: 157
   partOfSpeech: adjective
-  morphology: {model: solus, stem: ull}
+  morphology: { model: solus, stem: ull }
   child: Un seul, même tout petit, comme dans « sans un seul bruit ».
   senses:
     - text: quelque, aucun
@@ -82,7 +82,7 @@
 - headword: gero
   rank: 159
   partOfSpeech: verb
-  morphology: {model: lego, perfect: gess, supine: gest}
+  morphology: { model: lego, perfect: gess, supine: gest }
   child: S'occuper d'une chose et la mener jusqu'au bout.
   senses:
     - text: "accomplir, mener (bellum gerere : faire la guerre)"
@@ -102,7 +102,7 @@
   rank: 160
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: "Une armée : beaucoup de soldats qui obéissent à un même chef."
   senses:
     - text: armée, troupes
@@ -119,7 +119,7 @@
 - headword: vinco
   rank: 161
   partOfSpeech: verb
-  morphology: {model: lego, perfect: vic, supine: vict}
+  morphology: { model: lego, perfect: vic, supine: vict }
   child: Gagner, être le plus fort.
   senses:
     - text: vaincre, triompher de
@@ -137,7 +137,7 @@
 - headword: duo
   rank: 162
   partOfSpeech: numeral
-  morphology: {model: duo, number: plural}
+  morphology: { model: duo, number: plural }
   child: "Deux : un et encore un."
   senses:
     - text: deux
@@ -155,7 +155,7 @@
   rank: 163
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, number: plural}
+  morphology: { model: templum, number: plural }
   child: Le camp où les soldats romains plantent leurs tentes.
   senses:
     - text: camp, campement
@@ -174,7 +174,7 @@
 - headword: refero
   rank: 164
   partOfSpeech: verb
-  morphology: {model: fero, perfect: rettul/retul, supine: relat}
+  morphology: { model: fero, perfect: rettul/retul, supine: relat }
   child: Rapporter une chose là où elle était.
   senses:
     - rapporter, ramener
@@ -194,7 +194,7 @@
 - headword: gravis
   rank: 165
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: gravior, superlative: gravissimus}
+  morphology: { model: fortis, comparative: gravior, superlative: gravissimus }
   child: Lourd, difficile à porter.
   senses:
     - lourd, pesant
@@ -214,7 +214,7 @@
   rank: 166
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: voc}
+  morphology: { model: consul, stem: voc }
   child: La voix, qui sert à parler et à chanter.
   senses:
     - text: voix
@@ -235,7 +235,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: res, number: singular}
+  morphology: { model: res, number: singular }
   child: La confiance que l'on a en quelqu'un qui tient ses promesses.
   senses:
     - confiance, foi
@@ -256,7 +256,7 @@
   rank: 168
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, supine: pass}
+  morphology: { model: capio, supine: pass }
   child: Supporter quelque chose de pénible.
   senses:
     - text: supporter, subir, souffrir
@@ -276,7 +276,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: consul, stem: mor}
+  morphology: { model: consul, stem: mor }
   child: Une habitude que tout le monde suit depuis longtemps.
   senses:
     - "coutume, usage (mos majorum : la tradition des ancêtres)"
@@ -297,7 +297,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une bonne action faite pour aider quelqu'un.
   senses:
     - text: bienfait, service, faveur
@@ -315,7 +315,7 @@
 - headword: quisquam
   rank: 171
   partOfSpeech: pronoun
-  morphology: {model: quisquam, suffix: quam}
+  morphology: { model: quisquam, suffix: quam }
   child: Quelqu'un, n'importe qui, comme dans « sans voir qui que ce soit ».
   senses:
     - text: quelqu'un, quelque chose
@@ -329,7 +329,7 @@
   rank: 172
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: legion}
+  morphology: { model: consul, stem: legion }
   child: Une grande troupe de plusieurs milliers de soldats romains.
   senses:
     - text: légion
@@ -362,7 +362,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum, variants: [imperi]}
+  morphology: { model: templum, variants: [imperi] }
   child: Le droit de commander aux autres.
   senses:
     - text: pouvoir, commandement
@@ -382,7 +382,7 @@
   rank: 175
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: dolor}
+  morphology: { model: consul, stem: dolor }
   child: Ce que l'on sent quand on a mal.
   senses:
     - text: douleur, souffrance
@@ -418,7 +418,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: corpus, stem: jur}
+  morphology: { model: corpus, stem: jur }
   child: Ce que les règles permettent à chacun de faire.
   senses:
     - text: droit, justice
@@ -437,7 +437,7 @@
 - headword: duco
   rank: 178
   partOfSpeech: verb
-  morphology: {model: lego, perfect: dux, supine: duct, forms: {imperative present active second singular: duc}}
+  morphology: { model: lego, perfect: dux, supine: duct, forms: { imperative present active second singular: duc } }
   child: Conduire quelqu'un en lui montrant le chemin.
   senses:
     - text: conduire, mener
@@ -456,7 +456,7 @@
 - headword: miser
   rank: 179
   partOfSpeech: adjective
-  morphology: {model: pulcher, comparative: miserior, superlative: miserrimus}
+  morphology: { model: pulcher, comparative: miserior, superlative: miserrimus }
   child: Très malheureux, au point de faire pitié.
   senses:
     - text: malheureux, misérable
@@ -474,7 +474,7 @@
   rank: 180
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: L'œil, qui sert à voir.
   senses:
     - text: œil
@@ -493,7 +493,7 @@
 - headword: soleo
   rank: 181
   partOfSpeech: verb
-  morphology: {model: moneo, supine: solit, isSemiDeponent: true}
+  morphology: { model: moneo, supine: solit, isSemiDeponent: true }
   child: Faire souvent la même chose, par habitude.
   senses:
     - text: avoir l'habitude de, avoir coutume de
@@ -512,7 +512,7 @@
   rank: 182
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: amor}
+  morphology: { model: consul, stem: amor }
   child: Ce que l'on ressent quand on aime très fort.
   senses:
     - text: amour, affection
@@ -531,7 +531,7 @@
 - headword: reddo
   rank: 183
   partOfSpeech: verb
-  morphology: {model: lego, perfect: reddid, supine: reddit}
+  morphology: { model: lego, perfect: reddid, supine: reddit }
   child: Rendre ce que l'on a reçu ou emprunté.
   senses:
     - text: rendre, restituer
@@ -554,7 +554,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: civis, stem: ment}
+  morphology: { model: civis, stem: ment }
   child: L'esprit, avec lequel on pense et on comprend.
   senses:
     - text: esprit, intelligence
@@ -573,7 +573,7 @@
 - headword: bene
   rank: 185
   partOfSpeech: adverb
-  morphology: {comparative: melius, superlative: optime}
+  morphology: { comparative: melius, superlative: optime }
   child: Bien, comme il faut.
   senses:
     - bien, comme il faut
@@ -587,7 +587,7 @@
 - headword: deinde
   rank: 186
   partOfSpeech: adverb
-  morphology: {variants: [dein]}
+  morphology: { variants: [dein] }
   child: Ensuite, juste après.
   senses:
     - ensuite, puis
@@ -599,7 +599,7 @@
 - headword: voco
   rank: 187
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Appeler quelqu'un pour le faire venir.
   senses:
     - text: appeler, convoquer
@@ -619,7 +619,7 @@
   rank: 188
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: or}
+  morphology: { model: corpus, stem: or }
   child: La bouche, qui sert à parler et à manger.
   senses:
     - text: bouche, gueule
@@ -637,7 +637,7 @@
 - headword: longus
   rank: 189
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: longior, superlative: longissimus}
+  morphology: { model: bonus, comparative: longior, superlative: longissimus }
   child: Long, comme le cou de la girafe.
   senses:
     - long, étendu
@@ -655,7 +655,7 @@
   rank: 190
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus, comparative: superior, superlative: supremus}
+  morphology: { model: bonus, comparative: superior, superlative: supremus }
   child: Qui se trouve en haut.
   senses:
     - d'en haut, supérieur
@@ -676,7 +676,7 @@
 - headword: parum
   rank: 191
   partOfSpeech: adverb
-  morphology: {comparative: minus, superlative: minime}
+  morphology: { comparative: minus, superlative: minime }
   child: Trop peu, pas assez.
   senses:
     - trop peu, pas assez
@@ -689,7 +689,7 @@
   rank: 192
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: noct}
+  morphology: { model: civis, stem: noct }
   child: La nuit, quand le soleil est couché.
   senses:
     - text: nuit
@@ -710,7 +710,7 @@
   rank: 193
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: capit}
+  morphology: { model: corpus, stem: capit }
   child: La tête, tout en haut du corps.
   senses:
     - text: tête
@@ -730,7 +730,7 @@
   rank: 194
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: mare, stem: mar, forms: {ablative singular: mari/mare}}
+  morphology: { model: mare, stem: mar, forms: { ablative singular: mari/mare } }
   child: La mer, immense et salée.
   senses:
     - text: "mer (terra marique : sur terre et sur mer)"
@@ -749,7 +749,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: consul, stem: consul}
+  morphology: { model: consul, stem: consul }
   child: L'un des deux chefs de Rome, élus pour un an.
   senses:
     - text: consul
@@ -768,7 +768,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce que décide le juge à la fin d'un procès.
   senses:
     - jugement, sentence
@@ -788,7 +788,7 @@
   rank: 197
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Si grand que l'on en est étonné.
   senses:
     - text: si grand, si important
@@ -806,7 +806,7 @@
 - headword: satis
   rank: 198
   partOfSpeech: adverb
-  morphology: {comparative: satius, variants: [sat]}
+  morphology: { comparative: satius, variants: [sat] }
   child: Assez, autant qu'il en faut.
   senses:
     - assez, suffisamment
@@ -821,7 +821,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: consul, stem: honor, forms: {nominative singular: honor/honos}}
+  morphology: { model: consul, stem: honor, forms: { nominative singular: honor/honos } }
   child: Le respect que l'on montre à quelqu'un que l'on admire.
   senses:
     - text: honneur, hommage, considération

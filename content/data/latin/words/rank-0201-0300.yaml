@@ -1,7 +1,7 @@
 - headword: alter
   rank: 201
   partOfSpeech: adjective
-  morphology: {model: solus}
+  morphology: { model: solus }
   child: L'autre, quand il n'y en a que deux.
   senses:
     - l'autre (de deux), l'un (des deux)
@@ -21,7 +21,7 @@
   rank: 202
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: matr}
+  morphology: { model: consul, stem: matr }
   child: La maman.
   senses:
     - text: mère
@@ -40,7 +40,7 @@
   rank: 203
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, number: singular}
+  morphology: { model: templum, number: singular }
   child: Le ciel, où brillent le soleil et les étoiles.
   senses:
     - text: ciel
@@ -58,7 +58,7 @@
   rank: 204
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, variants: [periclum, pericli, periclo, pericla, periclis]}
+  morphology: { model: templum, variants: [periclum, pericli, periclo, pericla, periclis] }
   child: Un danger, quelque chose qui peut faire du mal.
   senses:
     - text: danger, péril
@@ -77,7 +77,7 @@
 - headword: numquam
   rank: 205
   partOfSpeech: adverb
-  morphology: {variants: [nunquam]}
+  morphology: { variants: [nunquam] }
   child: Jamais, pas une seule fois.
   senses:
     - jamais, ne… jamais
@@ -112,7 +112,7 @@
 - headword: timeo
   rank: 208
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: timu}
+  morphology: { model: moneo, perfect: timu }
   child: Avoir peur de quelque chose.
   senses:
     - text: craindre, avoir peur de
@@ -134,7 +134,7 @@
   partOfSpeech: noun
   gender: common
   minLevel: 3
-  morphology: {model: civis, stem: civ}
+  morphology: { model: civis, stem: civ }
   child: Un habitant de la cité, qui a des droits et des devoirs.
   senses:
     - text: citoyen, citoyenne
@@ -151,7 +151,7 @@
 - headword: medius
   rank: 210
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui est au milieu.
   senses:
     - text: "au milieu, central (media urbs : le milieu de la ville)"
@@ -170,7 +170,7 @@
 - headword: valeo
   rank: 211
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: valu, supine: valit, passive: none}
+  morphology: { model: moneo, perfect: valu, supine: valit, passive: none }
   child: Être fort et en bonne santé.
   senses:
     - être fort, se bien porter
@@ -191,7 +191,7 @@
 - headword: totus
   rank: 212
   partOfSpeech: adjective
-  morphology: {model: solus, stem: tot}
+  morphology: { model: solus, stem: tot }
   child: Tout entier, sans qu'il manque un morceau.
   senses:
     - text: tout entier, tout
@@ -209,7 +209,7 @@
   rank: 213
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: res, forms: {genitive plural: '-', dative plural: '-', ablative plural: '-'}}
+  morphology: { model: res, forms: { genitive plural: '-', dative plural: '-', ablative plural: '-' } }
   child: Ce que l'on ressent quand on croit qu'une bonne chose va arriver.
   senses:
     - text: espoir, espérance
@@ -226,7 +226,7 @@
   rank: 214
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: labor}
+  morphology: { model: consul, stem: labor }
   child: Un travail qui demande beaucoup d'efforts.
   senses:
     - text: travail, effort
@@ -243,7 +243,7 @@
 - headword: moveo
   rank: 215
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: mov, supine: mot}
+  morphology: { model: moneo, perfect: mov, supine: mot }
   child: Faire bouger quelque chose.
   senses:
     - text: déplacer, mouvoir, remuer
@@ -262,7 +262,7 @@
   rank: 216
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: filius}
+  morphology: { model: filius }
   child: "Le fils : un garçon, pour ses parents."
   senses:
     - text: fils
@@ -281,7 +281,7 @@
 - headword: sentio
   rank: 217
   partOfSpeech: verb
-  morphology: {model: audio, perfect: sens, supine: sens}
+  morphology: { model: audio, perfect: sens, supine: sens }
   child: Sentir ou remarquer quelque chose.
   senses:
     - sentir, percevoir
@@ -301,7 +301,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: voluptat}
+  morphology: { model: consul, stem: voluptat }
   child: Le plaisir que donne une chose très agréable.
   senses:
     - text: plaisir, volupté
@@ -321,7 +321,7 @@
   rank: 219
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: ign, forms: {ablative singular: igne/igni}}
+  morphology: { model: civis, stem: ign, forms: { ablative singular: igne/igni } }
   child: Le feu, qui chauffe et qui brûle.
   senses:
     - text: feu
@@ -341,7 +341,7 @@
   rank: 220
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le soin que l'on prend de quelqu'un ou de quelque chose.
   senses:
     - soin, attention
@@ -372,7 +372,7 @@
 - headword: fugio
   rank: 222
   partOfSpeech: verb
-  morphology: {model: capio, perfect: fug, supine: fugit}
+  morphology: { model: capio, perfect: fug, supine: fugit }
   child: Se sauver en courant.
   senses:
     - text: fuir, s'enfuir
@@ -392,7 +392,7 @@
   rank: 223
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: La peur de ce qui pourrait arriver.
   senses:
     - text: crainte, peur
@@ -409,7 +409,7 @@
 - headword: utor
   rank: 224
   partOfSpeech: verb
-  morphology: {model: lego, supine: us}
+  morphology: { model: lego, supine: us }
   child: Se servir de quelque chose.
   senses:
     - text: se servir de, utiliser
@@ -431,7 +431,7 @@
   rank: 225
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: L'argent, qui sert à acheter.
   senses:
     - text: argent, somme d'argent
@@ -449,7 +449,7 @@
 - headword: cognosco
   rank: 226
   partOfSpeech: verb
-  morphology: {model: lego, perfect: cognov, supine: cognit}
+  morphology: { model: lego, perfect: cognov, supine: cognit }
   child: Apprendre une chose que l'on ne savait pas.
   senses:
     - text: apprendre, apprendre à connaître
@@ -471,7 +471,7 @@
   rank: 227
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: equit}
+  morphology: { model: consul, stem: equit }
   child: Un homme qui monte à cheval.
   senses:
     - text: cavalier
@@ -489,7 +489,7 @@
 - headword: cogo
   rank: 228
   partOfSpeech: verb
-  morphology: {model: lego, perfect: coeg, supine: coact}
+  morphology: { model: lego, perfect: coeg, supine: coact }
   child: Obliger quelqu'un à faire quelque chose.
   senses:
     - text: forcer, contraindre
@@ -510,7 +510,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: corpus, stem: sceler}
+  morphology: { model: corpus, stem: sceler }
   child: Une action très méchante et très grave.
   senses:
     - text: crime, forfait
@@ -528,7 +528,7 @@
 - headword: vester
   rank: 230
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: vestr}
+  morphology: { model: pulcher, stem: vestr }
   child: Qui est à vous.
   senses:
     - text: votre, vôtre
@@ -548,7 +548,7 @@
   rank: 231
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: L'eau, que l'on boit et où l'on se baigne.
   senses:
     - text: eau
@@ -568,7 +568,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un malheur, quelque chose de mauvais qui arrive.
   senses:
     - text: mal, malheur
@@ -590,7 +590,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: L'envie et l'énergie que l'on met à faire quelque chose.
   senses:
     - ardeur, zèle, goût
@@ -610,7 +610,7 @@
   rank: 234
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: solus, suffix: que, stem: utr}
+  morphology: { model: solus, suffix: que, stem: utr }
   child: L'un et l'autre, tous les deux.
   senses:
     - text: chacun des deux, l'un et l'autre
@@ -643,7 +643,7 @@
   rank: 236
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: oper}
+  morphology: { model: corpus, stem: oper }
   child: Un travail que l'on a fait et que l'on peut montrer.
   senses:
     - text: ouvrage, travail
@@ -663,7 +663,7 @@
   rank: 237
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: duc}
+  morphology: { model: consul, stem: duc }
   child: Le chef, celui qui marche devant et que l'on suit.
   senses:
     - text: chef, général
@@ -682,7 +682,7 @@
   rank: 238
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: fratr}
+  morphology: { model: consul, stem: fratr }
   child: "Le frère : un garçon qui a les mêmes parents que toi."
   senses:
     - text: frère
@@ -701,7 +701,7 @@
   rank: 239
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: itiner}
+  morphology: { model: corpus, stem: itiner }
   child: Le chemin que l'on suit pour aller quelque part.
   senses:
     - text: chemin, route
@@ -720,7 +720,7 @@
 - headword: certus
   rank: 240
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: certior, superlative: certissimus}
+  morphology: { model: bonus, comparative: certior, superlative: certissimus }
   child: Sûr, dont on ne peut pas douter.
   senses:
     - text: certain, sûr
@@ -742,7 +742,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce que l'on ressent quand on a envie de dire merci.
   senses:
     - text: "reconnaissance, remerciement (gratias agere : remercier)"
@@ -764,7 +764,7 @@
   rank: 242
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: aetat}
+  morphology: { model: consul, stem: aetat }
   child: "L'âge : le nombre d'années que l'on a vécu."
   senses:
     - text: âge
@@ -783,7 +783,7 @@
 - headword: loquor
   rank: 243
   partOfSpeech: verb
-  morphology: {model: lego, supine: locut}
+  morphology: { model: lego, supine: locut }
   child: Parler, dire des mots.
   senses:
     - text: parler, s'exprimer
@@ -801,7 +801,7 @@
   rank: 244
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: art}
+  morphology: { model: civis, stem: art }
   child: Ce que l'on sait bien faire parce qu'on l'a appris.
   senses:
     - text: art, savoir-faire, habileté
@@ -823,7 +823,7 @@
   rank: 245
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: ager}
+  morphology: { model: ager }
   child: Un enfant, un jeune garçon.
   senses:
     - text: enfant, garçon
@@ -842,7 +842,7 @@
   rank: 246
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: princip}
+  morphology: { model: consul, stem: princip }
   child: Le premier de tous, le personnage le plus important.
   senses:
     - text: premier, chef, notable
@@ -862,7 +862,7 @@
   rank: 247
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: fin}
+  morphology: { model: civis, stem: fin }
   child: L'endroit ou le moment où quelque chose s'arrête.
   senses:
     - fin, limite
@@ -881,7 +881,7 @@
 - headword: tollo
   rank: 248
   partOfSpeech: verb
-  morphology: {model: lego, perfect: sustul, supine: sublat}
+  morphology: { model: lego, perfect: sustul, supine: sublat }
   child: Lever quelque chose vers le haut.
   senses:
     - lever, soulever, élever
@@ -900,7 +900,7 @@
   rank: 249
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: ped}
+  morphology: { model: consul, stem: ped }
   child: Le pied, au bout de la jambe.
   senses:
     - text: pied, patte
@@ -919,7 +919,7 @@
 - headword: nego
   rank: 250
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Dire que non.
   senses:
     - text: nier, dire que… ne… pas
@@ -938,7 +938,7 @@
   rank: 251
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La route sur laquelle on voyage.
   senses:
     - text: route, voie, chemin
@@ -957,7 +957,7 @@
   rank: 252
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: judic}
+  morphology: { model: consul, stem: judic }
   child: Le juge, qui décide qui a raison.
   senses:
     - text: juge
@@ -976,7 +976,7 @@
   rank: 253
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La colère, quand on est très fâché.
   senses:
     - text: colère, courroux
@@ -995,7 +995,7 @@
   rank: 254
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le pays sur lequel règne un roi.
   senses:
     - royaume, royauté
@@ -1013,7 +1013,7 @@
 - headword: sto
   rank: 255
   partOfSpeech: verb
-  morphology: {model: amo, perfect: stet, supine: stat, passive: impersonal}
+  morphology: { model: amo, perfect: stet, supine: stat, passive: impersonal }
   child: Se tenir debout.
   senses:
     - text: se tenir debout, être debout
@@ -1033,7 +1033,7 @@
 - headword: quisquis
   rank: 256
   partOfSpeech: pronoun
-  morphology: {model: quisquis}
+  morphology: { model: quisquis }
   child: N'importe quelle personne qui fait quelque chose.
   senses:
     - quiconque, qui que ce soit qui
@@ -1047,7 +1047,7 @@
   rank: 257
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: pector}
+  morphology: { model: corpus, stem: pector }
   child: La poitrine, où l'on sent battre le cœur.
   senses:
     - poitrine
@@ -1064,7 +1064,7 @@
 - headword: placeo
   rank: 258
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: placu, supine: placit, passive: impersonal}
+  morphology: { model: moneo, perfect: placu, supine: placit, passive: impersonal }
   child: Plaire à quelqu'un, lui être agréable.
   senses:
     - text: plaire, être agréable
@@ -1086,7 +1086,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Un pays conquis et gouverné par les Romains.
   senses:
     - text: province
@@ -1116,7 +1116,7 @@
 - headword: amo
   rank: 261
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Aimer quelqu'un ou quelque chose.
   senses:
     - text: aimer, chérir
@@ -1136,7 +1136,7 @@
   rank: 262
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: gent}
+  morphology: { model: civis, stem: gent }
   child: Un peuple, ou une très grande famille.
   senses:
     - text: peuple, nation
@@ -1165,7 +1165,7 @@
   rank: 264
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: memini, perfect: coep, supine: coept}
+  morphology: { model: memini, perfect: coep, supine: coept }
   child: Avoir commencé à faire quelque chose.
   senses:
     - text: avoir commencé, se mettre à
@@ -1183,7 +1183,7 @@
 - headword: fortis
   rank: 265
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: fortior, superlative: fortissimus}
+  morphology: { model: fortis, comparative: fortior, superlative: fortissimus }
   child: Courageux, qui affronte le danger.
   senses:
     - text: courageux, brave
@@ -1200,7 +1200,7 @@
 - headword: scribo
   rank: 266
   partOfSpeech: verb
-  morphology: {model: lego, perfect: scrips, supine: script}
+  morphology: { model: lego, perfect: scrips, supine: script }
   child: Écrire, tracer des lettres.
   senses:
     - text: écrire
@@ -1219,7 +1219,7 @@
   rank: 267
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: nav, forms: {ablative singular: nave/navi, accusative singular: navem/navim}}
+  morphology: { model: civis, stem: nav, forms: { ablative singular: nave/navi, accusative singular: navem/navim } }
   child: Un bateau qui va sur la mer.
   senses:
     - text: "navire, bateau (navis longa : navire de guerre)"
@@ -1237,7 +1237,7 @@
   rank: 268
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus, comparative: dignior, superlative: dignissimus}
+  morphology: { model: bonus, comparative: dignior, superlative: dignissimus }
   child: Qui mérite quelque chose.
   senses:
     - text: digne de, qui mérite
@@ -1256,7 +1256,7 @@
 - headword: recipio
   rank: 269
   partOfSpeech: verb
-  morphology: {model: capio, perfect: recep, supine: recept}
+  morphology: { model: capio, perfect: recep, supine: recept }
   child: Recevoir quelque chose, ou le reprendre.
   senses:
     - text: recevoir, accueillir
@@ -1275,7 +1275,7 @@
 - headword: altus
   rank: 270
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: altior, superlative: altissimus}
+  morphology: { model: bonus, comparative: altior, superlative: altissimus }
   child: Haut comme une montagne, ou profond comme la mer.
   senses:
     - text: haut, élevé
@@ -1296,7 +1296,7 @@
   rank: 271
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: moneo, perfect: licu, supine: licit}
+  morphology: { model: moneo, perfect: licu, supine: licit }
   child: C'est permis, on a le droit.
   senses:
     - text: il est permis, il est possible
@@ -1317,7 +1317,7 @@
   partOfSpeech: verb
   minLevel: 3
   principalParts: ais, ait (défectif)
-  morphology: {forms: {indicative present active first singular: aio, indicative present active second singular: ais, indicative present active third singular: ait, indicative present active third plural: aiunt, indicative imperfect active first singular: aiebam, indicative imperfect active second singular: aiebas, indicative imperfect active third singular: aiebat, indicative imperfect active first plural: aiebamus, indicative imperfect active second plural: aiebatis, indicative imperfect active third plural: aiebant}}
+  morphology: { forms: { indicative present active first singular: aio, indicative present active second singular: ais, indicative present active third singular: ait, indicative present active third plural: aiunt, indicative imperfect active first singular: aiebam, indicative imperfect active second singular: aiebas, indicative imperfect active third singular: aiebat, indicative imperfect active first plural: aiebamus, indicative imperfect active second plural: aiebatis, indicative imperfect active third plural: aiebant } }
   child: Dire quelque chose, ou dire oui.
   senses:
     - text: "dire, affirmer (ait : dit-il)"
@@ -1334,7 +1334,7 @@
   rank: 273
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: ager, stem: agr}
+  morphology: { model: ager, stem: agr }
   child: Un champ que l'on cultive.
   senses:
     - text: champ, terre
@@ -1356,7 +1356,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce que l'on pense de quelque chose.
   senses:
     - text: avis, opinion
@@ -1376,7 +1376,7 @@
   rank: 275
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une marque ou un geste qui veut dire quelque chose.
   senses:
     - signe, marque
@@ -1412,7 +1412,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce que l'on doit faire.
   senses:
     - text: devoir, obligation
@@ -1433,7 +1433,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une chose injuste que l'on fait à quelqu'un.
   senses:
     - text: injustice, tort
@@ -1453,7 +1453,7 @@
   rank: 279
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: ordin}
+  morphology: { model: consul, stem: ordin }
   child: La façon de ranger les choses les unes après les autres.
   senses:
     - text: ordre, succession
@@ -1474,7 +1474,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: op}
+  morphology: { model: consul, stem: op }
   child: Les moyens que l'on a pour agir ou pour aider.
   senses:
     - text: "aide, pouvoir (opem ferre : porter secours)"
@@ -1494,7 +1494,7 @@
   rank: 281
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Décider qui a raison et qui a tort.
   senses:
     - text: juger, rendre un jugement
@@ -1513,7 +1513,7 @@
 - headword: nascor
   rank: 282
   partOfSpeech: verb
-  morphology: {model: lego, supine: nat}
+  morphology: { model: lego, supine: nat }
   child: Naître, venir au monde.
   senses:
     - text: naître
@@ -1533,7 +1533,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Quelqu'un que l'on envoie parler au nom de son pays.
   senses:
     - text: ambassadeur, envoyé
@@ -1552,7 +1552,7 @@
   rank: 284
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Un nombre, qui dit combien il y a de choses.
   senses:
     - text: nombre, quantité
@@ -1571,7 +1571,7 @@
 - headword: malus
   rank: 285
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: pejor, superlative: pessimus}
+  morphology: { model: bonus, comparative: pejor, superlative: pessimus }
   child: Mauvais ou méchant.
   senses:
     - text: mauvais, méchant
@@ -1588,7 +1588,7 @@
 - headword: invenio
   rank: 286
   partOfSpeech: verb
-  morphology: {model: audio, perfect: inven, supine: invent}
+  morphology: { model: audio, perfect: inven, supine: invent }
   child: Trouver quelque chose.
   senses:
     - text: trouver, découvrir
@@ -1608,7 +1608,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La punition que l'on reçoit après une faute.
   senses:
     - text: "châtiment, punition (poenas dare : être puni)"
@@ -1628,7 +1628,7 @@
   rank: 288
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le cheval, qui galope et porte son cavalier.
   senses:
     - text: cheval
@@ -1649,7 +1649,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce que tout le monde raconte.
   senses:
     - text: rumeur, nouvelle
@@ -1669,7 +1669,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un défaut, quelque chose qui ne va pas.
   senses:
     - text: défaut, imperfection
@@ -1688,7 +1688,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum, variants: [ingeni]}
+  morphology: { model: templum, variants: [ingeni] }
   child: L'intelligence et les talents que l'on a en soi.
   senses:
     - text: intelligence, talent, esprit
@@ -1707,7 +1707,7 @@
   rank: 292
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: fortis}
+  morphology: { model: fortis }
   child: Pareil à cela, de cette sorte.
   senses:
     - text: tel, de cette sorte
@@ -1726,7 +1726,7 @@
   rank: 293
   partOfSpeech: noun
   gender: common
-  morphology: {model: civis, stem: parent, forms: {genitive plural: parentum/parentium}}
+  morphology: { model: civis, stem: parent, forms: { genitive plural: parentum/parentium } }
   child: Le père ou la mère.
   senses:
     - text: parent, père, mère
@@ -1750,7 +1750,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une arme que l'on lance, comme une flèche ou un javelot.
   senses:
     - text: trait, projectile, javelot
@@ -1766,7 +1766,7 @@
 - headword: cado
   rank: 295
   partOfSpeech: verb
-  morphology: {model: lego, perfect: cecid, supine: cas, passive: none}
+  morphology: { model: lego, perfect: cecid, supine: cas, passive: none }
   child: Tomber par terre.
   senses:
     - tomber
@@ -1784,7 +1784,7 @@
 - headword: redeo
   rank: 296
   partOfSpeech: verb
-  morphology: {model: eo, perfect: redi/rediv, supine: redit, passive: impersonal}
+  morphology: { model: eo, perfect: redi/rediv, supine: redit, passive: impersonal }
   child: Revenir là d'où l'on est parti.
   senses:
     - text: revenir, retourner
@@ -1815,7 +1815,7 @@
 - headword: par
   rank: 298
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: par}
+  morphology: { model: ingens, stem: par }
   child: Égal, ni plus grand ni plus petit.
   senses:
     - text: égal, pareil
@@ -1847,7 +1847,7 @@
   rank: 300
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le pays où l'on est né.
   senses:
     - text: patrie, pays natal

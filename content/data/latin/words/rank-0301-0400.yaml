@@ -1,7 +1,7 @@
 - headword: levis
   rank: 301
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: levior, superlative: levissimus}
+  morphology: { model: fortis, comparative: levior, superlative: levissimus }
   child: Léger comme une plume.
   senses:
     - léger
@@ -22,7 +22,7 @@
   rank: 302
   partOfSpeech: properNoun
   gender: masculine
-  morphology: {model: consul, stem: Jov, number: singular, variants: [Jupiter]}
+  morphology: { model: consul, stem: Jov, number: singular, variants: [Jupiter] }
   child: Jupiter, le roi des dieux, qui lance la foudre.
   senses:
     - Jupiter
@@ -37,7 +37,7 @@
   rank: 303
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un combat entre deux armées.
   senses:
     - text: combat, bataille
@@ -75,7 +75,7 @@
 - headword: servo
   rank: 306
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Garder quelque chose ou quelqu'un à l'abri du danger.
   senses:
     - text: sauver, préserver
@@ -107,7 +107,7 @@
   rank: 308
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: pac}
+  morphology: { model: consul, stem: pac }
   child: La paix, quand personne ne se bat.
   senses:
     - text: paix
@@ -127,7 +127,7 @@
   rank: 309
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: muner}
+  morphology: { model: corpus, stem: muner }
   child: Un cadeau que l'on offre.
   senses:
     - text: présent, cadeau
@@ -145,7 +145,7 @@
 - headword: diu
   rank: 310
   partOfSpeech: adverb
-  morphology: {comparative: diutius, superlative: diutissime}
+  morphology: { comparative: diutius, superlative: diutissime }
   child: Pendant longtemps.
   senses:
     - longtemps
@@ -157,7 +157,7 @@
 - headword: audeo
   rank: 311
   partOfSpeech: verb
-  morphology: {model: moneo, supine: aus, isSemiDeponent: true}
+  morphology: { model: moneo, supine: aus, isSemiDeponent: true }
   child: Avoir le courage de faire quelque chose.
   senses:
     - text: oser
@@ -177,7 +177,7 @@
   rank: 312
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La gloire, quand tout le monde vous connaît et vous admire.
   senses:
     - text: gloire, renom
@@ -195,7 +195,7 @@
   rank: 313
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: eo, perfect: peri/periv, supine: perit, passive: none}
+  morphology: { model: eo, perfect: peri/periv, supine: perit, passive: none }
   child: Mourir ou disparaître.
   senses:
     - text: périr, mourir
@@ -224,7 +224,7 @@
 - headword: vetus
   rank: 315
   partOfSpeech: adjective
-  morphology: {model: vetus, stem: veter, comparative: vetustior, superlative: veterrimus}
+  morphology: { model: vetus, stem: veter, comparative: vetustior, superlative: veterrimus }
   child: Vieux, qui existe depuis longtemps.
   senses:
     - text: vieux, ancien
@@ -242,7 +242,7 @@
 - headword: longe
   rank: 316
   partOfSpeech: adverb
-  morphology: {comparative: longius, superlative: longissime}
+  morphology: { comparative: longius, superlative: longissime }
   child: Loin, à une grande distance.
   senses:
     - loin, au loin
@@ -269,7 +269,7 @@
 - headword: lego
   rank: 318
   partOfSpeech: verb
-  morphology: {model: lego, perfect: leg, supine: lect}
+  morphology: { model: lego, perfect: leg, supine: lect }
   child: Lire ce qui est écrit.
   senses:
     - text: lire
@@ -289,7 +289,7 @@
   rank: 319
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Penser quelque chose après avoir réfléchi.
   senses:
     - text: estimer, juger, penser
@@ -308,7 +308,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: corpus, stem: crimin}
+  morphology: { model: corpus, stem: crimin }
   child: Ce que l'on reproche à quelqu'un devant un juge.
   senses:
     - text: accusation, grief
@@ -326,7 +326,7 @@
 - headword: ingens
   rank: 321
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: ingent, comparative: ingentior}
+  morphology: { model: ingens, stem: ingent, comparative: ingentior }
   child: Énorme, vraiment très grand.
   senses:
     - text: immense, énorme
@@ -343,7 +343,7 @@
   rank: 322
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, supine: mortu, forms: {supine: '-'}}
+  morphology: { model: capio, supine: mortu, forms: { supine: '-' } }
   child: Mourir, cesser de vivre.
   senses:
     - text: mourir
@@ -361,7 +361,7 @@
 - headword: laudo
   rank: 323
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Féliciter quelqu'un, dire du bien de lui.
   senses:
     - text: louer, féliciter, approuver
@@ -381,7 +381,7 @@
   rank: 324
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus, comparative: honestior, superlative: honestissimus}
+  morphology: { model: bonus, comparative: honestior, superlative: honestissimus }
   child: Qui se conduit bien et mérite le respect.
   senses:
     - honorable, estimé
@@ -401,7 +401,7 @@
 - headword: rogo
   rank: 325
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Demander quelque chose à quelqu'un.
   senses:
     - text: demander, prier
@@ -421,7 +421,7 @@
 - headword: potius
   rank: 326
   partOfSpeech: adverb
-  morphology: {superlative: potissimum}
+  morphology: { superlative: potissimum }
   child: Plutôt, pour dire ce que l'on préfère.
   senses:
     - plutôt, de préférence
@@ -435,7 +435,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: "Le destin : ce qui doit arriver, quoi que l'on fasse."
   senses:
     - text: destin, fatalité
@@ -465,7 +465,7 @@
   rank: 329
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus, superlative: alienissimus, comparative: alienior}
+  morphology: { model: bonus, superlative: alienissimus, comparative: alienior }
   child: Qui appartient à quelqu'un d'autre.
   senses:
     - text: d'autrui, étranger
@@ -484,7 +484,7 @@
 - headword: jaceo
   rank: 330
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: jacu, supine: jacit, passive: none}
+  morphology: { model: moneo, perfect: jacu, supine: jacit, passive: none }
   child: Être couché, étendu par terre.
   senses:
     - text: être étendu, être couché
@@ -504,7 +504,7 @@
   rank: 331
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Le mot pour demander si une chose est grande ou petite.
   senses:
     - text: combien grand, quel
@@ -522,7 +522,7 @@
 - headword: maneo
   rank: 332
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: mans, supine: mans, passive: impersonal}
+  morphology: { model: moneo, perfect: mans, supine: mans, passive: impersonal }
   child: Rester là où l'on est.
   senses:
     - text: rester, demeurer
@@ -542,7 +542,7 @@
 - headword: defendo
   rank: 333
   partOfSpeech: verb
-  morphology: {model: lego, perfect: defend, supine: defens}
+  morphology: { model: lego, perfect: defend, supine: defens }
   child: Protéger quelqu'un contre une attaque.
   senses:
     - text: défendre, protéger
@@ -562,7 +562,7 @@
   rank: 334
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, perfect: rapu, supine: rapt}
+  morphology: { model: capio, perfect: rapu, supine: rapt }
   child: Attraper très vite et emporter.
   senses:
     - text: emporter, entraîner
@@ -580,7 +580,7 @@
 - headword: similis
   rank: 335
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: similior, superlative: simillimus}
+  morphology: { model: fortis, comparative: similior, superlative: simillimus }
   child: Qui ressemble à un autre.
   senses:
     - text: semblable, pareil
@@ -599,7 +599,7 @@
 - headword: trado
   rank: 336
   partOfSpeech: verb
-  morphology: {model: lego, perfect: tradid, supine: tradit}
+  morphology: { model: lego, perfect: tradid, supine: tradit }
   child: Mettre une chose dans les mains de quelqu'un.
   senses:
     - remettre, confier
@@ -618,7 +618,7 @@
 - headword: addo
   rank: 337
   partOfSpeech: verb
-  morphology: {model: lego, perfect: addid, supine: addit}
+  morphology: { model: lego, perfect: addid, supine: addit }
   child: Mettre quelque chose en plus.
   senses:
     - text: ajouter, joindre
@@ -637,7 +637,7 @@
   rank: 338
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: salut, number: singular}
+  morphology: { model: consul, stem: salut, number: singular }
   child: Le fait d'être en vie et en bonne santé.
   senses:
     - text: salut, sauvegarde
@@ -656,7 +656,7 @@
 - headword: haud
   rank: 339
   partOfSpeech: adverb
-  morphology: {variants: [haut]}
+  morphology: { variants: [haut] }
   child: Pas du tout.
   senses:
     - ne… pas, pas du tout (surtout devant un adjectif ou un adverbe)
@@ -668,7 +668,7 @@
   rank: 340
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, number: singular}
+  morphology: { model: templum, number: singular }
   child: Le fer, un métal gris et très dur.
   senses:
     - fer
@@ -686,7 +686,7 @@
   rank: 341
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le maître de la maison.
   senses:
     - text: maître, propriétaire
@@ -721,7 +721,7 @@
 - headword: absum
   rank: 343
   partOfSpeech: verb
-  morphology: {model: sum, perfect: afu, supine: ab, variants: [absens, absentem, absentis, absenti, absente, absentes]}
+  morphology: { model: sum, perfect: afu, supine: ab, variants: [absens, absentem, absentis, absenti, absente, absentes] }
   child: Ne pas être là.
   senses:
     - être absent, manquer
@@ -741,7 +741,7 @@
   rank: 344
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: flumin}
+  morphology: { model: corpus, stem: flumin }
   child: Un fleuve, dont l'eau coule jusqu'à la mer.
   senses:
     - text: fleuve, rivière
@@ -759,7 +759,7 @@
   rank: 345
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: fortis, comparative: turpior, superlative: turpissimus}
+  morphology: { model: fortis, comparative: turpior, superlative: turpissimus }
   child: Si vilain que l'on en a honte.
   senses:
     - text: honteux, déshonorant
@@ -777,7 +777,7 @@
   rank: 346
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une lettre de l'alphabet.
   senses:
     - lettre (de l'alphabet)
@@ -797,7 +797,7 @@
 - headword: traho
   rank: 347
   partOfSpeech: verb
-  morphology: {model: lego, perfect: trax, supine: tract}
+  morphology: { model: lego, perfect: trax, supine: tract }
   child: Tirer quelque chose derrière soi.
   senses:
     - text: tirer, traîner
@@ -815,7 +815,7 @@
 - headword: cunctus
   rank: 348
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Tout entier, ou tous ensemble.
   senses:
     - tout entier, tout
@@ -847,7 +847,7 @@
   rank: 350
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une vague, de l'eau qui bouge.
   senses:
     - text: onde, flot, vague
@@ -868,7 +868,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Le fait de se servir de quelque chose.
   senses:
     - text: usage, emploi
@@ -887,7 +887,7 @@
 - headword: tamquam
   rank: 352
   partOfSpeech: adverb
-  morphology: {variants: [tanquam]}
+  morphology: { variants: [tanquam] }
   child: Comme, pour comparer deux choses.
   senses:
     - comme, pour ainsi dire
@@ -900,7 +900,7 @@
 - headword: premo
   rank: 353
   partOfSpeech: verb
-  morphology: {model: lego, perfect: press, supine: press}
+  morphology: { model: lego, perfect: press, supine: press }
   child: Appuyer fort sur quelque chose.
   senses:
     - presser, serrer
@@ -919,7 +919,7 @@
 - headword: umquam
   rank: 354
   partOfSpeech: adverb
-  morphology: {variants: [unquam]}
+  morphology: { variants: [unquam] }
   child: Un jour, une seule fois dans la vie.
   senses:
     - text: un jour, jamais
@@ -932,7 +932,7 @@
 - headword: muto
   rank: 355
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Changer, rendre différent.
   senses:
     - text: changer, modifier
@@ -952,7 +952,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: laud}
+  morphology: { model: consul, stem: laud }
   child: Un compliment pour ce que l'on a bien fait.
   senses:
     - louange, éloge
@@ -969,7 +969,7 @@
 - headword: facile
   rank: 357
   partOfSpeech: adverb
-  morphology: {comparative: facilius, superlative: facillime}
+  morphology: { comparative: facilius, superlative: facillime }
   child: Facilement, sans effort.
   senses:
     - facilement, aisément
@@ -983,7 +983,7 @@
   rank: 358
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: cess, supine: cess, passive: impersonal}
+  morphology: { model: lego, perfect: cess, supine: cess, passive: impersonal }
   child: Reculer et laisser la place à un autre.
   senses:
     - text: céder, le céder à
@@ -1003,7 +1003,7 @@
   rank: 359
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus, variants: [voltus, voltum, voltu]}
+  morphology: { model: manus, variants: [voltus, voltum, voltu] }
   child: Le visage, où l'on voit si quelqu'un est gai ou triste.
   senses:
     - text: visage, expression
@@ -1019,7 +1019,7 @@
 - headword: verus
   rank: 360
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: verior, superlative: verissimus}
+  morphology: { model: bonus, comparative: verior, superlative: verissimus }
   child: Vrai, qui n'est pas inventé.
   senses:
     - text: vrai, véritable
@@ -1039,7 +1039,7 @@
   rank: 361
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une ville protégée par des remparts.
   senses:
     - text: place forte, ville fortifiée
@@ -1066,7 +1066,7 @@
 - headword: accedo
   rank: 363
   partOfSpeech: verb
-  morphology: {model: lego, perfect: access, supine: access, passive: impersonal}
+  morphology: { model: lego, perfect: access, supine: access, passive: impersonal }
   child: Venir plus près.
   senses:
     - text: s'approcher, aller vers
@@ -1085,7 +1085,7 @@
 - headword: humanus
   rank: 364
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: humanior, superlative: humanissimus}
+  morphology: { model: bonus, comparative: humanior, superlative: humanissimus }
   child: Qui concerne les êtres humains.
   senses:
     - text: humain
@@ -1105,7 +1105,7 @@
   rank: 365
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le vent, l'air qui souffle.
   senses:
     - text: vent
@@ -1123,7 +1123,7 @@
   rank: 366
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce qui unit deux amis.
   senses:
     - text: amitié
@@ -1141,7 +1141,7 @@
 - headword: clarus
   rank: 367
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: clarior, superlative: clarissimus}
+  morphology: { model: bonus, comparative: clarior, superlative: clarissimus }
   child: Qui brille, ou que tout le monde connaît.
   senses:
     - text: célèbre, illustre
@@ -1162,7 +1162,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: oration}
+  morphology: { model: consul, stem: oration }
   child: Un discours prononcé devant des gens.
   senses:
     - text: discours
@@ -1181,7 +1181,7 @@
 - headword: nosco
   rank: 369
   partOfSpeech: verb
-  morphology: {model: lego, perfect: nov, supine: not}
+  morphology: { model: lego, perfect: nov, supine: not }
   child: Apprendre à connaître.
   senses:
     - apprendre à connaître, reconnaître
@@ -1200,7 +1200,7 @@
 - headword: cupio
   rank: 370
   partOfSpeech: verb
-  morphology: {model: capio, perfect: cupiv/cupi, supine: cupit}
+  morphology: { model: capio, perfect: cupiv/cupi, supine: cupit }
   child: Avoir très envie de quelque chose.
   senses:
     - text: désirer, souhaiter
@@ -1218,7 +1218,7 @@
 - headword: sumo
   rank: 371
   partOfSpeech: verb
-  morphology: {model: lego, perfect: sumps, supine: sumpt}
+  morphology: { model: lego, perfect: sumps, supine: sumpt }
   child: Prendre une chose pour s'en servir.
   senses:
     - text: prendre, se saisir de
@@ -1238,7 +1238,7 @@
   rank: 372
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: mont}
+  morphology: { model: civis, stem: mont }
   child: Une montagne, très haute.
   senses:
     - text: montagne, mont
@@ -1257,7 +1257,7 @@
   rank: 373
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus, number: plural}
+  morphology: { model: dominus, number: plural }
   child: Beaucoup de gens.
   senses:
     - text: beaucoup de gens, bien des gens
@@ -1311,7 +1311,7 @@
 - headword: doceo
   rank: 377
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: docu, supine: doct}
+  morphology: { model: moneo, perfect: docu, supine: doct }
   child: Apprendre quelque chose à quelqu'un.
   senses:
     - text: enseigner, instruire
@@ -1343,7 +1343,7 @@
 - headword: respondeo
   rank: 379
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: respond, supine: respons}
+  morphology: { model: moneo, perfect: respond, supine: respons }
   child: Répondre à une question.
   senses:
     - text: répondre
@@ -1363,7 +1363,7 @@
   rank: 380
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: carmin}
+  morphology: { model: corpus, stem: carmin }
   child: Un poème ou une chanson.
   senses:
     - text: poème, chant
@@ -1383,7 +1383,7 @@
   rank: 381
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: libertat}
+  morphology: { model: consul, stem: libertat }
   child: "La liberté : pouvoir choisir sa vie, sans avoir de maître."
   senses:
     - text: liberté
@@ -1402,7 +1402,7 @@
 - headword: verto
   rank: 382
   partOfSpeech: verb
-  morphology: {model: lego, perfect: vert/vort, supine: vers/vors}
+  morphology: { model: lego, perfect: vert/vort, supine: vers/vors }
   child: Tourner quelque chose d'un autre côté.
   senses:
     - text: "tourner, retourner (terga vertere : prendre la fuite)"
@@ -1421,7 +1421,7 @@
 - headword: paucus
   rank: 383
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: paucior, superlative: paucissimus}
+  morphology: { model: bonus, comparative: paucior, superlative: paucissimus }
   child: En petit nombre.
   senses:
     - text: peu de, peu nombreux
@@ -1454,7 +1454,7 @@
   rank: 385
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: sol}
+  morphology: { model: consul, stem: sol }
   child: Le soleil, qui nous éclaire et nous réchauffe.
   senses:
     - text: soleil
@@ -1475,7 +1475,7 @@
   rank: 386
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: uxor}
+  morphology: { model: consul, stem: uxor }
   child: La femme avec qui un homme est marié.
   senses:
     - text: épouse, femme
@@ -1490,7 +1490,7 @@
 - headword: certe
   rank: 387
   partOfSpeech: adverb
-  morphology: {comparative: certius, superlative: certissime}
+  morphology: { comparative: certius, superlative: certissime }
   child: C'est sûr, sans aucun doute.
   senses:
     - certainement, sûrement
@@ -1503,7 +1503,7 @@
 - headword: durus
   rank: 388
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: durior, superlative: durissimus}
+  morphology: { model: bonus, comparative: durior, superlative: durissimus }
   child: Dur comme la pierre.
   senses:
     - text: dur, ferme
@@ -1522,7 +1522,7 @@
 - headword: pervenio
   rank: 389
   partOfSpeech: verb
-  morphology: {model: audio, perfect: perven, supine: pervent, passive: impersonal}
+  morphology: { model: audio, perfect: perven, supine: pervent, passive: impersonal }
   child: Arriver jusqu'au bout du chemin.
   senses:
     - text: parvenir, arriver
@@ -1542,7 +1542,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: dies, forms: {genitive plural: '-', dative plural: '-', ablative plural: '-'}}
+  morphology: { model: dies, forms: { genitive plural: '-', dative plural: '-', ablative plural: '-' } }
   child: Des soldats rangés en ligne pour la bataille.
   senses:
     - ligne de bataille, armée rangée
@@ -1562,7 +1562,7 @@
 - headword: solus
   rank: 391
   partOfSpeech: adjective
-  morphology: {model: solus, stem: sol}
+  morphology: { model: solus, stem: sol }
   child: Tout seul, sans personne d'autre.
   senses:
     - text: seul, unique
@@ -1579,7 +1579,7 @@
 - headword: nolo
   rank: 392
   partOfSpeech: verb
-  morphology: {model: nolo, perfect: nolu}
+  morphology: { model: nolo, perfect: nolu }
   child: Ne pas vouloir.
   senses:
     - text: ne pas vouloir, refuser
@@ -1599,7 +1599,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: auctoritat}
+  morphology: { model: consul, stem: auctoritat }
   child: Ce qui fait que l'on écoute et respecte quelqu'un.
   senses:
     - text: autorité, prestige, influence
@@ -1618,7 +1618,7 @@
 - headword: ostendo
   rank: 394
   partOfSpeech: verb
-  morphology: {model: lego, perfect: ostend, supine: ostent}
+  morphology: { model: lego, perfect: ostend, supine: ostent }
   child: Montrer quelque chose à quelqu'un.
   senses:
     - text: montrer, présenter
@@ -1637,7 +1637,7 @@
   rank: 395
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Tous les autres, ceux qui restent.
   senses:
     - text: tous les autres, restant
@@ -1658,7 +1658,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce qui protège contre un danger.
   senses:
     - protection, secours
@@ -1677,7 +1677,7 @@
   rank: 397
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: constitu, supine: constitut}
+  morphology: { model: lego, perfect: constitu, supine: constitut }
   child: Décider ce que l'on va faire.
   senses:
     - décider, fixer
@@ -1696,7 +1696,7 @@
 - headword: communis
   rank: 398
   partOfSpeech: adjective
-  morphology: {model: fortis}
+  morphology: { model: fortis }
   child: Que l'on partage avec les autres.
   senses:
     - text: commun, partagé
@@ -1715,7 +1715,7 @@
 - headword: quicumque
   rank: 399
   partOfSpeech: pronoun
-  morphology: {model: qui, suffix: cumque}
+  morphology: { model: qui, suffix: cumque }
   child: N'importe quelle personne qui fait quelque chose.
   senses:
     - quiconque, quel… que
@@ -1728,7 +1728,7 @@
 - headword: gratus
   rank: 400
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: gratior, superlative: gratissimus}
+  morphology: { model: bonus, comparative: gratior, superlative: gratissimus }
   child: Qui fait plaisir, ou qui sait dire merci.
   senses:
     - text: agréable, bienvenu, cher

@@ -3,7 +3,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une chose que quelqu'un a faite.
   senses:
     - text: acte, action, fait
@@ -23,7 +23,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: potestat}
+  morphology: { model: consul, stem: potestat }
   child: Le pouvoir de décider.
   senses:
     - pouvoir, puissance
@@ -43,7 +43,7 @@
   rank: 403
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Un par un, chacun à son tour.
   senses:
     - text: un par un, chacun
@@ -62,7 +62,7 @@
 - headword: nescio
   rank: 404
   partOfSpeech: verb
-  morphology: {model: audio, perfect: nesciv/nesci, supine: nescit}
+  morphology: { model: audio, perfect: nesciv/nesci, supine: nescit }
   child: Ne pas savoir.
   senses:
     - text: ne pas savoir, ignorer
@@ -93,7 +93,7 @@
 - headword: appello
   rank: 406
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Donner un nom à quelqu'un ou à quelque chose.
   senses:
     - text: appeler, nommer
@@ -113,7 +113,7 @@
   rank: 407
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: luc}
+  morphology: { model: consul, stem: luc }
   child: La lumière, qui permet de voir.
   senses:
     - lumière, clarté
@@ -134,7 +134,7 @@
   rank: 408
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce qui permet de se souvenir.
   senses:
     - text: mémoire, souvenir
@@ -154,7 +154,7 @@
   rank: 409
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Celui qui est dans la même équipe que toi.
   senses:
     - allié, associé
@@ -197,7 +197,7 @@
 - headword: liber
   rank: 412
   partOfSpeech: adjective
-  morphology: {model: pulcher, comparative: liberior, superlative: liberrimus}
+  morphology: { model: pulcher, comparative: liberior, superlative: liberrimus }
   child: Libre, qui n'a pas de maître.
   senses:
     - text: libre, de condition libre
@@ -217,7 +217,7 @@
 - headword: laetus
   rank: 413
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: laetior, superlative: laetissimus}
+  morphology: { model: bonus, comparative: laetior, superlative: laetissimus }
   child: Joyeux, très content.
   senses:
     - text: joyeux, content
@@ -236,7 +236,7 @@
   rank: 414
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un modèle que l'on peut imiter.
   senses:
     - text: exemple, modèle
@@ -256,7 +256,7 @@
   rank: 415
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: L'aide que l'on apporte à quelqu'un.
   senses:
     - text: aide, secours
@@ -276,7 +276,7 @@
   rank: 416
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: "La forme d'une chose : ronde, carrée, pointue."
   senses:
     - text: forme, aspect
@@ -296,7 +296,7 @@
   rank: 417
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: orb}
+  morphology: { model: civis, stem: orb }
   child: Un rond, un cercle.
   senses:
     - cercle, disque
@@ -339,7 +339,7 @@
 - headword: quamquam
   rank: 420
   partOfSpeech: conjunction
-  morphology: {variants: [quanquam]}
+  morphology: { variants: [quanquam] }
   child: Bien que, même si.
   senses:
     - text: bien que, quoique
@@ -353,7 +353,7 @@
 - headword: tristis
   rank: 421
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: tristior, superlative: tristissimus}
+  morphology: { model: fortis, comparative: tristior, superlative: tristissimus }
   child: Triste, qui a du chagrin.
   senses:
     - text: triste, affligé
@@ -372,7 +372,7 @@
   rank: 422
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus, number: plural, forms: {genitive plural: liberorum/liberum}}
+  morphology: { model: dominus, number: plural, forms: { genitive plural: liberorum/liberum } }
   child: Les enfants d'un père et d'une mère.
   senses:
     - text: enfants (par rapport aux parents)
@@ -390,7 +390,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Ce qui arrive par hasard.
   senses:
     - text: hasard, événement
@@ -411,7 +411,7 @@
   rank: 424
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, perfect: effec, supine: effect}
+  morphology: { model: capio, perfect: effec, supine: effect }
   child: Réussir à faire quelque chose jusqu'au bout.
   senses:
     - text: réaliser, exécuter, produire
@@ -433,7 +433,7 @@
   rank: 425
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La forêt, pleine d'arbres.
   senses:
     - text: forêt, bois
@@ -475,7 +475,7 @@
   rank: 428
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: juven}
+  morphology: { model: consul, stem: juven }
   child: Un jeune homme, qui n'est plus un enfant.
   senses:
     - text: jeune homme, jeune
@@ -494,7 +494,7 @@
   rank: 429
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: sermon}
+  morphology: { model: consul, stem: sermon }
   child: Ce que l'on se dit quand on discute ensemble.
   senses:
     - text: conversation, entretien
@@ -513,7 +513,7 @@
   rank: 430
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo, perfect: praestit, supine: praestat/praestit}
+  morphology: { model: amo, perfect: praestit, supine: praestat/praestit }
   child: Être meilleur que les autres.
   senses:
     - text: l'emporter sur, être supérieur
@@ -547,7 +547,7 @@
 - headword: prosum
   rank: 432
   partOfSpeech: verb
-  morphology: {model: prosum, perfect: profu, supine: prod}
+  morphology: { model: prosum, perfect: profu, supine: prod }
   child: Être utile à quelqu'un.
   senses:
     - text: être utile, servir
@@ -567,7 +567,7 @@
   rank: 433
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: vulner, variants: [volnus, volneris, volnere, volnera, volneribus]}
+  morphology: { model: corpus, stem: vulner, variants: [volnus, volneris, volnere, volnera, volneribus] }
   child: Une blessure, là où l'on s'est fait mal.
   senses:
     - text: blessure, plaie
@@ -585,7 +585,7 @@
   rank: 434
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui reste, quand on a enlevé une partie.
   senses:
     - restant, qui reste
@@ -605,7 +605,7 @@
 - headword: colo
   rank: 435
   partOfSpeech: verb
-  morphology: {model: lego, perfect: colu, supine: cult}
+  morphology: { model: lego, perfect: colu, supine: cult }
   child: Prendre soin de la terre pour y faire pousser des plantes.
   senses:
     - cultiver, soigner
@@ -624,7 +624,7 @@
   rank: 436
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Beaucoup de gens serrés au même endroit.
   senses:
     - text: foule, multitude
@@ -655,7 +655,7 @@
   rank: 438
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: litor}
+  morphology: { model: corpus, stem: litor }
   child: Le bord de la mer.
   senses:
     - text: rivage, côte, plage
@@ -672,7 +672,7 @@
   rank: 439
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le fait de se sauver en courant.
   senses:
     - text: fuite, déroute
@@ -693,7 +693,7 @@
   rank: 440
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une goutte qui coule des yeux quand on pleure.
   senses:
     - text: larme, pleur
@@ -713,7 +713,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: civis, stem: cohort}
+  morphology: { model: civis, stem: cohort }
   child: "Un groupe de soldats : il en faut dix pour faire une légion."
   senses:
     - text: cohorte (dixième de la légion)
@@ -733,7 +733,7 @@
   rank: 442
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, number: singular}
+  morphology: { model: templum, number: singular }
   child: L'or, un métal jaune et précieux.
   senses:
     - text: or
@@ -751,7 +751,7 @@
   rank: 443
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: rosa, number: singular}
+  morphology: { model: rosa, number: singular }
   child: Rome, la grande ville des Romains.
   senses:
     - Rome
@@ -763,7 +763,7 @@
 - headword: aequus
   rank: 444
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: aequior, superlative: aequissimus}
+  morphology: { model: bonus, comparative: aequior, superlative: aequissimus }
   child: Égal pour tout le monde.
   senses:
     - text: égal, équitable, juste
@@ -782,7 +782,7 @@
 - headword: male
   rank: 445
   partOfSpeech: adverb
-  morphology: {comparative: pejus, superlative: pessime}
+  morphology: { comparative: pejus, superlative: pessime }
   child: Mal, pas comme il faut.
   senses:
     - mal, de travers
@@ -798,7 +798,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: L'élan de celui qui fonce en avant.
   senses:
     - text: élan, assaut, attaque
@@ -816,7 +816,7 @@
 - headword: beatus
   rank: 447
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: beatior, superlative: beatissimus}
+  morphology: { model: bonus, comparative: beatior, superlative: beatissimus }
   child: Très heureux.
   senses:
     - text: heureux, bienheureux
@@ -835,7 +835,7 @@
   rank: 448
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: fero, perfect: contul, supine: collat/conlat}
+  morphology: { model: fero, perfect: contul, supine: collat/conlat }
   child: Apporter plusieurs choses au même endroit.
   senses:
     - text: rassembler, apporter
@@ -855,7 +855,7 @@
 - headword: dubito
   rank: 449
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Ne pas être sûr.
   senses:
     - text: douter, se demander
@@ -886,7 +886,7 @@
   rank: 451
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: lumin}
+  morphology: { model: corpus, stem: lumin }
   child: La lumière d'une lampe ou du soleil.
   senses:
     - text: lumière, clarté
@@ -918,7 +918,7 @@
 - headword: tres
   rank: 453
   partOfSpeech: numeral
-  morphology: {model: fortis, number: plural}
+  morphology: { model: fortis, number: plural }
   child: "Trois : deux et encore un."
   senses:
     - text: trois
@@ -935,7 +935,7 @@
 - headword: desum
   rank: 454
   partOfSpeech: verb
-  morphology: {model: sum, perfect: defu}
+  morphology: { model: sum, perfect: defu }
   child: Manquer, ne pas être là quand il le faudrait.
   senses:
     - text: manquer, faire défaut
@@ -956,7 +956,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: consul, stem: auctor}
+  morphology: { model: consul, stem: auctor }
   child: Celui qui a eu l'idée de quelque chose ou qui l'a créé.
   senses:
     - auteur, fondateur
@@ -976,7 +976,7 @@
   rank: 456
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: sapient}
+  morphology: { model: civis, stem: sapient }
   child: Une personne très sage, qui sait comment bien vivre.
   senses:
     - text: sage, philosophe
@@ -992,7 +992,7 @@
 - headword: specto
   rank: 457
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Regarder longtemps, avec attention.
   senses:
     - text: regarder, contempler
@@ -1011,7 +1011,7 @@
   rank: 458
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: sanguin, number: singular}
+  morphology: { model: consul, stem: sanguin, number: singular }
   child: Le sang, rouge, qui coule dans le corps.
   senses:
     - text: sang
@@ -1031,7 +1031,7 @@
   rank: 459
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: imperator}
+  morphology: { model: consul, stem: imperator }
   child: Le général qui commande toute l'armée.
   senses:
     - text: général en chef, commandant
@@ -1050,7 +1050,7 @@
 - headword: abeo
   rank: 460
   partOfSpeech: verb
-  morphology: {model: eo, perfect: abi/abiv, supine: abit, passive: none}
+  morphology: { model: eo, perfect: abi/abiv, supine: abit, passive: none }
   child: S'en aller.
   senses:
     - text: s'en aller, partir
@@ -1088,7 +1088,7 @@
   rank: 462
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La flamme, qui danse au-dessus du feu.
   senses:
     - text: flamme, feu
@@ -1106,7 +1106,7 @@
 - headword: juvo
   rank: 463
   partOfSpeech: verb
-  morphology: {model: amo, perfect: juv, supine: jut}
+  morphology: { model: amo, perfect: juv, supine: jut }
   child: Aider quelqu'un.
   senses:
     - text: aider, seconder
@@ -1128,7 +1128,7 @@
 - headword: solvo
   rank: 464
   partOfSpeech: verb
-  morphology: {model: lego, perfect: solv, supine: solut}
+  morphology: { model: lego, perfect: solv, supine: solut }
   child: Défaire un nœud, détacher.
   senses:
     - délier, détacher, libérer
@@ -1148,7 +1148,7 @@
 - headword: notus
   rank: 465
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: notior, superlative: notissimus}
+  morphology: { model: bonus, comparative: notior, superlative: notissimus }
   child: Que l'on connaît bien.
   senses:
     - text: connu, familier
@@ -1168,7 +1168,7 @@
   rank: 466
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: aur}
+  morphology: { model: civis, stem: aur }
   child: L'oreille, qui sert à entendre.
   senses:
     - text: oreille
@@ -1187,7 +1187,7 @@
   rank: 467
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Dire qu'une chose est bonne.
   senses:
     - text: approuver, apprécier
@@ -1208,7 +1208,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: civis, stem: caed}
+  morphology: { model: civis, stem: caed }
   child: Le fait de tuer des gens.
   senses:
     - text: meurtre, massacre
@@ -1238,7 +1238,7 @@
 - headword: eripio
   rank: 470
   partOfSpeech: verb
-  morphology: {model: capio, perfect: eripu, supine: erept}
+  morphology: { model: capio, perfect: eripu, supine: erept }
   child: Arracher une chose des mains de quelqu'un.
   senses:
     - text: arracher, enlever
@@ -1256,7 +1256,7 @@
   rank: 471
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La maison d'un dieu.
   senses:
     - text: temple, sanctuaire
@@ -1273,7 +1273,7 @@
 - headword: amitto
   rank: 472
   partOfSpeech: verb
-  morphology: {model: lego, perfect: amis, supine: amiss}
+  morphology: { model: lego, perfect: amis, supine: amiss }
   child: Perdre quelque chose que l'on avait.
   senses:
     - text: perdre
@@ -1290,7 +1290,7 @@
 - headword: convenio
   rank: 473
   partOfSpeech: verb
-  morphology: {model: audio, perfect: conven, supine: convent}
+  morphology: { model: audio, perfect: conven, supine: convent }
   child: Venir tous au même endroit.
   senses:
     - text: se rassembler, se réunir
@@ -1313,7 +1313,7 @@
   rank: 474
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Penser que quelque chose est vrai.
   senses:
     - text: penser, juger, croire
@@ -1333,7 +1333,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une promesse faite à un dieu pour obtenir son aide.
   senses:
     - text: vœu, promesse (faite aux dieux)
@@ -1352,7 +1352,7 @@
 - headword: perdo
   rank: 476
   partOfSpeech: verb
-  morphology: {model: lego, perfect: perdid, supine: perdit}
+  morphology: { model: lego, perfect: perdid, supine: perdit }
   child: Perdre une chose pour toujours.
   senses:
     - text: perdre
@@ -1372,7 +1372,7 @@
   rank: 477
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une petite fille ou une jeune fille.
   senses:
     - jeune fille, fillette
@@ -1391,7 +1391,7 @@
   rank: 478
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: sen, variants: [senior, senioris, seniorem, seniore, seniores, seniorum, senioribus]}
+  morphology: { model: consul, stem: sen, variants: [senior, senioris, seniorem, seniore, seniores, seniorum, senioribus] }
   child: Un homme très âgé.
   senses:
     - text: vieillard, vieil homme
@@ -1409,7 +1409,7 @@
 - headword: tutus
   rank: 479
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: tutior, superlative: tutissimus}
+  morphology: { model: bonus, comparative: tutior, superlative: tutissimus }
   child: À l'abri du danger.
   senses:
     - text: en sécurité, à l'abri
@@ -1429,7 +1429,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: dignitat}
+  morphology: { model: consul, stem: dignitat }
   child: Ce qui rend une personne digne de respect.
   senses:
     - text: dignité, prestige
@@ -1449,7 +1449,7 @@
   rank: 481
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: victor}
+  morphology: { model: consul, stem: victor }
   child: Celui qui a gagné.
   senses:
     - text: vainqueur
@@ -1469,7 +1469,7 @@
   rank: 482
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un rocher, une grosse pierre.
   senses:
     - text: rocher, roche
@@ -1488,7 +1488,7 @@
   rank: 483
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, perfect: excep, supine: except}
+  morphology: { model: capio, perfect: excep, supine: except }
   child: Accueillir quelqu'un qui arrive.
   senses:
     - recevoir, accueillir, recueillir
@@ -1507,7 +1507,7 @@
 - headword: transeo
   rank: 484
   partOfSpeech: verb
-  morphology: {model: eo, perfect: transi/transiv, supine: transit}
+  morphology: { model: eo, perfect: transi/transiv, supine: transit }
   child: Passer de l'autre côté.
   senses:
     - text: traverser, franchir
@@ -1527,7 +1527,7 @@
   rank: 485
   partOfSpeech: numeral
   principalParts: pluriel milia, ium
-  morphology: {forms: {nominative plural: milia/millia, accusative plural: milia/millia, genitive plural: milium, dative plural: milibus, ablative plural: milibus}}
+  morphology: { forms: { nominative plural: milia/millia, accusative plural: milia/millia, genitive plural: milium, dative plural: milibus, ablative plural: milibus } }
   child: "Mille : dix fois cent."
   senses:
     - mille
@@ -1548,7 +1548,7 @@
 - headword: plenus
   rank: 486
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: plenior, superlative: plenissimus}
+  morphology: { model: bonus, comparative: plenior, superlative: plenissimus }
   child: Rempli jusqu'en haut.
   senses:
     - text: plein, rempli
@@ -1577,7 +1577,7 @@
 - headword: metuo
   rank: 488
   partOfSpeech: verb
-  morphology: {model: lego, perfect: metu}
+  morphology: { model: lego, perfect: metu }
   child: Avoir peur de ce qui peut arriver.
   senses:
     - text: craindre, redouter
@@ -1596,7 +1596,7 @@
   rank: 489
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La place qu'il y a entre deux choses.
   senses:
     - text: espace, distance
@@ -1614,7 +1614,7 @@
 - headword: aufero
   rank: 490
   partOfSpeech: verb
-  morphology: {model: fero, perfect: abstul, supine: ablat}
+  morphology: { model: fero, perfect: abstul, supine: ablat }
   child: Emporter quelque chose loin de sa place.
   senses:
     - text: emporter, enlever
@@ -1633,7 +1633,7 @@
 - headword: retineo
   rank: 491
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: retinu, supine: retent}
+  morphology: { model: moneo, perfect: retinu, supine: retent }
   child: Empêcher quelqu'un de partir.
   senses:
     - text: retenir, arrêter
@@ -1652,7 +1652,7 @@
   rank: 492
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus, comparative: saevior, superlative: saevissimus}
+  morphology: { model: bonus, comparative: saevior, superlative: saevissimus }
   child: Très méchant, qui n'a pas de pitié.
   senses:
     - text: cruel, féroce
@@ -1669,7 +1669,7 @@
 - headword: impero
   rank: 493
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Donner des ordres.
   senses:
     - text: commander, ordonner
@@ -1690,7 +1690,7 @@
   rank: 494
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: concess, supine: concess}
+  morphology: { model: lego, perfect: concess, supine: concess }
   child: Accepter de donner ce que l'autre demande.
   senses:
     - text: accorder, concéder
@@ -1709,7 +1709,7 @@
 - headword: disco
   rank: 495
   partOfSpeech: verb
-  morphology: {model: lego, perfect: didic}
+  morphology: { model: lego, perfect: didic }
   child: Apprendre, comme à l'école.
   senses:
     - text: apprendre, étudier
@@ -1727,7 +1727,7 @@
   rank: 496
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Une course, quand on va très vite.
   senses:
     - text: course
@@ -1747,7 +1747,7 @@
   rank: 497
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une partie du corps, comme un bras ou une jambe.
   senses:
     - text: membre, partie du corps
@@ -1765,7 +1765,7 @@
   rank: 498
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le toit, qui couvre la maison.
   senses:
     - toit, plafond
@@ -1784,7 +1784,7 @@
   rank: 499
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: rosa, number: singular}
+  morphology: { model: rosa, number: singular }
   child: L'Italie, le pays en forme de botte où se trouve Rome.
   senses:
     - Italie
@@ -1796,7 +1796,7 @@
 - headword: fallo
   rank: 500
   partOfSpeech: verb
-  morphology: {model: lego, perfect: fefell, supine: fals}
+  morphology: { model: lego, perfect: fefell, supine: fals }
   child: Faire croire à quelqu'un une chose fausse.
   senses:
     - text: tromper, abuser

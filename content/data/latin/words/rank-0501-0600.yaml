@@ -3,7 +3,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: corpus, stem: agmin}
+  morphology: { model: corpus, stem: agmin }
   child: Une longue file de soldats en marche.
   senses:
     - text: armée en marche, colonne
@@ -21,7 +21,7 @@
 - headword: miror
   rank: 502
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Ouvrir de grands yeux devant une chose étonnante.
   senses:
     - text: s'étonner, être surpris
@@ -41,7 +41,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: consul, stem: praetor}
+  morphology: { model: consul, stem: praetor }
   child: Un chef romain chargé de la justice.
   senses:
     - préteur (magistrat chargé de la justice)
@@ -91,7 +91,7 @@
 - headword: exspecto
   rank: 506
   partOfSpeech: verb
-  morphology: {model: amo, variants: [expecto]}
+  morphology: { model: amo, variants: [expecto] }
   child: Attendre quelqu'un ou quelque chose.
   senses:
     - text: attendre
@@ -109,7 +109,7 @@
 - headword: rursus
   rank: 507
   partOfSpeech: adverb
-  morphology: {variants: [rursum]}
+  morphology: { variants: [rursum] }
   child: Encore une fois.
   senses:
     - de nouveau, encore
@@ -123,7 +123,7 @@
   rank: 508
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: melior}
+  morphology: { model: melior }
   child: Celui des deux qui passe en premier.
   senses:
     - text: premier (de deux), précédent
@@ -144,7 +144,7 @@
   rank: 509
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: exeg, supine: exact}
+  morphology: { model: lego, perfect: exeg, supine: exact }
   child: Réclamer très fort ce que l'on veut.
   senses:
     - text: exiger, réclamer
@@ -164,7 +164,7 @@
 - headword: opto
   rank: 510
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Souhaiter qu'une chose arrive.
   senses:
     - text: souhaiter, désirer
@@ -181,7 +181,7 @@
 - headword: aspicio
   rank: 511
   partOfSpeech: verb
-  morphology: {model: capio, perfect: aspex, supine: aspect, variants: [adspicio]}
+  morphology: { model: capio, perfect: aspex, supine: aspect, variants: [adspicio] }
   child: Tourner les yeux vers quelque chose.
   senses:
     - text: regarder, apercevoir
@@ -200,7 +200,7 @@
   rank: 512
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: rosa, number: singular}
+  morphology: { model: rosa, number: singular }
   child: La Gaule, le pays des Gaulois.
   senses:
     - text: Gaule
@@ -216,7 +216,7 @@
 - headword: summus
   rank: 513
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Le plus haut de tous.
   senses:
     - "le plus haut, le sommet de (summus mons : le sommet du mont)"
@@ -234,7 +234,7 @@
 - headword: impono
   rank: 514
   partOfSpeech: verb
-  morphology: {model: lego, perfect: imposu, supine: imposit}
+  morphology: { model: lego, perfect: imposu, supine: imposit }
   child: Poser une chose sur une autre.
   senses:
     - text: placer sur, poser sur
@@ -256,7 +256,7 @@
   rank: 515
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: timor}
+  morphology: { model: consul, stem: timor }
   child: La peur.
   senses:
     - text: peur, crainte
@@ -274,7 +274,7 @@
 - headword: misceo
   rank: 516
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: miscu, supine: mixt}
+  morphology: { model: moneo, perfect: miscu, supine: mixt }
   child: Mélanger plusieurs choses ensemble.
   senses:
     - text: mêler, mélanger
@@ -292,7 +292,7 @@
 - headword: queror
   rank: 517
   partOfSpeech: verb
-  morphology: {model: lego, supine: quest}
+  morphology: { model: lego, supine: quest }
   child: Dire que l'on n'est pas content.
   senses:
     - text: se plaindre, déplorer
@@ -310,7 +310,7 @@
 - headword: tertius
   rank: 518
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Le troisième, juste après le deuxième.
   senses:
     - text: troisième
@@ -328,7 +328,7 @@
   rank: 519
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: class}
+  morphology: { model: civis, stem: class }
   child: Tous les bateaux de guerre d'un pays.
   senses:
     - text: flotte
@@ -345,7 +345,7 @@
 - headword: spero
   rank: 520
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Croire qu'une bonne chose va arriver.
   senses:
     - text: espérer, compter sur
@@ -381,7 +381,7 @@
 - headword: noceo
   rank: 522
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: nocu, supine: nocit, passive: impersonal}
+  morphology: { model: moneo, perfect: nocu, supine: nocit, passive: impersonal }
   child: Faire du mal à quelqu'un.
   senses:
     - text: nuire, faire du tort
@@ -401,7 +401,7 @@
   rank: 523
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: multitudin}
+  morphology: { model: consul, stem: multitudin }
   child: Un très grand nombre de gens ou de choses.
   senses:
     - text: multitude, grand nombre
@@ -419,7 +419,7 @@
 - headword: varius
   rank: 524
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: De plusieurs couleurs ou de plusieurs sortes.
   senses:
     - text: varié, divers
@@ -439,7 +439,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: consul, stem: voluntat}
+  morphology: { model: consul, stem: voluntat }
   child: Ce que l'on veut vraiment faire.
   senses:
     - text: volonté, intention
@@ -458,7 +458,7 @@
 - headword: gaudeo
   rank: 526
   partOfSpeech: verb
-  morphology: {model: moneo, supine: gavis, isSemiDeponent: true}
+  morphology: { model: moneo, supine: gavis, isSemiDeponent: true }
   child: Être très content.
   senses:
     - text: se réjouir, être joyeux
@@ -478,7 +478,7 @@
   rank: 527
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: amo, perfect: constit, passive: none, supine: constat}
+  morphology: { model: amo, perfect: constit, passive: none, supine: constat }
   child: Être bien solide et bien sûr.
   senses:
     - text: "être établi, être certain (constat : c'est un fait que)"
@@ -513,7 +513,7 @@
   rank: 529
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: fortis}
+  morphology: { model: fortis }
   child: Le mot pour demander comment est une chose.
   senses:
     - quel, de quelle sorte
@@ -548,7 +548,7 @@
 - headword: accido
   rank: 531
   partOfSpeech: verb
-  morphology: {model: lego, perfect: accid, passive: none}
+  morphology: { model: lego, perfect: accid, passive: none }
   child: Arriver tout à coup, sans qu'on s'y attende.
   senses:
     - text: arriver, survenir
@@ -567,7 +567,7 @@
   rank: 532
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: major, number: plural}
+  morphology: { model: consul, stem: major, number: plural }
   child: Les gens de la famille qui ont vécu il y a longtemps.
   senses:
     - text: ancêtres, aïeux
@@ -585,7 +585,7 @@
 - headword: secundus
   rank: 533
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: secundior, superlative: secundissimus}
+  morphology: { model: bonus, comparative: secundior, superlative: secundissimus }
   child: Le deuxième, juste après le premier.
   senses:
     - deuxième, second
@@ -615,7 +615,7 @@
   rank: 535
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: later}
+  morphology: { model: corpus, stem: later }
   child: Le côté du corps, sous le bras.
   senses:
     - côté, flanc
@@ -635,7 +635,7 @@
   rank: 536
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: contig, supine: contact}
+  morphology: { model: lego, perfect: contig, supine: contact }
   child: Arriver à toucher quelque chose.
   senses:
     - toucher, atteindre
@@ -657,7 +657,7 @@
   partOfSpeech: noun
   gender: neuter
   minLevel: 3
-  morphology: {model: corpus, stem: numin}
+  morphology: { model: corpus, stem: numin }
   child: La puissance d'un dieu.
   senses:
     - puissance divine, volonté divine
@@ -674,7 +674,7 @@
   rank: 538
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: L'ombre, là où le soleil ne passe pas.
   senses:
     - text: ombre, ombrage
@@ -694,7 +694,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: dies, forms: {genitive plural: '-', dative plural: '-', ablative plural: '-'}}
+  morphology: { model: dies, forms: { genitive plural: '-', dative plural: '-', ablative plural: '-' } }
   child: L'air qu'a une chose quand on la regarde.
   senses:
     - aspect, apparence
@@ -714,7 +714,7 @@
 - headword: exeo
   rank: 540
   partOfSpeech: verb
-  morphology: {model: eo, perfect: exi/exiv, supine: exit, passive: impersonal}
+  morphology: { model: eo, perfect: exi/exiv, supine: exit, passive: impersonal }
   child: Sortir, aller dehors.
   senses:
     - text: sortir, partir
@@ -735,7 +735,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Ce qui permet de voir, d'entendre ou de sentir.
   senses:
     - text: sens, sensation
@@ -754,7 +754,7 @@
 - headword: careo
   rank: 542
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: caru, supine: carit, passive: impersonal}
+  morphology: { model: moneo, perfect: caru, supine: carit, passive: impersonal }
   child: Ne pas avoir quelque chose.
   senses:
     - text: manquer de, être privé de
@@ -773,7 +773,7 @@
 - headword: felix
   rank: 543
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: felic, comparative: felicior, superlative: felicissimus}
+  morphology: { model: ingens, stem: felic, comparative: felicior, superlative: felicissimus }
   child: Heureux, qui a de la chance.
   senses:
     - text: heureux, chanceux
@@ -793,7 +793,7 @@
   rank: 544
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: vest}
+  morphology: { model: civis, stem: vest }
   child: Un vêtement, pour s'habiller.
   senses:
     - text: vêtement, habit
@@ -812,7 +812,7 @@
   rank: 545
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: consul, stem: Vener, number: singular}
+  morphology: { model: consul, stem: Vener, number: singular }
   child: Vénus, la déesse de l'amour et de la beauté.
   senses:
     - Vénus
@@ -847,7 +847,7 @@
   rank: 547
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le sommeil, quand on dort.
   senses:
     - text: sommeil, somme
@@ -866,7 +866,7 @@
 - headword: multum
   rank: 548
   partOfSpeech: adverb
-  morphology: {comparative: plus, superlative: plurimum}
+  morphology: { comparative: plus, superlative: plurimum }
   child: Beaucoup.
   senses:
     - beaucoup, très
@@ -880,7 +880,7 @@
   rank: 549
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, forms: {dative plural: deabus/deis, ablative plural: deabus/deis}}
+  morphology: { model: rosa, forms: { dative plural: deabus/deis, ablative plural: deabus/deis } }
   child: Une déesse, comme Junon ou Minerve.
   senses:
     - text: déesse
@@ -897,7 +897,7 @@
 - headword: incipio
   rank: 550
   partOfSpeech: verb
-  morphology: {model: capio, perfect: incep, supine: incept}
+  morphology: { model: capio, perfect: incep, supine: incept }
   child: Commencer quelque chose.
   senses:
     - text: commencer, entreprendre
@@ -915,7 +915,7 @@
 - headword: mollis
   rank: 551
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: mollior, superlative: mollissimus}
+  morphology: { model: fortis, comparative: mollior, superlative: mollissimus }
   child: Mou et doux, comme un coussin.
   senses:
     - mou, souple
@@ -934,7 +934,7 @@
   rank: 552
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Un mouvement, quand quelque chose bouge.
   senses:
     - text: mouvement, geste
@@ -965,7 +965,7 @@
   rank: 554
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: sum, perfect: interfu, supine: inter}
+  morphology: { model: sum, perfect: interfu, supine: inter }
   child: Être là avec les autres et participer.
   senses:
     - text: assister à, participer à
@@ -987,7 +987,7 @@
   rank: 555
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: moneo, perfect: pertinu, passive: none}
+  morphology: { model: moneo, perfect: pertinu, passive: none }
   child: Aller jusqu'à un endroit, comme un pont jusqu'à l'autre rive.
   senses:
     - text: s'étendre jusqu'à, aboutir à
@@ -1008,7 +1008,7 @@
 - headword: proficiscor
   rank: 556
   partOfSpeech: verb
-  morphology: {model: lego, supine: profect}
+  morphology: { model: lego, supine: profect }
   child: Partir, se mettre en route.
   senses:
     - text: partir, se mettre en route
@@ -1026,7 +1026,7 @@
 - headword: tango
   rank: 557
   partOfSpeech: verb
-  morphology: {model: lego, perfect: tetig, supine: tact}
+  morphology: { model: lego, perfect: tetig, supine: tact }
   child: Toucher avec la main.
   senses:
     - text: toucher
@@ -1040,13 +1040,13 @@
   etymology: D'une racine tag-, « toucher », que l'on retrouve dans integer.
   etymons: [integer]
   descendants: [tact, tactile, tangible, tangente]
-  related: [contingo, attingo, integer]
+  related: [contingo, integer]
 
 - headword: comes
   rank: 558
   partOfSpeech: noun
   gender: common
-  morphology: {model: consul, stem: comit}
+  morphology: { model: consul, stem: comit }
   child: Celui qui fait le chemin avec toi.
   senses:
     - text: compagnon, compagne
@@ -1064,7 +1064,7 @@
 - headword: carus
   rank: 559
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: carior, superlative: carissimus}
+  morphology: { model: bonus, comparative: carior, superlative: carissimus }
   child: Que l'on aime beaucoup.
   senses:
     - text: cher, aimé
@@ -1082,7 +1082,7 @@
   rank: 560
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Un grand terrain tout plat.
   senses:
     - text: plaine, terrain plat
@@ -1100,7 +1100,7 @@
 - headword: prope
   rank: 561
   partOfSpeech: adverb
-  morphology: {comparative: propius, superlative: proxime}
+  morphology: { comparative: propius, superlative: proxime }
   child: Tout près.
   senses:
     - près, à proximité
@@ -1116,7 +1116,7 @@
   rank: 562
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Une maladie.
   senses:
     - text: maladie
@@ -1133,7 +1133,7 @@
 - headword: augeo
   rank: 563
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: aux, supine: auct}
+  morphology: { model: moneo, perfect: aux, supine: auct }
   child: Rendre plus grand.
   senses:
     - text: augmenter, accroître
@@ -1151,7 +1151,7 @@
 - headword: velut
   rank: 564
   partOfSpeech: adverb
-  morphology: {variants: [veluti]}
+  morphology: { variants: [veluti] }
   child: Comme, de la même façon.
   senses:
     - comme, de même que
@@ -1166,7 +1166,7 @@
   rank: 565
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: capio, perfect: interfec, supine: interfect}
+  morphology: { model: capio, perfect: interfec, supine: interfect }
   child: Tuer.
   senses:
     - text: tuer, mettre à mort
@@ -1197,7 +1197,7 @@
 - headword: discedo
   rank: 567
   partOfSpeech: verb
-  morphology: {model: lego, perfect: discess, supine: discess, passive: impersonal}
+  morphology: { model: lego, perfect: discess, supine: discess, passive: impersonal }
   child: S'en aller, quitter un endroit.
   senses:
     - text: s'éloigner, s'en aller
@@ -1218,7 +1218,7 @@
   partOfSpeech: noun
   gender: masculine
   minLevel: 3
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Un Romain élu pour défendre le peuple.
   senses:
     - "tribun (tribunus plebis : tribun de la plèbe)"
@@ -1236,7 +1236,7 @@
 - headword: facilis
   rank: 569
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: facilior, superlative: facillimus}
+  morphology: { model: fortis, comparative: facilior, superlative: facillimus }
   child: Facile, qui ne demande pas d'effort.
   senses:
     - text: facile, aisé
@@ -1256,7 +1256,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le souffle qui fait que l'on est vivant.
   senses:
     - text: âme, souffle
@@ -1276,7 +1276,7 @@
   rank: 571
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: virgin}
+  morphology: { model: consul, stem: virgin }
   child: Une jeune fille qui n'est pas mariée.
   senses:
     - text: jeune fille, vierge
@@ -1293,7 +1293,7 @@
 - headword: memini
   rank: 572
   partOfSpeech: verb
-  morphology: {model: memini, perfect: memin, forms: {imperative future active second singular: memento, imperative future active second plural: mementote}}
+  morphology: { model: memini, perfect: memin, forms: { imperative future active second singular: memento, imperative future active second plural: mementote } }
   child: Se souvenir de quelque chose.
   senses:
     - text: se souvenir, se rappeler
@@ -1312,7 +1312,7 @@
 - headword: erro
   rank: 573
   partOfSpeech: verb
-  morphology: {model: amo, passive: impersonal}
+  morphology: { model: amo, passive: impersonal }
   child: Marcher au hasard, sans savoir où l'on va.
   senses:
     - text: errer, aller au hasard
@@ -1329,7 +1329,7 @@
 - headword: tueor
   rank: 574
   partOfSpeech: verb
-  morphology: {model: moneo, supine: tuit}
+  morphology: { model: moneo, supine: tuit }
   child: Veiller sur quelqu'un pour le protéger.
   senses:
     - text: protéger, défendre
@@ -1348,7 +1348,7 @@
   rank: 575
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: dies, forms: {genitive plural: '-', dative plural: '-', ablative plural: '-'}}
+  morphology: { model: dies, forms: { genitive plural: '-', dative plural: '-', ablative plural: '-' } }
   child: Le visage, ou la forme que l'on voit.
   senses:
     - text: visage, figure
@@ -1367,7 +1367,7 @@
   rank: 576
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La grande place où les Romains se retrouvent.
   senses:
     - forum, place publique
@@ -1385,7 +1385,7 @@
 - headword: pugno
   rank: 577
   partOfSpeech: verb
-  morphology: {model: amo, passive: impersonal}
+  morphology: { model: amo, passive: impersonal }
   child: Se battre.
   senses:
     - text: combattre, se battre
@@ -1406,7 +1406,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le mal que l'on se donne pour faire un travail.
   senses:
     - text: "travail, effort (operam dare : s'appliquer à)"
@@ -1427,7 +1427,7 @@
   rank: 579
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: moneo, perfect: censu, supine: cens}
+  morphology: { model: moneo, perfect: censu, supine: cens }
   child: Donner son avis.
   senses:
     - text: être d'avis, estimer
@@ -1445,7 +1445,7 @@
 - headword: prohibeo
   rank: 580
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: prohibu, supine: prohibit}
+  morphology: { model: moneo, perfect: prohibu, supine: prohibit }
   child: Empêcher quelqu'un de faire quelque chose.
   senses:
     - text: empêcher, interdire
@@ -1465,7 +1465,7 @@
   rank: 581
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: contemps, supine: contempt}
+  morphology: { model: lego, perfect: contemps, supine: contempt }
   child: Trouver qu'une chose ne vaut rien.
   senses:
     - text: mépriser, dédaigner
@@ -1483,7 +1483,7 @@
 - headword: jungo
   rank: 582
   partOfSpeech: verb
-  morphology: {model: lego, perfect: junx, supine: junct}
+  morphology: { model: lego, perfect: junx, supine: junct }
   child: Attacher deux choses ensemble.
   senses:
     - text: joindre, unir
@@ -1502,7 +1502,7 @@
   rank: 583
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: soror}
+  morphology: { model: consul, stem: soror }
   child: "La sœur : une fille qui a les mêmes parents que toi."
   senses:
     - text: sœur
@@ -1520,7 +1520,7 @@
   rank: 584
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce que l'on reçoit quand on a bien fait.
   senses:
     - text: récompense, prix
@@ -1538,7 +1538,7 @@
 - headword: cerno
   rank: 585
   partOfSpeech: verb
-  morphology: {model: lego, perfect: crev, supine: cret}
+  morphology: { model: lego, perfect: crev, supine: cret }
   child: Bien voir quelque chose.
   senses:
     - text: distinguer, apercevoir
@@ -1558,7 +1558,7 @@
   rank: 586
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: consulu, supine: consult}
+  morphology: { model: lego, perfect: consulu, supine: consult }
   child: Demander conseil à quelqu'un.
   senses:
     - text: consulter, demander conseil à
@@ -1579,7 +1579,7 @@
 - headword: adversus
   rank: 587
   partOfSpeech: preposition
-  morphology: {variants: [adversum]}
+  morphology: { variants: [adversum] }
   child: Contre quelqu'un.
   senses:
     - text: contre
@@ -1596,7 +1596,7 @@
 - headword: brevis
   rank: 588
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: brevior, superlative: brevissimus}
+  morphology: { model: fortis, comparative: brevior, superlative: brevissimus }
   child: Court, qui ne dure pas longtemps.
   senses:
     - text: court, bref
@@ -1615,7 +1615,7 @@
 - headword: reperio
   rank: 589
   partOfSpeech: verb
-  morphology: {model: audio, perfect: repper/reper, supine: repert}
+  morphology: { model: audio, perfect: repper/reper, supine: repert }
   child: Trouver ce que l'on cherchait.
   senses:
     - text: trouver, découvrir
@@ -1634,7 +1634,7 @@
 - headword: utilis
   rank: 590
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: utilior, superlative: utilissimus}
+  morphology: { model: fortis, comparative: utilior, superlative: utilissimus }
   child: Qui sert à quelque chose.
   senses:
     - text: utile, avantageux
@@ -1666,7 +1666,7 @@
   rank: 592
   partOfSpeech: verb
   minLevel: 3
-  morphology: {model: lego, perfect: commis, supine: commiss}
+  morphology: { model: lego, perfect: commis, supine: commiss }
   child: Donner quelque chose à garder à quelqu'un de confiance.
   senses:
     - text: confier, remettre
@@ -1686,7 +1686,7 @@
 - headword: frango
   rank: 593
   partOfSpeech: verb
-  morphology: {model: lego, perfect: freg, supine: fract}
+  morphology: { model: lego, perfect: freg, supine: fract }
   child: Casser en morceaux.
   senses:
     - text: briser, casser
@@ -1704,7 +1704,7 @@
   rank: 594
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Un petit vent léger.
   senses:
     - text: brise, souffle
@@ -1725,7 +1725,7 @@
   rank: 595
   partOfSpeech: adjective
   minLevel: 3
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui est à une seule personne, pas à tout le monde.
   senses:
     - text: privé, particulier
@@ -1745,7 +1745,7 @@
   rank: 596
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La victoire, quand on a gagné.
   senses:
     - text: victoire
@@ -1763,7 +1763,7 @@
 - headword: posco
   rank: 597
   partOfSpeech: verb
-  morphology: {model: lego, perfect: poposc}
+  morphology: { model: lego, perfect: poposc }
   child: Réclamer quelque chose.
   senses:
     - text: réclamer, exiger
@@ -1781,7 +1781,7 @@
 - headword: pulcher
   rank: 598
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: pulchr, comparative: pulchrior, superlative: pulcherrimus}
+  morphology: { model: pulcher, stem: pulchr, comparative: pulchrior, superlative: pulcherrimus }
   child: Beau, agréable à regarder.
   senses:
     - text: beau, joli
@@ -1799,7 +1799,7 @@
   partOfSpeech: noun
   gender: feminine
   minLevel: 3
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce que l'on a pris à la chasse ou à la guerre.
   senses:
     - text: butin, dépouilles

@@ -1,7 +1,7 @@
 - headword: paro
   rank: 601
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Préparer ce qu'il faut.
   senses:
     - text: préparer, apprêter
@@ -22,7 +22,7 @@
   rank: 602
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le vin, la boisson faite avec du raisin.
   senses:
     - text: vin
@@ -40,7 +40,7 @@
 - headword: sustineo
   rank: 603
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: sustinu, supine: sustent}
+  morphology: { model: moneo, perfect: sustinu, supine: sustent }
   child: Tenir une chose pour qu'elle ne tombe pas.
   senses:
     - text: soutenir, porter
@@ -59,7 +59,7 @@
 - headword: curo
   rank: 604
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Prendre soin de quelqu'un ou de quelque chose.
   senses:
     - text: prendre soin de, s'occuper de
@@ -79,7 +79,7 @@
 - headword: occupo
   rank: 605
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Prendre une place avant les autres.
   senses:
     - text: occuper, s'emparer de
@@ -98,7 +98,7 @@
 - headword: tego
   rank: 606
   partOfSpeech: verb
-  morphology: {model: lego, perfect: tex, supine: tect}
+  morphology: { model: lego, perfect: tex, supine: tect }
   child: Mettre quelque chose par-dessus pour couvrir.
   senses:
     - text: couvrir, recouvrir
@@ -117,7 +117,7 @@
 - headword: justus
   rank: 607
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: justior, superlative: justissimus}
+  morphology: { model: bonus, comparative: justior, superlative: justissimus }
   child: Juste, qui donne à chacun ce qui lui revient.
   senses:
     - text: juste, équitable
@@ -137,7 +137,7 @@
   homograph: 1
   rank: 608
   partOfSpeech: verb
-  morphology: {model: eo, perfect: adi/adiv, supine: adit}
+  morphology: { model: eo, perfect: adi/adiv, supine: adit }
   child: Aller vers quelqu'un.
   senses:
     - aller vers, aller trouver
@@ -155,7 +155,7 @@
 - headword: contineo
   rank: 609
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: continu, supine: content}
+  morphology: { model: moneo, perfect: continu, supine: content }
   child: Garder quelque chose à l'intérieur.
   senses:
     - contenir, renfermer
@@ -177,7 +177,7 @@
   rank: 610
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: cupiditat}
+  morphology: { model: consul, stem: cupiditat }
   child: Une très forte envie d'avoir quelque chose.
   senses:
     - text: désir, envie
@@ -197,7 +197,7 @@
   rank: 611
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le temps libre, quand on n'a pas de travail.
   senses:
     - text: loisir, repos
@@ -215,7 +215,7 @@
 - headword: nobilis
   rank: 612
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: nobilior, superlative: nobilissimus}
+  morphology: { model: fortis, comparative: nobilior, superlative: nobilissimus }
   child: Connu de tous, ou né dans une grande famille.
   senses:
     - connu, célèbre
@@ -235,7 +235,7 @@
   rank: 613
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le grand mur qui protège une ville.
   senses:
     - text: mur, rempart
@@ -266,7 +266,7 @@
   rank: 615
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: pudor}
+  morphology: { model: consul, stem: pudor }
   child: Ce qui fait rougir quand on a peur de mal faire.
   senses:
     - text: pudeur, réserve
@@ -286,7 +286,7 @@
   rank: 616
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: tellur, number: singular}
+  morphology: { model: consul, stem: tellur, number: singular }
   child: La terre, le sol sous nos pieds.
   senses:
     - text: terre, sol
@@ -305,7 +305,7 @@
 - headword: precor
   rank: 617
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Demander très fort, en suppliant.
   senses:
     - text: prier, supplier
@@ -323,7 +323,7 @@
 - headword: acer
   rank: 618
   partOfSpeech: adjective
-  morphology: {model: acer, stem: acr, comparative: acrior, superlative: acerrimus}
+  morphology: { model: acer, stem: acr, comparative: acrior, superlative: acerrimus }
   child: Vif et piquant.
   senses:
     - text: vif, ardent, acharné
@@ -343,7 +343,7 @@
   rank: 619
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce qu'il faut payer pour avoir quelque chose.
   senses:
     - text: prix, valeur
@@ -361,7 +361,7 @@
 - headword: occido
   rank: 620
   partOfSpeech: verb
-  morphology: {model: lego, perfect: occid, supine: occis}
+  morphology: { model: lego, perfect: occid, supine: occis }
   child: Tuer.
   senses:
     - text: tuer, massacrer
@@ -379,7 +379,7 @@
 - headword: postulo
   rank: 621
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Demander ce à quoi l'on a droit.
   senses:
     - text: demander, réclamer
@@ -398,7 +398,7 @@
   rank: 622
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: libidin, variants: [lubido]}
+  morphology: { model: consul, stem: libidin, variants: [lubido] }
   child: Une envie si forte que l'on ne sait pas lui résister.
   senses:
     - text: désir, envie
@@ -417,7 +417,7 @@
 - headword: praebeo
   rank: 623
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: praebu, supine: praebit}
+  morphology: { model: moneo, perfect: praebu, supine: praebit }
   child: Tendre quelque chose à quelqu'un pour le lui donner.
   senses:
     - fournir, offrir
@@ -437,7 +437,7 @@
 - headword: fateor
   rank: 624
   partOfSpeech: verb
-  morphology: {model: moneo, supine: fass}
+  morphology: { model: moneo, supine: fass }
   child: Dire la vérité sur ce que l'on a fait.
   senses:
     - text: avouer, reconnaître
@@ -456,7 +456,7 @@
   rank: 625
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: aer}
+  morphology: { model: corpus, stem: aer }
   child: Le bronze, un métal pour les statues et les pièces.
   senses:
     - text: bronze, cuivre, airain
@@ -485,7 +485,7 @@
   rank: 627
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: imagin}
+  morphology: { model: consul, stem: imagin }
   child: Une image qui ressemble à quelqu'un.
   senses:
     - text: image, portrait
@@ -506,7 +506,7 @@
   rank: 628
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: sed}
+  morphology: { model: consul, stem: sed }
   child: L'endroit où l'on s'assoit, ou bien où l'on habite.
   senses:
     - siège, place
@@ -525,7 +525,7 @@
   rank: 629
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le dos.
   senses:
     - text: "dos (terga vertere : prendre la fuite)"
@@ -544,7 +544,7 @@
 - headword: malo
   rank: 630
   partOfSpeech: verb
-  morphology: {model: malo, perfect: malu}
+  morphology: { model: malo, perfect: malu }
   child: Aimer mieux une chose qu'une autre.
   senses:
     - text: préférer, aimer mieux
@@ -561,7 +561,7 @@
   rank: 631
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: magnitudin}
+  morphology: { model: consul, stem: magnitudin }
   child: La taille d'une chose très grande.
   senses:
     - text: grandeur, taille
@@ -581,7 +581,7 @@
   rank: 632
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Ce que l'on ressent quand on est jaloux.
   senses:
     - text: jalousie, envie
@@ -599,7 +599,7 @@
 - headword: falsus
   rank: 633
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Faux, qui n'est pas vrai.
   senses:
     - text: faux, mensonger
@@ -619,7 +619,7 @@
 - headword: vereor
   rank: 634
   partOfSpeech: verb
-  morphology: {model: moneo, supine: verit}
+  morphology: { model: moneo, supine: verit }
   child: Avoir un peu peur de quelqu'un que l'on respecte.
   senses:
     - text: craindre, appréhender
@@ -636,7 +636,7 @@
 - headword: pateo
   rank: 635
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: patu, passive: none}
+  morphology: { model: moneo, perfect: patu, passive: none }
   child: Être grand ouvert.
   senses:
     - text: être ouvert, être accessible
@@ -668,7 +668,7 @@
   rank: 637
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus, variants: [gnatus, gnate, gnatum, gnati, gnato, gnatos, gnatis]}
+  morphology: { model: dominus, variants: [gnatus, gnate, gnatum, gnati, gnato, gnatos, gnatis] }
   child: Le fils, l'enfant de quelqu'un.
   senses:
     - text: fils, enfant
@@ -688,7 +688,7 @@
 - headword: desino
   rank: 638
   partOfSpeech: verb
-  morphology: {model: lego, perfect: desi/desiv, supine: desit, passive: impersonal}
+  morphology: { model: lego, perfect: desi/desiv, supine: desit, passive: impersonal }
   child: Arrêter de faire quelque chose.
   senses:
     - text: cesser, arrêter de
@@ -708,7 +708,7 @@
   rank: 639
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une bataille.
   senses:
     - text: combat, bataille
@@ -727,7 +727,7 @@
   rank: 640
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, variants: [negoti]}
+  morphology: { model: templum, variants: [negoti] }
   child: Un travail dont il faut s'occuper.
   senses:
     - text: affaire, occupation
@@ -758,7 +758,7 @@
   rank: 642
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un objet ou une fête pour les dieux.
   senses:
     - objet sacré, chose sacrée
@@ -778,7 +778,7 @@
   rank: 643
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une parole que quelqu'un a dite.
   senses:
     - text: parole, mot
@@ -808,7 +808,7 @@
 - headword: sedeo
   rank: 645
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: sed, supine: sess, passive: impersonal}
+  morphology: { model: moneo, perfect: sed, supine: sess, passive: impersonal }
   child: Être assis.
   senses:
     - text: être assis, siéger
@@ -827,7 +827,7 @@
 - headword: desero
   rank: 646
   partOfSpeech: verb
-  morphology: {model: lego, perfect: deseru, supine: desert}
+  morphology: { model: lego, perfect: deseru, supine: desert }
   child: Laisser quelqu'un tout seul et s'en aller.
   senses:
     - text: abandonner, délaisser
@@ -846,7 +846,7 @@
   rank: 647
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: sider}
+  morphology: { model: corpus, stem: sider }
   child: Une étoile, ou un groupe d'étoiles.
   senses:
     - text: astre, étoile, constellation
@@ -865,7 +865,7 @@
 - headword: ultimus
   rank: 648
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Le dernier de tous.
   senses:
     - text: dernier, ultime
@@ -884,7 +884,7 @@
 - headword: suscipio
   rank: 649
   partOfSpeech: verb
-  morphology: {model: capio, perfect: suscep/succep, supine: suscept/succept}
+  morphology: { model: capio, perfect: suscep/succep, supine: suscept/succept }
   child: Accepter de s'occuper de quelque chose.
   senses:
     - text: entreprendre, se charger de
@@ -904,7 +904,7 @@
   rank: 650
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: clamor}
+  morphology: { model: consul, stem: clamor }
   child: Un grand cri.
   senses:
     - text: cri, clameur
@@ -925,7 +925,7 @@
   rank: 651
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: mare, stem: animal}
+  morphology: { model: mare, stem: animal }
   child: Un être vivant qui respire et qui bouge.
   senses:
     - text: être vivant, animal
@@ -943,7 +943,7 @@
 - headword: compono
   rank: 652
   partOfSpeech: verb
-  morphology: {model: lego, perfect: composu, supine: composit}
+  morphology: { model: lego, perfect: composu, supine: composit }
   child: Mettre des choses ensemble, bien en ordre.
   senses:
     - assembler, disposer
@@ -963,7 +963,7 @@
 - headword: dimitto
   rank: 653
   partOfSpeech: verb
-  morphology: {model: lego, perfect: dimis, supine: dimiss}
+  morphology: { model: lego, perfect: dimis, supine: dimiss }
   child: Laisser partir quelqu'un.
   senses:
     - text: renvoyer, congédier
@@ -981,7 +981,7 @@
 - headword: consisto
   rank: 654
   partOfSpeech: verb
-  morphology: {model: lego, perfect: constit, passive: impersonal}
+  morphology: { model: lego, perfect: constit, passive: impersonal }
   child: S'arrêter et rester à sa place.
   senses:
     - text: s'arrêter, prendre position
@@ -1002,7 +1002,7 @@
   rank: 655
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: region}
+  morphology: { model: consul, stem: region }
   child: Une région, une partie d'un pays.
   senses:
     - text: région, contrée
@@ -1043,7 +1043,7 @@
   rank: 658
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une femme.
   senses:
     - text: femme
@@ -1061,7 +1061,7 @@
 - headword: dulcis
   rank: 659
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: dulcior, superlative: dulcissimus}
+  morphology: { model: fortis, comparative: dulcior, superlative: dulcissimus }
   child: Doux et sucré comme le miel.
   senses:
     - text: doux, sucré
@@ -1080,7 +1080,7 @@
 - headword: statuo
   rank: 660
   partOfSpeech: verb
-  morphology: {model: lego, perfect: statu, supine: statut}
+  morphology: { model: lego, perfect: statu, supine: statut }
   child: Décider pour de bon.
   senses:
     - text: décider, fixer
@@ -1099,7 +1099,7 @@
 - headword: parco
   rank: 661
   partOfSpeech: verb
-  morphology: {model: lego, perfect: peperc/pars, supine: pars, passive: impersonal}
+  morphology: { model: lego, perfect: peperc/pars, supine: pars, passive: impersonal }
   child: Ne pas faire de mal à quelqu'un, alors qu'on le pourrait.
   senses:
     - text: épargner, ménager
@@ -1120,7 +1120,7 @@
   rank: 662
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: arbor, variants: [arbos]}
+  morphology: { model: consul, stem: arbor, variants: [arbos] }
   child: Un arbre, avec son tronc et ses branches.
   senses:
     - text: arbre
@@ -1138,7 +1138,7 @@
 - headword: deduco
   rank: 663
   partOfSpeech: verb
-  morphology: {model: lego, perfect: dedux, supine: deduct, forms: {imperative present active second singular: deduc}}
+  morphology: { model: lego, perfect: dedux, supine: deduct, forms: { imperative present active second singular: deduc } }
   child: Emmener quelqu'un d'un endroit à un autre.
   senses:
     - text: emmener, conduire
@@ -1159,7 +1159,7 @@
   rank: 664
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: aequor}
+  morphology: { model: corpus, stem: aequor }
   child: La mer, quand elle est grande et plate.
   senses:
     - text: mer, flots
@@ -1177,7 +1177,7 @@
 - headword: adicio
   rank: 665
   partOfSpeech: verb
-  morphology: {model: capio, perfect: adjec, supine: adject, variants: [adjicio]}
+  morphology: { model: capio, perfect: adjec, supine: adject, variants: [adjicio] }
   child: Ajouter quelque chose.
   senses:
     - text: ajouter
@@ -1196,7 +1196,7 @@
   rank: 666
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une bête sauvage, comme le loup ou le lion.
   senses:
     - text: bête sauvage, fauve
@@ -1212,7 +1212,7 @@
 - headword: oro
   rank: 667
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Demander en suppliant.
   senses:
     - text: prier, implorer
@@ -1230,7 +1230,7 @@
 - headword: cresco
   rank: 668
   partOfSpeech: verb
-  morphology: {model: lego, perfect: crev, supine: cret, passive: none}
+  morphology: { model: lego, perfect: crev, supine: cret, passive: none }
   child: Grandir, devenir plus grand.
   senses:
     - text: croître, grandir
@@ -1250,7 +1250,7 @@
 - headword: emo
   rank: 669
   partOfSpeech: verb
-  morphology: {model: lego, perfect: em, supine: empt}
+  morphology: { model: lego, perfect: em, supine: empt }
   child: Acheter.
   senses:
     - text: acheter
@@ -1279,7 +1279,7 @@
   rank: 671
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: prec}
+  morphology: { model: consul, stem: prec }
   child: Une prière, pour demander quelque chose.
   senses:
     - text: prière, supplication
@@ -1298,7 +1298,7 @@
 - headword: immortalis
   rank: 672
   partOfSpeech: adjective
-  morphology: {model: fortis}
+  morphology: { model: fortis }
   child: Qui ne meurt jamais.
   senses:
     - text: immortel
@@ -1318,7 +1318,7 @@
 - headword: promitto
   rank: 673
   partOfSpeech: verb
-  morphology: {model: lego, perfect: promis, supine: promiss}
+  morphology: { model: lego, perfect: promis, supine: promiss }
   child: Dire que l'on fera quelque chose, c'est sûr.
   senses:
     - text: promettre, garantir
@@ -1336,7 +1336,7 @@
 - headword: condo
   rank: 674
   partOfSpeech: verb
-  morphology: {model: lego, perfect: condid, supine: condit}
+  morphology: { model: lego, perfect: condid, supine: condit }
   child: Fonder une ville.
   senses:
     - text: fonder, établir
@@ -1356,7 +1356,7 @@
 - headword: moror
   rank: 675
   partOfSpeech: verb
-  morphology: {model: amo, supine: morat}
+  morphology: { model: amo, supine: morat }
   child: Rester longtemps au lieu de partir.
   senses:
     - text: s'attarder, demeurer
@@ -1375,7 +1375,7 @@
 - headword: conficio
   rank: 676
   partOfSpeech: verb
-  morphology: {model: capio, perfect: confec, supine: confect}
+  morphology: { model: capio, perfect: confec, supine: confect }
   child: Finir complètement un travail.
   senses:
     - text: achever, accomplir
@@ -1395,7 +1395,7 @@
   rank: 677
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La sagesse de celui qui sait comment bien vivre.
   senses:
     - text: sagesse
@@ -1425,7 +1425,7 @@
 - headword: decet
   rank: 679
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: decu, variants: [decent, deceant, decebant, decebunt]}
+  morphology: { model: moneo, perfect: decu, variants: [decent, deceant, decebant, decebunt] }
   child: C'est ce qu'il est bien de faire.
   senses:
     - text: il convient, il sied
@@ -1445,7 +1445,7 @@
   rank: 680
   partOfSpeech: noun
   gender: common
-  morphology: {model: consul, stem: conjug, variants: [conjunx]}
+  morphology: { model: consul, stem: conjug, variants: [conjunx] }
   child: La personne avec qui l'on est marié.
   senses:
     - text: épouse, époux
@@ -1465,7 +1465,7 @@
   homograph: 1
   rank: 681
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui est en face, ou qui est contre toi.
   senses:
     - opposé, contraire
@@ -1479,7 +1479,7 @@
 - headword: doleo
   rank: 682
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: dolu, supine: dolit, passive: impersonal}
+  morphology: { model: moneo, perfect: dolu, supine: dolit, passive: impersonal }
   child: Avoir mal.
   senses:
     - text: souffrir, avoir mal
@@ -1496,7 +1496,7 @@
 - headword: ingratus
   rank: 683
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: ingratior, superlative: ingratissimus}
+  morphology: { model: bonus, comparative: ingratior, superlative: ingratissimus }
   child: Qui ne dit jamais merci.
   senses:
     - text: ingrat
@@ -1514,7 +1514,7 @@
 - headword: subeo
   rank: 684
   partOfSpeech: verb
-  morphology: {model: eo, perfect: subi/subiv, supine: subit}
+  morphology: { model: eo, perfect: subi/subiv, supine: subit }
   child: Passer dessous.
   senses:
     - text: aller sous, entrer dans
@@ -1534,7 +1534,7 @@
 - headword: exerceo
   rank: 685
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: exercu, supine: exercit}
+  morphology: { model: moneo, perfect: exercu, supine: exercit }
   child: Entraîner, faire travailler souvent.
   senses:
     - text: exercer, entraîner
@@ -1553,7 +1553,7 @@
 - headword: adduco
   rank: 686
   partOfSpeech: verb
-  morphology: {model: lego, perfect: addux, supine: adduct, forms: {imperative present active second singular: adduc}}
+  morphology: { model: lego, perfect: addux, supine: adduct, forms: { imperative present active second singular: adduc } }
   child: Amener quelqu'un avec soi.
   senses:
     - text: amener, conduire
@@ -1573,7 +1573,7 @@
   rank: 687
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Le monde entier, avec la terre et le ciel.
   senses:
     - text: monde, univers
@@ -1592,7 +1592,7 @@
 - headword: dubius
   rank: 688
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui n'est pas sûr.
   senses:
     - text: douteux, incertain
@@ -1611,7 +1611,7 @@
 - headword: praesens
   rank: 689
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: praesent, comparative: praesentior, superlative: praesentissimus}
+  morphology: { model: ingens, stem: praesent, comparative: praesentior, superlative: praesentissimus }
   child: Qui est là, en ce moment.
   senses:
     - text: présent, en personne
@@ -1630,7 +1630,7 @@
 - headword: orior
   rank: 690
   partOfSpeech: verb
-  morphology: {model: audio, supine: ort, forms: {indicative present second singular: oreris, indicative present third singular: oritur, indicative present first plural: orimur}, variants: [oreretur, orerentur]}
+  morphology: { model: audio, supine: ort, forms: { indicative present second singular: oreris, indicative present third singular: oritur, indicative present first plural: orimur }, variants: [oreretur, orerentur] }
   child: Se lever, comme le soleil le matin.
   senses:
     - se lever (en parlant d'un astre), naître
@@ -1648,7 +1648,7 @@
 - headword: invitus
   rank: 691
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: invitissimus}
+  morphology: { model: bonus, superlative: invitissimus }
   child: Qui fait quelque chose sans en avoir envie.
   senses:
     - text: malgré soi, à contrecœur
@@ -1665,7 +1665,7 @@
   rank: 692
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La pièce de bois qui attache deux bœufs ensemble.
   senses:
     - text: joug
@@ -1685,7 +1685,7 @@
 - headword: decerno
   rank: 693
   partOfSpeech: verb
-  morphology: {model: lego, perfect: decrev, supine: decret}
+  morphology: { model: lego, perfect: decrev, supine: decret }
   child: Décider après avoir discuté.
   senses:
     - text: décider, décréter
@@ -1704,7 +1704,7 @@
 - headword: sacer
   rank: 694
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: sacr, superlative: sacerrimus}
+  morphology: { model: pulcher, stem: sacr, superlative: sacerrimus }
   child: Qui appartient aux dieux.
   senses:
     - text: sacré, consacré
@@ -1723,7 +1723,7 @@
   rank: 695
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: consuetudin}
+  morphology: { model: consul, stem: consuetudin }
   child: Ce que l'on fait toujours de la même façon.
   senses:
     - text: habitude, coutume
@@ -1753,7 +1753,7 @@
   rank: 697
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La langue, dans la bouche, ou celle que l'on parle.
   senses:
     - text: langue (organe)
@@ -1771,7 +1771,7 @@
 - headword: laedo
   rank: 698
   partOfSpeech: verb
-  morphology: {model: lego, perfect: laes, supine: laes}
+  morphology: { model: lego, perfect: laes, supine: laes }
   child: Faire mal à quelqu'un.
   senses:
     - text: blesser, endommager
@@ -1788,7 +1788,7 @@
 - headword: paratus
   rank: 699
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: paratior, superlative: paratissimus}
+  morphology: { model: bonus, comparative: paratior, superlative: paratissimus }
   child: Prêt, qui n'a plus qu'à commencer.
   senses:
     - text: prêt, préparé
@@ -1806,7 +1806,7 @@
 - headword: integer
   rank: 700
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: integr, comparative: integrior, superlative: integerrimus}
+  morphology: { model: pulcher, stem: integr, comparative: integrior, superlative: integerrimus }
   child: Entier, pas du tout abîmé.
   senses:
     - intact, entier

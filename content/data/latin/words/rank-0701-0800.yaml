@@ -1,7 +1,7 @@
 - headword: pello
   rank: 701
   partOfSpeech: verb
-  morphology: {model: lego, perfect: pepul, supine: puls}
+  morphology: { model: lego, perfect: pepul, supine: puls }
   child: Pousser quelqu'un pour le faire partir.
   senses:
     - text: chasser, repousser
@@ -19,7 +19,7 @@
 - headword: sicut
   rank: 702
   partOfSpeech: adverb
-  morphology: {variants: [sicuti]}
+  morphology: { variants: [sicuti] }
   child: Comme, tout à fait pareil.
   senses:
     - comme, de même que
@@ -32,7 +32,7 @@
 - headword: jacto
   rank: 703
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Lancer ou secouer plusieurs fois.
   senses:
     - text: lancer, jeter
@@ -51,7 +51,7 @@
 - headword: incertus
   rank: 704
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: incertior, superlative: incertissimus}
+  morphology: { model: bonus, comparative: incertior, superlative: incertissimus }
   child: Dont on n'est pas sûr.
   senses:
     - text: incertain, douteux
@@ -79,7 +79,7 @@
 - headword: diversus
   rank: 706
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: diversissimus}
+  morphology: { model: bonus, superlative: diversissimus }
   child: Qui n'est pas pareil, ou qui part d'un autre côté.
   senses:
     - text: opposé, différent
@@ -99,7 +99,7 @@
   rank: 707
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le début.
   senses:
     - text: début, commencement
@@ -120,7 +120,7 @@
 - headword: difficilis
   rank: 708
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: difficilior, superlative: difficillimus}
+  morphology: { model: fortis, comparative: difficilior, superlative: difficillimus }
   child: Difficile, qui demande des efforts.
   senses:
     - text: difficile, malaisé
@@ -138,7 +138,7 @@
 - headword: tenuis
   rank: 709
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: tenuior, superlative: tenuissimus}
+  morphology: { model: fortis, comparative: tenuior, superlative: tenuissimus }
   child: Tout fin, comme un fil.
   senses:
     - text: mince, fin
@@ -157,7 +157,7 @@
 - headword: repeto
   rank: 710
   partOfSpeech: verb
-  morphology: {model: lego, perfect: repetiv/repeti, supine: repetit}
+  morphology: { model: lego, perfect: repetiv/repeti, supine: repetit }
   child: Demander ou faire encore une fois.
   senses:
     - redemander, réclamer
@@ -177,7 +177,7 @@
 - headword: spargo
   rank: 711
   partOfSpeech: verb
-  morphology: {model: lego, perfect: spars, supine: spars}
+  morphology: { model: lego, perfect: spars, supine: spars }
   child: Jeter un peu partout, comme des graines.
   senses:
     - text: répandre, éparpiller
@@ -194,7 +194,7 @@
 - headword: antiquus
   rank: 712
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: antiquior, superlative: antiquissimus}
+  morphology: { model: bonus, comparative: antiquior, superlative: antiquissimus }
   child: Très ancien, d'il y a longtemps.
   senses:
     - text: ancien, antique
@@ -228,7 +228,7 @@
   rank: 714
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une punition très dure.
   senses:
     - text: supplice, châtiment
@@ -247,7 +247,7 @@
   rank: 715
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: ponder}
+  morphology: { model: corpus, stem: ponder }
   child: Le poids, ce qui rend une chose lourde.
   senses:
     - text: poids
@@ -287,7 +287,7 @@
 - headword: tendo
   rank: 718
   partOfSpeech: verb
-  morphology: {model: lego, perfect: tetend, supine: tens/tent}
+  morphology: { model: lego, perfect: tetend, supine: tens/tent }
   child: Tirer sur une chose pour l'allonger.
   senses:
     - text: tendre, étendre
@@ -306,7 +306,7 @@
 - headword: cano
   rank: 719
   partOfSpeech: verb
-  morphology: {model: lego, perfect: cecin, supine: cant}
+  morphology: { model: lego, perfect: cecin, supine: cant }
   child: Chanter.
   senses:
     - text: chanter, célébrer
@@ -324,7 +324,7 @@
 - headword: contendo
   rank: 720
   partOfSpeech: verb
-  morphology: {model: lego, perfect: contend, supine: content}
+  morphology: { model: lego, perfect: contend, supine: content }
   child: Faire de gros efforts pour y arriver.
   senses:
     - s'efforcer, tendre ses forces
@@ -345,7 +345,7 @@
   rank: 721
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Un Romain élu pour diriger la cité.
   senses:
     - text: magistrat
@@ -363,7 +363,7 @@
 - headword: moneo
   rank: 722
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: monu, supine: monit}
+  morphology: { model: moneo, perfect: monu, supine: monit }
   child: Prévenir quelqu'un pour qu'il fasse attention.
   senses:
     - text: avertir, prévenir
@@ -384,7 +384,7 @@
   rank: 723
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: furor}
+  morphology: { model: consul, stem: furor }
   child: Une colère si forte que l'on devient comme fou.
   senses:
     - text: folie, fureur
@@ -414,7 +414,7 @@
   rank: 725
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: condicion}
+  morphology: { model: consul, stem: condicion }
   child: Ce qu'il faut accepter pour se mettre d'accord.
   senses:
     - text: condition, clause
@@ -433,7 +433,7 @@
 - headword: fleo
   rank: 726
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: flev, supine: flet}
+  morphology: { model: moneo, perfect: flev, supine: flet }
   child: Pleurer.
   senses:
     - text: pleurer, verser des larmes
@@ -451,7 +451,7 @@
 - headword: amplus
   rank: 727
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: amplior, superlative: amplissimus}
+  morphology: { model: bonus, comparative: amplior, superlative: amplissimus }
   child: Grand et large.
   senses:
     - text: vaste, ample
@@ -471,7 +471,7 @@
   rank: 728
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, forms: {dative plural: filiabus/filiis, ablative plural: filiabus/filiis}}
+  morphology: { model: rosa, forms: { dative plural: filiabus/filiis, ablative plural: filiabus/filiis } }
   child: La fille, pour ses parents.
   senses:
     - text: fille
@@ -489,7 +489,7 @@
   rank: 729
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: opinion}
+  morphology: { model: consul, stem: opinion }
   child: Ce que l'on croit, sans en être sûr.
   senses:
     - text: opinion, croyance
@@ -521,7 +521,7 @@
 - headword: remitto
   rank: 731
   partOfSpeech: verb
-  morphology: {model: lego, perfect: remis, supine: remiss}
+  morphology: { model: lego, perfect: remis, supine: remiss }
   child: Renvoyer quelque chose d'où il vient.
   senses:
     - renvoyer, rendre
@@ -540,7 +540,7 @@
 - headword: potens
   rank: 732
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: potent, comparative: potentior, superlative: potentissimus}
+  morphology: { model: ingens, stem: potent, comparative: potentior, superlative: potentissimus }
   child: Qui a beaucoup de pouvoir.
   senses:
     - text: puissant, influent
@@ -560,7 +560,7 @@
   rank: 733
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: pleb, number: singular, variants: [plebes, plebei]}
+  morphology: { model: consul, stem: pleb, number: singular, variants: [plebes, plebei] }
   child: Les gens du peuple, à Rome.
   senses:
     - text: plèbe, plébéiens
@@ -578,7 +578,7 @@
 - headword: dono
   rank: 734
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Offrir un cadeau.
   senses:
     - donner, faire don de
@@ -598,7 +598,7 @@
 - headword: sino
   rank: 735
   partOfSpeech: verb
-  morphology: {model: lego, perfect: siv/si, supine: sit}
+  morphology: { model: lego, perfect: siv/si, supine: sit }
   child: Laisser quelqu'un faire ce qu'il veut.
   senses:
     - text: permettre, laisser
@@ -616,7 +616,7 @@
 - headword: claudo
   rank: 736
   partOfSpeech: verb
-  morphology: {model: lego, perfect: claus, supine: claus, variants: [cludo]}
+  morphology: { model: lego, perfect: claus, supine: claus, variants: [cludo] }
   child: Fermer.
   senses:
     - text: fermer, clore
@@ -636,7 +636,7 @@
   rank: 737
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus, number: plural}
+  morphology: { model: dominus, number: plural }
   child: Seulement quelques personnes.
   senses:
     - text: peu de gens, quelques-uns
@@ -654,7 +654,7 @@
 - headword: dives
   rank: 738
   partOfSpeech: adjective
-  morphology: {model: inops, stem: divit, comparative: divitior, superlative: divitissimus, variants: [ditior, ditissimus]}
+  morphology: { model: inops, stem: divit, comparative: divitior, superlative: divitissimus, variants: [ditior, ditissimus] }
   child: Riche, qui a beaucoup d'argent.
   senses:
     - text: riche, opulent
@@ -671,7 +671,7 @@
 - headword: edo
   rank: 739
   partOfSpeech: verb
-  morphology: {model: lego, perfect: edid, supine: edit}
+  morphology: { model: lego, perfect: edid, supine: edit }
   child: Faire sortir quelque chose pour que tout le monde le connaisse.
   senses:
     - text: faire sortir, émettre
@@ -692,7 +692,7 @@
   rank: 740
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le blé, qui sert à faire le pain.
   senses:
     - text: blé, grain
@@ -711,7 +711,7 @@
 - headword: recte
   rank: 741
   partOfSpeech: adverb
-  morphology: {comparative: rectius, superlative: rectissime}
+  morphology: { comparative: rectius, superlative: rectissime }
   child: Bien, sans se tromper.
   senses:
     - bien, correctement
@@ -725,7 +725,7 @@
   rank: 742
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Le creux que fait le pli d'un vêtement.
   senses:
     - pli, courbe
@@ -754,7 +754,7 @@
 - headword: fingo
   rank: 744
   partOfSpeech: verb
-  morphology: {model: lego, perfect: finx, supine: fict}
+  morphology: { model: lego, perfect: finx, supine: fict }
   child: Donner une forme avec ses mains, ou inventer une histoire.
   senses:
     - façonner, modeler
@@ -773,7 +773,7 @@
 - headword: infero
   rank: 745
   partOfSpeech: verb
-  morphology: {model: fero, perfect: intul, supine: illat/inlat}
+  morphology: { model: fero, perfect: intul, supine: illat/inlat }
   child: Porter quelque chose à l'intérieur.
   senses:
     - "porter dans, porter contre (bellum inferre : porter la guerre)"
@@ -787,12 +787,12 @@
   etymology: De in et fero, « porter ».
   etymons: [in, fero]
   descendants: [inférer, inférence]
-  related: [fero, affero, aufero]
+  related: [fero, aufero]
 
 - headword: haereo
   rank: 746
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: haes, supine: haes, passive: none}
+  morphology: { model: moneo, perfect: haes, supine: haes, passive: none }
   child: Rester collé.
   senses:
     - text: être attaché, rester fixé
@@ -809,7 +809,7 @@
 - headword: supero
   rank: 747
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Être plus fort qu'un autre.
   senses:
     - vaincre, surpasser
@@ -827,7 +827,7 @@
 - headword: defero
   rank: 748
   partOfSpeech: verb
-  morphology: {model: fero, perfect: detul, supine: delat}
+  morphology: { model: fero, perfect: detul, supine: delat }
   child: Porter une chose ou une nouvelle à quelqu'un.
   senses:
     - porter, emporter
@@ -860,7 +860,7 @@
   rank: 750
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: facinor}
+  morphology: { model: corpus, stem: facinor }
   child: Une action très grave.
   senses:
     - text: crime, forfait
@@ -877,7 +877,7 @@
 - headword: civilis
   rank: 751
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: civilior}
+  morphology: { model: fortis, comparative: civilior }
   child: Qui concerne les habitants d'une même cité.
   senses:
     - text: civil, entre citoyens
@@ -908,7 +908,7 @@
   rank: 753
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Quelqu'un qui ne t'aime pas et te veut du mal.
   senses:
     - text: ennemi (personnel), adversaire
@@ -928,7 +928,7 @@
   rank: 754
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une faute que l'on a faite.
   senses:
     - text: faute, culpabilité
@@ -962,7 +962,7 @@
   rank: 756
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: front}
+  morphology: { model: civis, stem: front }
   child: Le front, au-dessus des yeux.
   senses:
     - front
@@ -980,7 +980,7 @@
 - headword: occurro
   rank: 757
   partOfSpeech: verb
-  morphology: {model: lego, perfect: occurr, supine: occurs, passive: impersonal}
+  morphology: { model: lego, perfect: occurr, supine: occurs, passive: impersonal }
   child: Aller à la rencontre de quelqu'un.
   senses:
     - text: aller à la rencontre de, rencontrer
@@ -1001,7 +1001,7 @@
 - headword: divido
   rank: 758
   partOfSpeech: verb
-  morphology: {model: lego, perfect: divis, supine: divis}
+  morphology: { model: lego, perfect: divis, supine: divis }
   child: Couper en plusieurs parts.
   senses:
     - text: diviser, partager
@@ -1019,7 +1019,7 @@
 - headword: nudus
   rank: 759
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Tout nu, sans vêtements.
   senses:
     - text: nu, dévêtu
@@ -1039,7 +1039,7 @@
   rank: 760
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: utilitat}
+  morphology: { model: consul, stem: utilitat }
   child: Ce qui fait qu'une chose est utile.
   senses:
     - text: utilité, intérêt
@@ -1058,7 +1058,7 @@
   rank: 761
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: cornu}
+  morphology: { model: cornu }
   child: La corne, sur la tête du taureau ou de la chèvre.
   senses:
     - text: corne
@@ -1078,7 +1078,7 @@
 - headword: permitto
   rank: 762
   partOfSpeech: verb
-  morphology: {model: lego, perfect: permis, supine: permiss}
+  morphology: { model: lego, perfect: permis, supine: permiss }
   child: Laisser faire, donner la permission.
   senses:
     - text: permettre, autoriser
@@ -1098,7 +1098,7 @@
   rank: 763
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un cadeau.
   senses:
     - text: don, cadeau
@@ -1116,7 +1116,7 @@
 - headword: conscribo
   rank: 764
   partOfSpeech: verb
-  morphology: {model: lego, perfect: conscrips, supine: conscript}
+  morphology: { model: lego, perfect: conscrips, supine: conscript }
   child: Écrire des noms sur une liste pour former une armée.
   senses:
     - enrôler, lever (des troupes)
@@ -1135,7 +1135,7 @@
 - headword: improbus
   rank: 765
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: improbissimus, comparative: improbior, variants: [inprobus, inproba, inprobe, inprobum, inprobi, inprobo, inprobis]}
+  morphology: { model: bonus, superlative: improbissimus, comparative: improbior, variants: [inprobus, inproba, inprobe, inprobum, inprobi, inprobo, inprobis] }
   child: Méchant et malhonnête.
   senses:
     - text: malhonnête, méchant
@@ -1153,7 +1153,7 @@
 - headword: propero
   rank: 766
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Se dépêcher.
   senses:
     - text: se hâter, se dépêcher
@@ -1172,7 +1172,7 @@
   rank: 767
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Le travail du consul, qui dirige Rome pendant un an.
   senses:
     - text: consulat (charge de consul)
@@ -1189,7 +1189,7 @@
 - headword: contentus
   rank: 768
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Content de ce qu'il a.
   senses:
     - text: content de, satisfait de
@@ -1208,7 +1208,7 @@
   rank: 769
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Celui que l'on accuse devant le juge.
   senses:
     - text: accusé, prévenu
@@ -1239,7 +1239,7 @@
   rank: 771
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La joie.
   senses:
     - text: joie, contentement
@@ -1258,7 +1258,7 @@
   rank: 772
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: La grande porte d'une ville.
   senses:
     - text: porte (d'une ville, d'un camp)
@@ -1288,7 +1288,7 @@
 - headword: veto
   rank: 774
   partOfSpeech: verb
-  morphology: {model: amo, perfect: vetu, supine: vetit}
+  morphology: { model: amo, perfect: vetu, supine: vetit }
   child: Dire que c'est interdit.
   senses:
     - text: interdire, défendre
@@ -1306,7 +1306,7 @@
   rank: 775
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: senectut, number: singular}
+  morphology: { model: consul, stem: senectut, number: singular }
   child: Le moment de la vie où l'on est vieux.
   senses:
     - text: vieillesse
@@ -1323,7 +1323,7 @@
   rank: 776
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus, forms: {dative plural: portibus/portubus, ablative plural: portibus/portubus}}
+  morphology: { model: manus, forms: { dative plural: portibus/portubus, ablative plural: portibus/portubus } }
   child: L'endroit où les bateaux sont à l'abri.
   senses:
     - text: port
@@ -1340,7 +1340,7 @@
 - headword: desidero
   rank: 777
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Avoir envie de ce qui nous manque.
   senses:
     - text: désirer, réclamer
@@ -1359,7 +1359,7 @@
 - headword: revoco
   rank: 778
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Appeler quelqu'un pour qu'il revienne.
   senses:
     - rappeler, faire revenir
@@ -1380,7 +1380,7 @@
   rank: 779
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le tout début de quelque chose.
   senses:
     - text: commencement, début
@@ -1401,7 +1401,7 @@
   rank: 780
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: tempestat}
+  morphology: { model: consul, stem: tempestat }
   child: La tempête, avec du vent et de la pluie.
   senses:
     - text: tempête, mauvais temps
@@ -1421,7 +1421,7 @@
   rank: 781
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: color}
+  morphology: { model: consul, stem: color }
   child: Une couleur, comme le rouge ou le bleu.
   senses:
     - couleur
@@ -1440,7 +1440,7 @@
 - headword: patrius
   rank: 782
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui vient du père.
   senses:
     - text: paternel, du père
@@ -1460,7 +1460,7 @@
   rank: 783
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: funer}
+  morphology: { model: corpus, stem: funer }
   child: La cérémonie pour dire adieu à un mort.
   senses:
     - funérailles, enterrement
@@ -1480,7 +1480,7 @@
 - headword: cogito
   rank: 784
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Penser, réfléchir dans sa tête.
   senses:
     - text: penser, réfléchir
@@ -1500,7 +1500,7 @@
   rank: 785
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, forms: {genitive singular: familiae/familias}}
+  morphology: { model: rosa, forms: { genitive singular: familiae/familias } }
   child: Tous ceux qui vivent dans la même maison.
   senses:
     - text: maisonnée, famille
@@ -1520,7 +1520,7 @@
   rank: 786
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: L'herbe verte des prés.
   senses:
     - text: herbe, gazon
@@ -1538,7 +1538,7 @@
 - headword: supersum
   rank: 787
   partOfSpeech: verb
-  morphology: {model: sum, perfect: superfu, supine: super}
+  morphology: { model: sum, perfect: superfu, supine: super }
   child: Être encore là quand le reste est parti.
   senses:
     - text: rester, subsister
@@ -1558,7 +1558,7 @@
   rank: 788
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: religion}
+  morphology: { model: consul, stem: religion }
   child: Le respect que l'on a pour les dieux.
   senses:
     - text: religion, culte
@@ -1588,7 +1588,7 @@
 - headword: caveo
   rank: 790
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: cav, supine: caut}
+  morphology: { model: moneo, perfect: cav, supine: caut }
   child: Faire attention à un danger.
   senses:
     - text: prendre garde, se garder de
@@ -1608,7 +1608,7 @@
 - headword: procedo
   rank: 791
   partOfSpeech: verb
-  morphology: {model: lego, perfect: process, supine: process, passive: impersonal}
+  morphology: { model: lego, perfect: process, supine: process, passive: impersonal }
   child: Avancer.
   senses:
     - text: s'avancer, avancer
@@ -1627,7 +1627,7 @@
 - headword: caedo
   rank: 792
   partOfSpeech: verb
-  morphology: {model: lego, perfect: cecid, supine: caes}
+  morphology: { model: lego, perfect: cecid, supine: caes }
   child: Frapper fort pour couper ou faire tomber.
   senses:
     - text: frapper, battre
@@ -1646,7 +1646,7 @@
   rank: 793
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, number: plural}
+  morphology: { model: rosa, number: plural }
   child: Les richesses, les trésors.
   senses:
     - text: richesses, fortune
@@ -1663,7 +1663,7 @@
   rank: 794
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Ce que l'on mange.
   senses:
     - text: nourriture, aliment
@@ -1680,7 +1680,7 @@
   rank: 795
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le retard, quand il faut attendre.
   senses:
     - text: "retard, délai (sine mora : sans délai)"
@@ -1698,7 +1698,7 @@
   rank: 796
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: dominus, number: singular}
+  morphology: { model: dominus, number: singular }
   child: La terre, le sol où poussent les plantes.
   senses:
     - sol, terre
@@ -1717,7 +1717,7 @@
 - headword: lateo
   rank: 797
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: latu, passive: none}
+  morphology: { model: moneo, perfect: latu, passive: none }
   child: Être caché.
   senses:
     - text: être caché, se cacher
@@ -1735,7 +1735,7 @@
 - headword: gigno
   rank: 798
   partOfSpeech: verb
-  morphology: {model: lego, perfect: genu, supine: genit}
+  morphology: { model: lego, perfect: genu, supine: genit }
   child: Donner la vie à un enfant.
   senses:
     - text: engendrer, mettre au monde
@@ -1756,7 +1756,7 @@
   rank: 799
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, number: singular}
+  morphology: { model: templum, number: singular }
   child: L'argent, un métal blanc et brillant.
   senses:
     - text: argent (métal)
@@ -1777,7 +1777,7 @@
   rank: 800
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: ager, stem: libr}
+  morphology: { model: ager, stem: libr }
   child: Un livre, que les Romains lisaient en le déroulant.
   senses:
     - text: livre, ouvrage

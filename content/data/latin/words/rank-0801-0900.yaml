@@ -2,7 +2,7 @@
   rank: 801
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: pietat}
+  morphology: { model: consul, stem: pietat }
   child: Le respect et l'amour pour ses parents et pour les dieux.
   senses:
     - text: piété, sens du devoir (envers les dieux, les parents, la patrie)
@@ -20,7 +20,7 @@
 - headword: ferus
   rank: 802
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Sauvage, qui n'est pas apprivoisé.
   senses:
     - sauvage
@@ -39,7 +39,7 @@
   rank: 803
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le total, quand on a tout compté.
   senses:
     - somme, total
@@ -58,7 +58,7 @@
 - headword: colligo
   rank: 804
   partOfSpeech: verb
-  morphology: {model: lego, perfect: colleg, supine: collect}
+  morphology: { model: lego, perfect: colleg, supine: collect }
   child: Ramasser des choses pour les mettre ensemble.
   senses:
     - text: rassembler, recueillir
@@ -79,7 +79,7 @@
   rank: 805
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, variants: [materies, materiem, materie]}
+  morphology: { model: rosa, variants: [materies, materiem, materie] }
   child: Ce avec quoi une chose est faite.
   senses:
     - matière, matériau
@@ -99,7 +99,7 @@
   rank: 806
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Tous les soldats qui se battent à cheval.
   senses:
     - text: cavalerie
@@ -116,7 +116,7 @@
 - headword: aptus
   rank: 807
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: aptior, superlative: aptissimus}
+  morphology: { model: bonus, comparative: aptior, superlative: aptissimus }
   child: Qui convient bien.
   senses:
     - text: approprié, propre à
@@ -134,7 +134,7 @@
   rank: 808
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: decor}
+  morphology: { model: corpus, stem: decor }
   child: Ce qui rend beau et dont on est fier.
   senses:
     - text: ornement, beauté
@@ -154,7 +154,7 @@
   rank: 809
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: amn}
+  morphology: { model: civis, stem: amn }
   child: Un grand cours d'eau.
   senses:
     - text: fleuve, rivière
@@ -171,7 +171,7 @@
 - headword: omitto
   rank: 810
   partOfSpeech: verb
-  morphology: {model: lego, perfect: omis, supine: omiss}
+  morphology: { model: lego, perfect: omis, supine: omiss }
   child: Laisser de côté.
   senses:
     - text: laisser de côté, abandonner
@@ -190,7 +190,7 @@
   rank: 811
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une heure, un morceau de la journée.
   senses:
     - text: heure (douzième partie du jour)
@@ -210,7 +210,7 @@
 - headword: proprius
   rank: 812
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui est à toi et à personne d'autre.
   senses:
     - text: propre, personnel
@@ -228,7 +228,7 @@
 - headword: delecto
   rank: 813
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Faire très plaisir.
   senses:
     - text: charmer, faire plaisir à
@@ -258,7 +258,7 @@
 - headword: agito
   rank: 815
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Remuer dans tous les sens.
   senses:
     - text: agiter, pousser vivement
@@ -278,7 +278,7 @@
 - headword: rectus
   rank: 816
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: rectior, superlative: rectissimus}
+  morphology: { model: bonus, comparative: rectior, superlative: rectissimus }
   child: Tout droit, qui ne tourne pas.
   senses:
     - droit, direct
@@ -298,7 +298,7 @@
 - headword: consequor
   rank: 817
   partOfSpeech: verb
-  morphology: {model: lego, supine: consecut}
+  morphology: { model: lego, supine: consecut }
   child: Suivre quelqu'un jusqu'à le rattraper.
   senses:
     - atteindre, rattraper
@@ -317,7 +317,7 @@
 - headword: comparo
   rank: 818
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Regarder deux choses pour voir ce qui est pareil ou différent.
   senses:
     - text: comparer, rapprocher
@@ -350,7 +350,7 @@
 - headword: experior
   rank: 820
   partOfSpeech: verb
-  morphology: {model: audio, supine: expert}
+  morphology: { model: audio, supine: expert }
   child: Essayer pour voir.
   senses:
     - text: essayer, éprouver
@@ -370,7 +370,7 @@
 - headword: incido
   rank: 821
   partOfSpeech: verb
-  morphology: {model: lego, perfect: incid, passive: none}
+  morphology: { model: lego, perfect: incid, passive: none }
   child: Tomber dans quelque chose, ou sur quelqu'un par hasard.
   senses:
     - text: tomber dans, tomber sur
@@ -389,7 +389,7 @@
 - headword: taceo
   rank: 822
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: tacu, supine: tacit}
+  morphology: { model: moneo, perfect: tacu, supine: tacit }
   child: Ne rien dire.
   senses:
     - text: se taire, garder le silence
@@ -407,7 +407,7 @@
 - headword: rego
   rank: 823
   partOfSpeech: verb
-  morphology: {model: lego, perfect: rex, supine: rect}
+  morphology: { model: lego, perfect: rex, supine: rect }
   child: Diriger, montrer où il faut aller.
   senses:
     - text: diriger, gouverner
@@ -425,7 +425,7 @@
 - headword: opprimo
   rank: 824
   partOfSpeech: verb
-  morphology: {model: lego, perfect: oppress, supine: oppress}
+  morphology: { model: lego, perfect: oppress, supine: oppress }
   child: Écraser sous son poids.
   senses:
     - text: écraser, accabler
@@ -445,7 +445,7 @@
   homograph: 2
   rank: 825
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: sapient, comparative: sapientior, superlative: sapientissimus}
+  morphology: { model: ingens, stem: sapient, comparative: sapientior, superlative: sapientissimus }
   child: Sage, qui réfléchit avant d'agir.
   senses:
     - sage, raisonnable
@@ -458,7 +458,7 @@
 - headword: revertor
   rank: 826
   partOfSpeech: verb
-  morphology: {model: lego, supine: revers/revors, variants: [revertit, revertisti, revertimus, reverterunt, reverterat, reverterant, revertisse, revertisset, revertissent]}
+  morphology: { model: lego, supine: revers/revors, variants: [revertit, revertisti, revertimus, reverterunt, reverterat, reverterant, revertisse, revertisset, revertissent] }
   child: Faire demi-tour et revenir.
   senses:
     - text: revenir, retourner
@@ -475,7 +475,7 @@
 - headword: tener
   rank: 827
   partOfSpeech: adjective
-  morphology: {model: pulcher, comparative: tenerior, superlative: tenerrimus}
+  morphology: { model: pulcher, comparative: tenerior, superlative: tenerrimus }
   child: Tendre et fragile, comme une jeune pousse.
   senses:
     - text: tendre, délicat
@@ -494,7 +494,7 @@
   rank: 828
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: mulier}
+  morphology: { model: consul, stem: mulier }
   child: Une femme adulte.
   senses:
     - text: femme
@@ -510,7 +510,7 @@
 - headword: posterus
   rank: 829
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: posterior, superlative: postremus}
+  morphology: { model: bonus, comparative: posterior, superlative: postremus }
   child: Qui vient juste après.
   senses:
     - text: "suivant (postero die : le lendemain)"
@@ -544,7 +544,7 @@
   rank: 831
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: aed}
+  morphology: { model: civis, stem: aed }
   child: La maison d'un dieu.
   senses:
     - text: temple, sanctuaire
@@ -565,7 +565,7 @@
   rank: 832
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: error}
+  morphology: { model: consul, stem: error }
   child: Une erreur, quand on se trompe.
   senses:
     - text: erreur, méprise
@@ -584,7 +584,7 @@
 - headword: pareo
   rank: 833
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: paru, supine: parit, passive: impersonal}
+  morphology: { model: moneo, perfect: paru, supine: parit, passive: impersonal }
   child: Obéir.
   senses:
     - text: obéir, se soumettre
@@ -602,7 +602,7 @@
 - headword: tribuo
   rank: 834
   partOfSpeech: verb
-  morphology: {model: lego, perfect: tribu, supine: tribut}
+  morphology: { model: lego, perfect: tribu, supine: tribut }
   child: Donner à chacun sa part.
   senses:
     - text: accorder, attribuer
@@ -633,7 +633,7 @@
   rank: 836
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: sort}
+  morphology: { model: civis, stem: sort }
   child: Ce que le hasard décide pour chacun.
   senses:
     - text: sort, tirage au sort
@@ -651,7 +651,7 @@
 - headword: torqueo
   rank: 837
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: tors, supine: tort}
+  morphology: { model: moneo, perfect: tors, supine: tort }
   child: Tordre, faire tourner très fort.
   senses:
     - tordre, faire tourner
@@ -669,7 +669,7 @@
 - headword: converto
   rank: 838
   partOfSpeech: verb
-  morphology: {model: lego, perfect: convert, supine: convers/convors}
+  morphology: { model: lego, perfect: convert, supine: convers/convors }
   child: Tourner complètement d'un autre côté.
   senses:
     - text: tourner, retourner
@@ -688,7 +688,7 @@
 - headword: mirus
   rank: 839
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Très étonnant.
   senses:
     - text: étonnant, merveilleux
@@ -704,7 +704,7 @@
 - headword: sanctus
   rank: 840
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: sanctior, superlative: sanctissimus}
+  morphology: { model: bonus, comparative: sanctior, superlative: sanctissimus }
   child: Que l'on doit respecter plus que tout.
   senses:
     - sacré, inviolable
@@ -722,7 +722,7 @@
 - headword: odi
   rank: 841
   partOfSpeech: verb
-  morphology: {model: memini, perfect: od}
+  morphology: { model: memini, perfect: od }
   child: Détester.
   senses:
     - text: haïr, détester
@@ -739,7 +739,7 @@
 - headword: damno
   rank: 842
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Dire qu'un accusé est coupable et doit être puni.
   senses:
     - condamner, déclarer coupable
@@ -757,7 +757,7 @@
 - headword: conor
   rank: 843
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Essayer de toutes ses forces.
   senses:
     - text: essayer, s'efforcer de
@@ -774,7 +774,7 @@
 - headword: respicio
   rank: 844
   partOfSpeech: verb
-  morphology: {model: capio, perfect: respex, supine: respect}
+  morphology: { model: capio, perfect: respex, supine: respect }
   child: Regarder derrière soi.
   senses:
     - text: regarder en arrière, se retourner
@@ -791,7 +791,7 @@
 - headword: vendo
   rank: 845
   partOfSpeech: verb
-  morphology: {model: lego, perfect: vendid, supine: vendit}
+  morphology: { model: lego, perfect: vendid, supine: vendit }
   child: Donner une chose contre de l'argent.
   senses:
     - text: vendre
@@ -809,7 +809,7 @@
 - headword: appareo
   rank: 846
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: apparu, supine: apparit, passive: none}
+  morphology: { model: moneo, perfect: apparu, supine: apparit, passive: none }
   child: Se montrer, devenir visible.
   senses:
     - text: apparaître, se montrer
@@ -844,7 +844,7 @@
   rank: 848
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: font}
+  morphology: { model: civis, stem: font }
   child: L'endroit où l'eau sort de la terre.
   senses:
     - text: source, fontaine
@@ -861,7 +861,7 @@
 - headword: impello
   rank: 849
   partOfSpeech: verb
-  morphology: {model: lego, perfect: impul, supine: impuls, variants: [inpello, inpellit, inpulit, inpulsus, inpulsa]}
+  morphology: { model: lego, perfect: impul, supine: impuls, variants: [inpello, inpellit, inpulit, inpulsus, inpulsa] }
   child: Pousser pour faire bouger.
   senses:
     - text: pousser, ébranler
@@ -881,7 +881,7 @@
 - headword: recens
   rank: 850
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: recent, comparative: recentior, superlative: recentissimus}
+  morphology: { model: ingens, stem: recent, comparative: recentior, superlative: recentissimus }
   child: Tout nouveau, tout frais.
   senses:
     - text: récent, nouveau
@@ -898,7 +898,7 @@
 - headword: vaco
   rank: 851
   partOfSpeech: verb
-  morphology: {model: amo, passive: none}
+  morphology: { model: amo, passive: none }
   child: Être vide, ou ne rien avoir à faire.
   senses:
     - être vide, être libre
@@ -919,7 +919,7 @@
 - headword: universus
   rank: 852
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Tout entier, tous ensemble.
   senses:
     - text: tout entier, dans son ensemble
@@ -941,7 +941,7 @@
   rank: 853
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Un jeu, pour s'amuser.
   senses:
     - jeu, amusement
@@ -962,7 +962,7 @@
   rank: 854
   partOfSpeech: noun
   gender: common
-  morphology: {model: consul, stem: custod}
+  morphology: { model: consul, stem: custod }
   child: Celui qui garde et qui surveille.
   senses:
     - text: gardien, garde
@@ -979,7 +979,7 @@
 - headword: instituo
   rank: 855
   partOfSpeech: verb
-  morphology: {model: lego, perfect: institu, supine: institut}
+  morphology: { model: lego, perfect: institu, supine: institut }
   child: Mettre en place quelque chose de nouveau.
   senses:
     - text: établir, instituer
@@ -1000,7 +1000,7 @@
   rank: 856
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: semin}
+  morphology: { model: corpus, stem: semin }
   child: Une graine que l'on met en terre.
   senses:
     - text: graine, semence
@@ -1020,7 +1020,7 @@
   rank: 857
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Une grande quantité.
   senses:
     - text: grande quantité, grande partie
@@ -1039,7 +1039,7 @@
 - headword: profero
   rank: 858
   partOfSpeech: verb
-  morphology: {model: fero, perfect: protul, supine: prolat}
+  morphology: { model: fero, perfect: protul, supine: prolat }
   child: Sortir une chose pour la montrer.
   senses:
     - présenter, produire
@@ -1060,7 +1060,7 @@
   rank: 859
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Une grosse vague.
   senses:
     - text: flot, vague
@@ -1079,7 +1079,7 @@
   rank: 860
   partOfSpeech: noun
   gender: common
-  morphology: {model: consul, stem: can}
+  morphology: { model: consul, stem: can }
   child: Le chien, qui aboie et garde la maison.
   senses:
     - text: chien, chienne
@@ -1097,7 +1097,7 @@
 - headword: differo
   rank: 861
   partOfSpeech: verb
-  morphology: {model: fero, perfect: distul, supine: dilat}
+  morphology: { model: fero, perfect: distul, supine: dilat }
   child: Remettre à plus tard.
   senses:
     - text: différer, remettre à plus tard
@@ -1122,7 +1122,7 @@
 - headword: offero
   rank: 862
   partOfSpeech: verb
-  morphology: {model: fero, perfect: obtul, supine: oblat}
+  morphology: { model: fero, perfect: obtul, supine: oblat }
   child: Tendre une chose à quelqu'un pour la lui donner.
   senses:
     - text: offrir, présenter
@@ -1141,7 +1141,7 @@
 - headword: laboro
   rank: 863
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Travailler dur.
   senses:
     - text: travailler, se donner de la peine
@@ -1160,7 +1160,7 @@
 - headword: quotiens
   rank: 864
   partOfSpeech: adverb
-  morphology: {variants: [quoties]}
+  morphology: { variants: [quoties] }
   child: Chaque fois que.
   senses:
     - toutes les fois que, chaque fois que
@@ -1173,7 +1173,7 @@
 - headword: surgo
   rank: 865
   partOfSpeech: verb
-  morphology: {model: lego, perfect: surrex, supine: surrect, passive: none}
+  morphology: { model: lego, perfect: surrex, supine: surrect, passive: none }
   child: Se mettre debout.
   senses:
     - text: se lever, se dresser
@@ -1205,7 +1205,7 @@
 - headword: iratus
   rank: 867
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: iratissimus, comparative: iratior}
+  morphology: { model: bonus, superlative: iratissimus, comparative: iratior }
   child: En colère.
   senses:
     - text: en colère, irrité
@@ -1221,7 +1221,7 @@
 - headword: ruo
   rank: 868
   partOfSpeech: verb
-  morphology: {model: lego, perfect: ru, supine: rut/ruit, passive: none}
+  morphology: { model: lego, perfect: ru, supine: rut/ruit, passive: none }
   child: Foncer à toute vitesse.
   senses:
     - text: se précipiter, se ruer
@@ -1240,7 +1240,7 @@
 - headword: impleo
   rank: 869
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: implev, supine: implet, variants: [inpleo, inplet, inplere, inplevit]}
+  morphology: { model: moneo, perfect: implev, supine: implet, variants: [inpleo, inplet, inplere, inplevit] }
   child: Remplir jusqu'en haut.
   senses:
     - text: remplir, emplir
@@ -1259,7 +1259,7 @@
 - headword: resisto
   rank: 870
   partOfSpeech: verb
-  morphology: {model: lego, perfect: restit, passive: impersonal}
+  morphology: { model: lego, perfect: restit, passive: impersonal }
   child: Tenir bon sans reculer.
   senses:
     - text: résister, tenir tête
@@ -1279,7 +1279,7 @@
   rank: 871
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Un conseil ou une règle à suivre.
   senses:
     - text: précepte, leçon
@@ -1297,7 +1297,7 @@
 - headword: fundo
   rank: 872
   partOfSpeech: verb
-  morphology: {model: lego, perfect: fud, supine: fus}
+  morphology: { model: lego, perfect: fud, supine: fus }
   child: Faire couler, verser.
   senses:
     - verser, répandre
@@ -1318,7 +1318,7 @@
   rank: 873
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Le cou, entre la tête et les épaules.
   senses:
     - text: cou
@@ -1336,7 +1336,7 @@
   rank: 874
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Un pas, ou une marche d'escalier.
   senses:
     - pas, marche
@@ -1356,7 +1356,7 @@
   rank: 875
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Une ligne d'un poème.
   senses:
     - text: vers
@@ -1375,7 +1375,7 @@
 - headword: rumpo
   rank: 876
   partOfSpeech: verb
-  morphology: {model: lego, perfect: rup, supine: rupt}
+  morphology: { model: lego, perfect: rup, supine: rupt }
   child: Casser en tirant ou en poussant fort.
   senses:
     - rompre, briser
@@ -1394,7 +1394,7 @@
   rank: 877
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: quiet}
+  morphology: { model: consul, stem: quiet }
   child: Le repos, quand tout est calme.
   senses:
     - text: repos, calme
@@ -1423,7 +1423,7 @@
   rank: 879
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: La trace que laisse un pied.
   senses:
     - text: trace de pas, empreinte
@@ -1441,7 +1441,7 @@
 - headword: ignotus
   rank: 880
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: ignotissimus, comparative: ignotior}
+  morphology: { model: bonus, superlative: ignotissimus, comparative: ignotior }
   child: Que l'on ne connaît pas.
   senses:
     - text: inconnu, ignoré
@@ -1459,7 +1459,7 @@
   rank: 881
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Une planche, ou une tablette pour écrire.
   senses:
     - planche
@@ -1490,7 +1490,7 @@
 - headword: diligo
   rank: 883
   partOfSpeech: verb
-  morphology: {model: lego, perfect: dilex, supine: dilect}
+  morphology: { model: lego, perfect: dilex, supine: dilect }
   child: Aimer quelqu'un que l'on a choisi.
   senses:
     - text: aimer, chérir
@@ -1508,7 +1508,7 @@
 - headword: plerique
   rank: 884
   partOfSpeech: adjective
-  morphology: {model: bonus, suffix: que, number: plural}
+  morphology: { model: bonus, suffix: que, number: plural }
   child: Presque tous.
   senses:
     - text: la plupart, le plus grand nombre
@@ -1525,7 +1525,7 @@
 - headword: adhibeo
   rank: 885
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: adhibu, supine: adhibit}
+  morphology: { model: moneo, perfect: adhibu, supine: adhibit }
   child: Se servir de quelque chose au bon moment.
   senses:
     - employer, appliquer
@@ -1542,7 +1542,7 @@
 - headword: late
   rank: 886
   partOfSpeech: adverb
-  morphology: {comparative: latius, superlative: latissime}
+  morphology: { comparative: latius, superlative: latissime }
   child: Sur un grand espace.
   senses:
     - "largement, au loin (longe lateque : en long et en large)"
@@ -1554,7 +1554,7 @@
   rank: 887
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: L'arrivée de quelqu'un.
   senses:
     - text: arrivée, venue
@@ -1571,7 +1571,7 @@
 - headword: pendeo
   rank: 888
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: pepend, passive: none}
+  morphology: { model: moneo, perfect: pepend, passive: none }
   child: Être accroché en l'air.
   senses:
     - text: être suspendu, pendre
@@ -1604,7 +1604,7 @@
   rank: 890
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: limin}
+  morphology: { model: corpus, stem: limin }
   child: Le bas de la porte, que l'on franchit pour entrer.
   senses:
     - text: seuil
@@ -1623,7 +1623,7 @@
   rank: 891
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: civis, stem: nub}
+  morphology: { model: civis, stem: nub }
   child: Un nuage.
   senses:
     - text: nuage, nuée
@@ -1640,7 +1640,7 @@
 - headword: narro
   rank: 892
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Raconter une histoire.
   senses:
     - text: raconter, exposer
@@ -1659,7 +1659,7 @@
   rank: 893
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, number: plural}
+  morphology: { model: rosa, number: plural }
   child: Un piège préparé en cachette.
   senses:
     - embuscade, guet-apens
@@ -1677,7 +1677,7 @@
 - headword: deficio
   rank: 894
   partOfSpeech: verb
-  morphology: {model: capio, perfect: defec, supine: defect}
+  morphology: { model: capio, perfect: defec, supine: defect }
   child: Manquer au moment où l'on en a besoin.
   senses:
     - text: manquer, faire défaut
@@ -1697,7 +1697,7 @@
 - headword: impedio
   rank: 895
   partOfSpeech: verb
-  morphology: {model: audio, perfect: impediv/impedi, supine: impedit}
+  morphology: { model: audio, perfect: impediv/impedi, supine: impedit }
   child: Empêcher d'avancer.
   senses:
     - text: empêcher, entraver
@@ -1716,7 +1716,7 @@
   rank: 896
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: L'épée courte du soldat romain.
   senses:
     - text: épée, glaive
@@ -1732,7 +1732,7 @@
 - headword: aureus
   rank: 897
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: En or, ou de la couleur de l'or.
   senses:
     - text: d'or, en or
@@ -1751,7 +1751,7 @@
 - headword: detraho
   rank: 898
   partOfSpeech: verb
-  morphology: {model: lego, perfect: detrax, supine: detract}
+  morphology: { model: lego, perfect: detrax, supine: detract }
   child: Enlever en tirant.
   senses:
     - text: enlever, retirer
@@ -1771,7 +1771,7 @@
 - headword: divinus
   rank: 899
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: divinior, superlative: divinissimus}
+  morphology: { model: bonus, comparative: divinior, superlative: divinissimus }
   child: Qui vient des dieux.
   senses:
     - text: divin, des dieux
@@ -1790,7 +1790,7 @@
 - headword: necessarius
   rank: 900
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Dont on ne peut pas se passer.
   senses:
     - text: nécessaire, indispensable

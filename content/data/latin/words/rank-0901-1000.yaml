@@ -48,7 +48,7 @@
   rank: 905
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: nemor}
+  morphology: { model: corpus, stem: nemor }
   child: Un bois, avec des arbres et des clairières.
   senses:
     - text: bois, forêt
@@ -65,7 +65,7 @@
 - headword: adsum
   rank: 906
   partOfSpeech: verb
-  morphology: {model: sum, perfect: adfu/affu, supine: ad}
+  morphology: { model: sum, perfect: adfu/affu, supine: ad }
   child: Être là.
   senses:
     - text: être présent, être là
@@ -96,7 +96,7 @@
   rank: 908
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Le bord d'une rivière.
   senses:
     - text: rive, berge
@@ -115,7 +115,7 @@
   rank: 909
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Celui qui apporte un message.
   senses:
     - text: messager, envoyé
@@ -132,7 +132,7 @@
 - headword: evenio
   rank: 910
   partOfSpeech: verb
-  morphology: {model: audio, perfect: even, supine: event, passive: none}
+  morphology: { model: audio, perfect: even, supine: event, passive: none }
   child: Arriver, se produire.
   senses:
     - text: arriver, se produire
@@ -153,7 +153,7 @@
   rank: 911
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: certamin}
+  morphology: { model: corpus, stem: certamin }
   child: Une lutte pour savoir qui est le meilleur.
   senses:
     - text: lutte, combat
@@ -172,7 +172,7 @@
   rank: 912
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: fac}
+  morphology: { model: consul, stem: fac }
   child: Un bâton qui brûle pour éclairer.
   senses:
     - text: torche, flambeau
@@ -190,7 +190,7 @@
 - headword: regius
   rank: 913
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui appartient au roi.
   senses:
     - text: royal, du roi
@@ -208,7 +208,7 @@
 - headword: obicio
   rank: 914
   partOfSpeech: verb
-  morphology: {model: capio, perfect: objec, supine: object, variants: [objicio]}
+  morphology: { model: capio, perfect: objec, supine: object, variants: [objicio] }
   child: Jeter quelque chose devant quelqu'un.
   senses:
     - text: jeter devant, exposer à
@@ -236,7 +236,7 @@
 - headword: nuper
   rank: 916
   partOfSpeech: adverb
-  morphology: {superlative: nuperrime}
+  morphology: { superlative: nuperrime }
   child: Il n'y a pas longtemps.
   senses:
     - récemment, naguère
@@ -248,7 +248,7 @@
   rank: 917
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: foeder}
+  morphology: { model: corpus, stem: foeder }
   child: Un accord entre deux peuples qui promettent de s'entendre.
   senses:
     - text: traité, alliance
@@ -280,7 +280,7 @@
 - headword: vacuus
   rank: 919
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Vide, sans rien dedans.
   senses:
     - text: vide, inoccupé
@@ -313,7 +313,7 @@
 - headword: corrumpo
   rank: 921
   partOfSpeech: verb
-  morphology: {model: lego, perfect: corrup, supine: corrupt}
+  morphology: { model: lego, perfect: corrup, supine: corrupt }
   child: Abîmer complètement.
   senses:
     - gâter, détruire
@@ -332,7 +332,7 @@
 - headword: intellego
   rank: 922
   partOfSpeech: verb
-  morphology: {model: lego, perfect: intellex/intelleg, supine: intellect, variants: [intelligo]}
+  morphology: { model: lego, perfect: intellex/intelleg, supine: intellect, variants: [intelligo] }
   child: Comprendre.
   senses:
     - text: comprendre, se rendre compte
@@ -362,7 +362,7 @@
 - headword: terreo
   rank: 924
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: terru, supine: territ}
+  morphology: { model: moneo, perfect: terru, supine: territ }
   child: Faire très peur.
   senses:
     - text: effrayer, épouvanter
@@ -380,7 +380,7 @@
 - headword: vito
   rank: 925
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Se tenir loin de quelque chose.
   senses:
     - text: éviter, se garder de
@@ -398,7 +398,7 @@
   rank: 926
   partOfSpeech: noun
   gender: common
-  morphology: {model: civis, stem: mortal}
+  morphology: { model: civis, stem: mortal }
   child: Un être humain, qui ne vit pas toujours comme les dieux.
   senses:
     - text: mortel, être humain
@@ -416,7 +416,7 @@
 - headword: insto
   rank: 927
   partOfSpeech: verb
-  morphology: {model: amo, perfect: instit, supine: instat, passive: impersonal}
+  morphology: { model: amo, perfect: instit, supine: instat, passive: impersonal }
   child: Suivre de tout près, sans lâcher.
   senses:
     - text: presser, serrer de près
@@ -437,7 +437,7 @@
   rank: 928
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: civis, stem: mens, forms: {genitive plural: mensium/mensum}}
+  morphology: { model: civis, stem: mens, forms: { genitive plural: mensium/mensum } }
   child: Un mois de l'année.
   senses:
     - text: mois
@@ -454,7 +454,7 @@
 - headword: ardeo
   rank: 929
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: ars, supine: ars, passive: none}
+  morphology: { model: moneo, perfect: ars, supine: ars, passive: none }
   child: Être en feu.
   senses:
     - text: brûler, être en feu
@@ -473,7 +473,7 @@
 - headword: jucundus
   rank: 930
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: jucundior, superlative: jucundissimus}
+  morphology: { model: bonus, comparative: jucundior, superlative: jucundissimus }
   child: Agréable, qui fait plaisir.
   senses:
     - text: agréable, plaisant
@@ -489,7 +489,7 @@
 - headword: excito
   rank: 931
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Réveiller quelqu'un, le faire lever.
   senses:
     - text: réveiller, faire lever
@@ -509,7 +509,7 @@
   rank: 932
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: hospit}
+  morphology: { model: consul, stem: hospit }
   child: Celui que l'on reçoit chez soi, ou celui qui reçoit.
   senses:
     - text: hôte, invité
@@ -528,7 +528,7 @@
   rank: 933
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: societat}
+  morphology: { model: consul, stem: societat }
   child: Un groupe de gens qui s'unissent pour s'entraider.
   senses:
     - text: association, alliance
@@ -548,7 +548,7 @@
   rank: 934
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Un char tiré par des chevaux.
   senses:
     - text: char
@@ -567,7 +567,7 @@
 - headword: rarus
   rank: 935
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: rarior, superlative: rarissimus}
+  morphology: { model: bonus, comparative: rarior, superlative: rarissimus }
   child: Que l'on ne voit pas souvent.
   senses:
     - text: rare, peu fréquent
@@ -586,7 +586,7 @@
   homograph: 1
   rank: 936
   partOfSpeech: verb
-  morphology: {model: lego, supine: laps}
+  morphology: { model: lego, supine: laps }
   child: Glisser.
   senses:
     - glisser, tomber
@@ -604,7 +604,7 @@
 - headword: aeger
   rank: 937
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: aegr, comparative: aegrior, superlative: aegerrimus}
+  morphology: { model: pulcher, stem: aegr, comparative: aegrior, superlative: aegerrimus }
   child: Malade.
   senses:
     - text: malade, souffrant
@@ -621,7 +621,7 @@
 - headword: excutio
   rank: 938
   partOfSpeech: verb
-  morphology: {model: capio, perfect: excuss, supine: excuss}
+  morphology: { model: capio, perfect: excuss, supine: excuss }
   child: Secouer pour faire tomber.
   senses:
     - text: faire tomber, jeter à bas
@@ -640,7 +640,7 @@
 - headword: nuntio
   rank: 939
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Annoncer une nouvelle.
   senses:
     - text: annoncer, faire savoir
@@ -688,7 +688,7 @@
   rank: 942
   partOfSpeech: verb
   principalParts: inquis, inquit (défectif)
-  morphology: {forms: {indicative present active first singular: inquam, indicative present active second singular: inquis, indicative present active third singular: inquit, indicative present active first plural: inquimus, indicative present active third plural: inquiunt, indicative imperfect active third singular: inquiebat, indicative future active second singular: inquies, indicative future active third singular: inquiet, indicative perfect active second singular: inquisti, indicative perfect active third singular: inquit}}
+  morphology: { forms: { indicative present active first singular: inquam, indicative present active second singular: inquis, indicative present active third singular: inquit, indicative present active first plural: inquimus, indicative present active third plural: inquiunt, indicative imperfect active third singular: inquiebat, indicative future active second singular: inquies, indicative future active third singular: inquiet, indicative perfect active second singular: inquisti, indicative perfect active third singular: inquit } }
   child: Je dis, pour répéter ce que quelqu'un a dit.
   senses:
     - text: dis-je, dit-il (inquit)
@@ -705,7 +705,7 @@
 - headword: pius
   rank: 943
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: piissimus}
+  morphology: { model: bonus, superlative: piissimus }
   child: Qui respecte les dieux et aime sa famille.
   senses:
     - text: pieux, fidèle à ses devoirs
@@ -724,7 +724,7 @@
 - headword: curro
   rank: 944
   partOfSpeech: verb
-  morphology: {model: lego, perfect: cucurr, supine: curs, passive: impersonal}
+  morphology: { model: lego, perfect: cucurr, supine: curs, passive: impersonal }
   child: Courir.
   senses:
     - text: courir
@@ -742,7 +742,7 @@
   rank: 945
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: suspicion}
+  morphology: { model: consul, stem: suspicion }
   child: L'idée que quelqu'un a peut-être fait une bêtise.
   senses:
     - text: soupçon, suspicion
@@ -760,7 +760,7 @@
   rank: 946
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: oner}
+  morphology: { model: corpus, stem: oner }
   child: Une chose lourde à porter.
   senses:
     - text: fardeau, charge
@@ -779,7 +779,7 @@
   rank: 947
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: vulgus, variants: [volgus, volgi, volgo, vulgum]}
+  morphology: { model: vulgus, variants: [volgus, volgi, volgo, vulgum] }
   child: La foule des gens ordinaires.
   senses:
     - text: foule, commun des hommes
@@ -797,7 +797,7 @@
   rank: 948
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: contion}
+  morphology: { model: consul, stem: contion }
   child: Une réunion où le peuple écoute un discours.
   senses:
     - text: assemblée (du peuple, des soldats)
@@ -814,7 +814,7 @@
 - headword: infelix
   rank: 949
   partOfSpeech: adjective
-  morphology: {model: ingens, stem: infelic, superlative: infelicissimus, comparative: infelicior}
+  morphology: { model: ingens, stem: infelic, superlative: infelicissimus, comparative: infelicior }
   child: Malheureux, qui n'a pas de chance.
   senses:
     - text: malheureux, infortuné
@@ -833,7 +833,7 @@
   rank: 950
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: consul, stem: necessitat}
+  morphology: { model: consul, stem: necessitat }
   child: Ce qui nous oblige, sans nous laisser le choix.
   senses:
     - text: nécessité, contrainte
@@ -878,7 +878,7 @@
   rank: 953
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Le grand chagrin que l'on a quand quelqu'un est mort.
   senses:
     - text: deuil, chagrin
@@ -895,7 +895,7 @@
 - headword: validus
   rank: 954
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: validior, superlative: validissimus}
+  morphology: { model: bonus, comparative: validior, superlative: validissimus }
   child: Fort et en bonne santé.
   senses:
     - text: fort, robuste
@@ -914,7 +914,7 @@
 - headword: propono
   rank: 955
   partOfSpeech: verb
-  morphology: {model: lego, perfect: proposu, supine: proposit}
+  morphology: { model: lego, perfect: proposu, supine: proposit }
   child: Mettre une chose devant les autres pour qu'ils la voient.
   senses:
     - exposer, présenter
@@ -935,7 +935,7 @@
   rank: 956
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: oss, forms: {genitive plural: ossium}}
+  morphology: { model: corpus, stem: oss, forms: { genitive plural: ossium } }
   child: Un os, dur, à l'intérieur du corps.
   senses:
     - text: os
@@ -956,7 +956,7 @@
 - headword: aeternus
   rank: 957
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui dure toujours.
   senses:
     - text: éternel
@@ -974,7 +974,7 @@
 - headword: iniquus
   rank: 958
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: iniquior, superlative: iniquissimus}
+  morphology: { model: bonus, comparative: iniquior, superlative: iniquissimus }
   child: Qui n'est pas juste.
   senses:
     - text: injuste, inique
@@ -993,7 +993,7 @@
 - headword: perfero
   rank: 959
   partOfSpeech: verb
-  morphology: {model: fero, perfect: pertul, supine: perlat}
+  morphology: { model: fero, perfect: pertul, supine: perlat }
   child: Porter ou supporter jusqu'au bout.
   senses:
     - text: supporter jusqu'au bout, endurer
@@ -1011,7 +1011,7 @@
 - headword: vivus
   rank: 960
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Vivant.
   senses:
     - text: vivant, en vie
@@ -1040,7 +1040,7 @@
 - headword: pecco
   rank: 962
   partOfSpeech: verb
-  morphology: {model: amo, passive: impersonal}
+  morphology: { model: amo, passive: impersonal }
   child: Faire une faute.
   senses:
     - text: commettre une faute, mal agir
@@ -1057,7 +1057,7 @@
 - headword: asper
   rank: 963
   partOfSpeech: adjective
-  morphology: {model: pulcher, comparative: asperior, superlative: asperrimus}
+  morphology: { model: pulcher, comparative: asperior, superlative: asperrimus }
   child: Qui gratte quand on le touche.
   senses:
     - rugueux, âpre
@@ -1075,7 +1075,7 @@
 - headword: eligo
   rank: 964
   partOfSpeech: verb
-  morphology: {model: lego, perfect: eleg, supine: elect}
+  morphology: { model: lego, perfect: eleg, supine: elect }
   child: Choisir.
   senses:
     - text: choisir, élire
@@ -1094,7 +1094,7 @@
   rank: 965
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: corpus, stem: pecor}
+  morphology: { model: corpus, stem: pecor }
   child: Les bêtes de la ferme.
   senses:
     - text: bétail, troupeau
@@ -1124,7 +1124,7 @@
   rank: 967
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa, number: plural}
+  morphology: { model: rosa, number: plural }
   child: Le noir, quand il n'y a aucune lumière.
   senses:
     - text: ténèbres, obscurité
@@ -1165,7 +1165,7 @@
   rank: 970
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: La sortie.
   senses:
     - text: sortie, issue
@@ -1184,7 +1184,7 @@
   rank: 971
   partOfSpeech: noun
   gender: feminine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Réfléchir aux grandes questions de la vie.
   senses:
     - text: philosophie
@@ -1203,7 +1203,7 @@
   rank: 972
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: "Un esclave : une personne qui appartient à un maître et n'est pas libre."
   senses:
     - text: esclave, serviteur
@@ -1222,7 +1222,7 @@
 - headword: irascor
   rank: 973
   partOfSpeech: verb
-  morphology: {model: lego, supine: irat}
+  morphology: { model: lego, supine: irat }
   child: Se mettre en colère.
   senses:
     - text: se mettre en colère, s'irriter
@@ -1240,7 +1240,7 @@
 - headword: inanis
   rank: 974
   partOfSpeech: adjective
-  morphology: {model: fortis, comparative: inanior, superlative: inanissimus}
+  morphology: { model: fortis, comparative: inanior, superlative: inanissimus }
   child: Vide, où il n'y a rien.
   senses:
     - vide
@@ -1259,7 +1259,7 @@
 - headword: admoneo
   rank: 975
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: admonu, supine: admonit}
+  morphology: { model: moneo, perfect: admonu, supine: admonit }
   child: Rappeler à quelqu'un ce qu'il ne doit pas oublier.
   senses:
     - rappeler, faire souvenir
@@ -1277,7 +1277,7 @@
 - headword: instruo
   rank: 976
   partOfSpeech: verb
-  morphology: {model: lego, perfect: instrux, supine: instruct}
+  morphology: { model: lego, perfect: instrux, supine: instruct }
   child: Mettre tout en place, bien en ordre.
   senses:
     - text: "ranger, disposer (aciem instruere : ranger l'armée en bataille)"
@@ -1296,7 +1296,7 @@
 - headword: bibo
   rank: 977
   partOfSpeech: verb
-  morphology: {model: lego, perfect: bib, supine: bibit}
+  morphology: { model: lego, perfect: bib, supine: bibit }
   child: Boire.
   senses:
     - text: boire
@@ -1315,7 +1315,7 @@
   rank: 978
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: Un cheveu.
   senses:
     - text: cheveu, chevelure
@@ -1332,7 +1332,7 @@
 - headword: exiguus
   rank: 979
   partOfSpeech: adjective
-  morphology: {model: bonus, superlative: exiguissimus}
+  morphology: { model: bonus, superlative: exiguissimus }
   child: Tout petit.
   senses:
     - petit, exigu
@@ -1351,7 +1351,7 @@
   rank: 980
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Un coup.
   senses:
     - text: coup, choc
@@ -1368,7 +1368,7 @@
 - headword: flecto
   rank: 981
   partOfSpeech: verb
-  morphology: {model: lego, perfect: flex, supine: flex}
+  morphology: { model: lego, perfect: flex, supine: flex }
   child: Plier, courber.
   senses:
     - text: courber, plier
@@ -1387,7 +1387,7 @@
   rank: 982
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: consul, stem: centurion}
+  morphology: { model: consul, stem: centurion }
   child: Un officier romain qui commande près de cent soldats.
   senses:
     - text: centurion
@@ -1404,7 +1404,7 @@
 - headword: recedo
   rank: 983
   partOfSpeech: verb
-  morphology: {model: lego, perfect: recess, supine: recess, passive: impersonal}
+  morphology: { model: lego, perfect: recess, supine: recess, passive: impersonal }
   child: Reculer, s'en aller.
   senses:
     - text: se retirer, reculer
@@ -1423,7 +1423,7 @@
 - headword: perpetuus
   rank: 984
   partOfSpeech: adjective
-  morphology: {model: bonus}
+  morphology: { model: bonus }
   child: Qui ne s'arrête jamais.
   senses:
     - continu, ininterrompu
@@ -1442,7 +1442,7 @@
   rank: 985
   partOfSpeech: noun
   gender: common
-  morphology: {model: consul, stem: bov, forms: {genitive plural: boum, dative plural: bobus/bubus, ablative plural: bobus/bubus}}
+  morphology: { model: consul, stem: bov, forms: { genitive plural: boum, dative plural: bobus/bubus, ablative plural: bobus/bubus } }
   child: Un bœuf ou une vache.
   senses:
     - text: bœuf, vache
@@ -1460,7 +1460,7 @@
   rank: 986
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: rosa}
+  morphology: { model: rosa }
   child: Celui qui écrit des poèmes.
   senses:
     - text: poète
@@ -1478,7 +1478,7 @@
   rank: 987
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Ce que donnent les arbres et les champs.
   senses:
     - fruit, récolte
@@ -1497,7 +1497,7 @@
 - headword: imitor
   rank: 988
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Faire pareil qu'un autre.
   senses:
     - text: imiter, prendre pour modèle
@@ -1516,7 +1516,7 @@
   rank: 989
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: rosa, number: singular}
+  morphology: { model: rosa, number: singular }
   child: Troie, la ville prise grâce à un cheval de bois.
   senses:
     - Troie
@@ -1529,7 +1529,7 @@
   rank: 990
   partOfSpeech: properNoun
   gender: feminine
-  morphology: {model: rosa, number: singular}
+  morphology: { model: rosa, number: singular }
   child: L'Asie, pour les Romains le pays à l'est de la Grèce.
   senses:
     - Asie
@@ -1553,7 +1553,7 @@
 - headword: fruor
   rank: 992
   partOfSpeech: verb
-  morphology: {model: lego, supine: fruct/fruit}
+  morphology: { model: lego, supine: fruct/fruit }
   child: Profiter de quelque chose avec plaisir.
   senses:
     - text: jouir de, profiter de
@@ -1571,7 +1571,7 @@
 - headword: ludo
   rank: 993
   partOfSpeech: verb
-  morphology: {model: lego, perfect: lus, supine: lus}
+  morphology: { model: lego, perfect: lus, supine: lus }
   child: Jouer, s'amuser.
   senses:
     - text: jouer, s'amuser
@@ -1590,7 +1590,7 @@
   rank: 994
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: manus}
+  morphology: { model: manus }
   child: Le souffle, l'air que l'on respire.
   senses:
     - souffle, respiration
@@ -1611,7 +1611,7 @@
 - headword: servio
   rank: 995
   partOfSpeech: verb
-  morphology: {model: audio, perfect: serviv/servi, supine: servit, passive: impersonal}
+  morphology: { model: audio, perfect: serviv/servi, supine: servit, passive: impersonal }
   child: Être l'esclave de quelqu'un.
   senses:
     - text: être esclave, servir
@@ -1631,7 +1631,7 @@
 - headword: animadverto
   rank: 996
   partOfSpeech: verb
-  morphology: {model: lego, perfect: animadvert, supine: animadvers}
+  morphology: { model: lego, perfect: animadvert, supine: animadvers }
   child: Remarquer quelque chose.
   senses:
     - text: remarquer, s'apercevoir de
@@ -1651,7 +1651,7 @@
 - headword: propior
   rank: 997
   partOfSpeech: adjective
-  morphology: {model: melior, superlative: proximus}
+  morphology: { model: melior, superlative: proximus }
   child: Qui est plus près.
   senses:
     - plus proche, plus près de
@@ -1671,7 +1671,7 @@
 - headword: rideo
   rank: 998
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: ris, supine: ris}
+  morphology: { model: moneo, perfect: ris, supine: ris }
   child: Rire.
   senses:
     - text: rire, sourire
@@ -1691,7 +1691,7 @@
 - headword: transfero
   rank: 999
   partOfSpeech: verb
-  morphology: {model: fero, perfect: transtul, supine: translat}
+  morphology: { model: fero, perfect: transtul, supine: translat }
   child: Porter une chose d'un endroit à un autre.
   senses:
     - text: transporter, transférer
@@ -1711,7 +1711,7 @@
 - headword: effugio
   rank: 1000
   partOfSpeech: verb
-  morphology: {model: capio, perfect: effug, supine: effugit}
+  morphology: { model: capio, perfect: effug, supine: effugit }
   child: Réussir à s'échapper.
   senses:
     - text: échapper à, éviter

@@ -2,7 +2,7 @@
   rank: 1001
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum, variants: [saeclum, saecla, saecli, saeclo, saeclis]}
+  morphology: { model: templum, variants: [saeclum, saecla, saecli, saeclo, saeclis] }
   child: Un temps très long, comme toute une vie.
   senses:
     - text: génération, époque
@@ -21,7 +21,7 @@
   rank: 1002
   partOfSpeech: noun
   gender: neuter
-  morphology: {model: templum}
+  morphology: { model: templum }
   child: Ce que l'on a perdu ou qui a été abîmé.
   senses:
     - text: dommage, perte
@@ -39,7 +39,7 @@
 - headword: mereo
   rank: 1003
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: meru, supine: merit}
+  morphology: { model: moneo, perfect: meru, supine: merit }
   child: Mériter quelque chose grâce à ce que l'on a fait.
   senses:
     - text: mériter
@@ -59,7 +59,7 @@
 - headword: restituo
   rank: 1004
   partOfSpeech: verb
-  morphology: {model: lego, perfect: restitu, supine: restitut}
+  morphology: { model: lego, perfect: restitu, supine: restitut }
   child: Remettre une chose comme elle était avant.
   senses:
     - rétablir, remettre en état
@@ -77,7 +77,7 @@
 - headword: admitto
   rank: 1005
   partOfSpeech: verb
-  morphology: {model: lego, perfect: admis, supine: admiss}
+  morphology: { model: lego, perfect: admis, supine: admiss }
   child: Laisser entrer quelqu'un.
   senses:
     - text: admettre, laisser entrer
@@ -96,7 +96,7 @@
 - headword: accuso
   rank: 1006
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Dire que quelqu'un a fait quelque chose de mal.
   senses:
     - text: accuser, mettre en cause
@@ -114,7 +114,7 @@
 - headword: obtineo
   rank: 1007
   partOfSpeech: verb
-  morphology: {model: moneo, perfect: obtinu, supine: obtent}
+  morphology: { model: moneo, perfect: obtinu, supine: obtent }
   child: Tenir bien fort ce que l'on a.
   senses:
     - tenir, occuper, gouverner
@@ -133,7 +133,7 @@
 - headword: libero
   rank: 1008
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Rendre libre.
   senses:
     - text: libérer, délivrer
@@ -152,7 +152,7 @@
 - headword: colloco
   rank: 1009
   partOfSpeech: verb
-  morphology: {model: amo, variants: [conloco]}
+  morphology: { model: amo, variants: [conloco] }
   child: Mettre une chose à sa place.
   senses:
     - text: placer, établir
@@ -171,7 +171,7 @@
 - headword: ignoro
   rank: 1010
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Ne pas savoir.
   senses:
     - text: ignorer, ne pas savoir
@@ -189,7 +189,7 @@
 - headword: impius
   rank: 1011
   partOfSpeech: adjective
-  morphology: {model: bonus, variants: [inpius, inpia, inpium, inpio, inpii]}
+  morphology: { model: bonus, variants: [inpius, inpia, inpium, inpio, inpii] }
   child: Qui ne respecte ni les dieux ni sa famille.
   senses:
     - text: impie, sacrilège
@@ -207,7 +207,7 @@
 - headword: ater
   rank: 1012
   partOfSpeech: adjective
-  morphology: {model: pulcher, stem: atr, comparative: atrior}
+  morphology: { model: pulcher, stem: atr, comparative: atrior }
   child: Noir et sombre.
   senses:
     - text: noir, sombre
@@ -224,7 +224,7 @@
 - headword: hortor
   rank: 1013
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Encourager quelqu'un.
   senses:
     - text: exhorter, encourager
@@ -242,7 +242,7 @@
 - headword: versor
   rank: 1014
   partOfSpeech: verb
-  morphology: {model: amo}
+  morphology: { model: amo }
   child: Se trouver souvent au même endroit.
   senses:
     - se trouver, vivre
@@ -263,7 +263,7 @@
   rank: 1015
   partOfSpeech: noun
   gender: masculine
-  morphology: {model: dominus}
+  morphology: { model: dominus }
   child: L'homme avec qui une femme est mariée.
   senses:
     - text: mari, époux
@@ -281,7 +281,7 @@
 - headword: deligo
   rank: 1016
   partOfSpeech: verb
-  morphology: {model: lego, perfect: deleg, supine: delect}
+  morphology: { model: lego, perfect: deleg, supine: delect }
   child: Choisir le meilleur.
   senses:
     - text: choisir, désigner
@@ -298,7 +298,7 @@
 - headword: stultus
   rank: 1017
   partOfSpeech: adjective
-  morphology: {model: bonus, comparative: stultior, superlative: stultissimus}
+  morphology: { model: bonus, comparative: stultior, superlative: stultissimus }
   child: Bête, qui ne réfléchit pas.
   senses:
     - text: sot, stupide
