@@ -1097,3 +1097,26 @@
   synonyms: [chimère, idéal, illusion, rêve]
   childSynonyms: [rêve]
   family: [utopique, utopiste, dystopie]
+- headword: enfoncer
+  partOfSpeech: verb
+  minLevel: 1
+  emoji: 🔨
+  levels:
+    1: Pousser fort pour faire entrer, comme un clou dans une planche.
+    2: Faire entrer une chose profondément dans une autre en appuyant ou en frappant.
+    3: Faire pénétrer vers l'intérieur ou vers le bas, par une pression ou par des coups.
+    4: Faire pénétrer de force dans une matière qui résiste ; le verbe suppose un effort, parfois de la brutalité.
+    5: Pousser vers le fond ; au figuré, aggraver la situation de quelqu'un. Il dit la profondeur atteinte, quand « planter » retient surtout que l'objet tient debout.
+    6: Faire pénétrer sous l'effet d'une force. En génie civil, on fait ainsi descendre un pieu par battage jusqu'au refus, quand les coups ne le déplacent presque plus.
+    7: Formé sur « fond » par préfixation et suffixation simultanées, le verbe signifie mener au fond ; de la pénétration il passe à la rupture de ce qui cède, porte ou ligne de bataille.
+  childExample: Papa prend un marteau pour enfoncer le clou dans le mur.
+  example: Le sol était si dur qu'il fallut un maillet pour enfoncer les piquets de la tente.
+  otherSenses:
+    - { minLevel: 2, text: "Faire céder une porte ou un obstacle en poussant très fort." }
+    - { minLevel: 2, text: "« S'enfoncer », c'est descendre dans une matière molle, ou avancer loin dans un lieu." }
+  plainEtymology: Ce verbe est fait avec le mot « fond » ; il veut dire « pousser au fond ».
+  etymology: Dérivé de « fond », du latin fundus, « fond », avec le préfixe en-.
+  etymons: [{ dictId: latin, headword: fundus, meaning: fond }]
+  synonyms: [planter, ficher, plonger]
+  childSynonyms: [planter]
+  family: [fond, enfoncement, défoncer, renfoncement]

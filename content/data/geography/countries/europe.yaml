@@ -104,7 +104,7 @@
   demonyms: [Portugais, Portugaise]
   wrongDemonyms: [Portugalien, Portugain, Portugol]
   flag: Deux parties verticales, verte et rouge, avec un écu posé sur une sphère dorée.
-  flagHistory: Adopté en 1911, après la chute de la monarchie. La sphère armillaire rappelle les grandes navigations.
+  flagHistory: La jeune République choisit le vert et le rouge en 1911. L'écu repose sur une sphère armillaire, instrument des navigateurs.
   formerNames: [Lusitanie (province romaine)]
   dispute: Le Portugal ne reconnaît pas la souveraineté de l'Espagne sur Olivence, qu'elle administre depuis 1801.
 - name: la Grèce
