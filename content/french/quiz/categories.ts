@@ -25,7 +25,7 @@ const CATEGORIES = [
   createCategory("champignons", "food", "champignon"),
   createCategory("fromages", "food", "fromage"),
   createCategory("pâtisseries", "food", "gâteau|pâtisserie"),
-  createCategory("boissons", "food", "boisson|vin|eau-de-vie"),
+  createCategory("boissons", "food", "boisson|vin(?! aigri| rendu)|eau-de-vie"),
   createCategory("vêtements", "clothing", "vêtement|manteau|veste|pantalon"),
   createCategory("tissus", "clothing", "étoffe|tissu de (?:laine|coton|soie|lin)"),
   createCategory("chaussures", "clothing", "chaussure|soulier"),

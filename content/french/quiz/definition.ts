@@ -5,7 +5,7 @@ import { listStems } from "../imported/similarity";
 /** The first sentence of a level text. */
 export type Definition = LevelText & { foldedText: string; stems: Set<string> };
 
-const MAX_DEFINITION_LENGTH = 180;
+const MAX_DEFINITION_LENGTH = 200;
 const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=[\p{Lu}«])/u;
 
 /** A cross-reference, a remark on the word itself, or a cut text. */
@@ -22,11 +22,15 @@ export function getFirstSentence(text: string): string {
 
 export function createDefinition({ level, text: fullText }: LevelText): Definition | undefined {
   const text = getFirstSentence(fullText);
-  return text.length > MAX_DEFINITION_LENGTH ||
+  if (
+    text.length > MAX_DEFINITION_LENGTH ||
     UNUSABLE_DEFINITION.test(text) ||
     DEPENDENT_DEFINITION.test(text)
-    ? undefined
-    : { level, text, foldedText: foldText(text), stems: listStems(text) };
+  ) {
+    return undefined;
+  }
+  const foldedText = foldText(text);
+  return { level, text, foldedText, stems: listStems(foldedText) };
 }
 
 /** Returns the definition that a reader of `level` sees. */

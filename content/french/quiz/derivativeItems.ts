@@ -26,7 +26,7 @@ function listRelatives(vocabulary: Vocabulary, word: VocabularyWord): Vocabulary
     (relative) =>
       relative !== word &&
       relative.level <= word.level + MAX_LEVEL_GAP &&
-      Boolean(relative.senses[0]?.definitions.length) &&
+      relative.canBeDistractor &&
       getWordClass(relative.grammar) === getWordClass(word.grammar) &&
       shareRoot(word, relative)
   );

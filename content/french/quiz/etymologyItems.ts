@@ -9,7 +9,7 @@ import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabul
 
 type Etymon = { language: string; spelling: string; gloss: string };
 
-const MIN_ETYMOLOGY_LEVEL = 2;
+const MIN_ETYMOLOGY_LEVEL = 3;
 const MAX_EXPLANATION_LENGTH = 140;
 
 /** Latin and Greek stand behind too many loanwords to be wrong choices. */
@@ -25,12 +25,12 @@ const ORIGIN = "^(?:\\([^)]*\\) )?(?:Du |De l’|Emprunté? (?:au |à l’|du |d
 const LOAN_PATTERN = new RegExp(`${ORIGIN}(${LOAN_LANGUAGES.join("|")}) `);
 const ETYMON_PATTERN = new RegExp(
   `${ORIGIN}(?:bas )?(latin|grec)(?: ancien| classique| tardif| médiéval| chrétien)? ` +
-    "([\\p{L}\\p{M}]+)(?:, ([\\p{L}\\p{M}]+))?(?:, | \\()«\\s([^»;()]{3,45})\\s»",
+    "([\\p{L}\\p{M}]+)(?:, ([\\p{L}\\p{M}]+))?(?:, | \\()«\\s([^»;().[]{3,45})\\s»",
   "u"
 );
 const INFINITIVE_GLOSS = /^(?:se |s’)?\p{L}+(?:er|ir|[dt]re|[au]ire|[dlr]ire)(?![\p{L}-])/u;
 /** Several languages coined such words from the same Latin or Greek parts. */
-const LEARNED_ENDING = /(?:ion|ène|ine|is[mt]e|ique|iser|ité|ie|el|al|if|[ae]nce)$/;
+const LEARNED_ENDING = /(?:on|ome|ène|ine|is[mt]e|ique|iser|ité|ie|el|al|if|[ae]nce)$/;
 const UNCERTAIN_ORIGIN =
   /peut-être|probabl|incertain|obscur|hypoth|discuté|controvers|\bou (?:bien |plutôt )?d[ue’]/i;
 

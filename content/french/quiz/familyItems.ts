@@ -4,7 +4,7 @@ import { capitalizeText } from "../../typography";
 import { getWordClass } from "../grammar";
 import { createWordItem, getHighestLevel, quoteText } from "./createWordItem";
 import { getFirstSentence } from "./definition";
-import { listTokens, shareRoot } from "./roots";
+import { containsRoot, listTokens, shareRoot } from "./roots";
 import { areRelated, hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 const PREFIX_LENGTHS = [3, 2, 1];
@@ -43,7 +43,8 @@ function mayBeRelatives(word: VocabularyWord, candidate: VocabularyWord): boolea
     hasIntersection(word.originStems, candidate.meaningStems) ||
     hasIntersection(candidate.originStems, word.meaningStems) ||
     areRelated(word, candidate) ||
-    shareRoot(word, candidate)
+    shareRoot(word, candidate) ||
+    [...word.originStems].some((stem) => containsRoot(stem, candidate))
   );
 }
 
@@ -52,7 +53,14 @@ function mayBeRelatives(word: VocabularyWord, candidate: VocabularyWord): boolea
  * distractors share as many initial letters with the word as the answer does.
  */
 export function createFamilyItems(vocabulary: Vocabulary): QuizItemDraft[] {
-  const documentedWords = vocabulary.words.filter(({ entry }) => entry.etymology);
+  // A word defined by its own root (« Qui ricane. ») tells too little to rule out a kinship.
+  const documentedWords = vocabulary.words.filter(
+    (word) =>
+      word.canBeDistractor &&
+      word.entry.etymology &&
+      word.senses[0]?.clues.length &&
+      !word.key.includes(" ")
+  );
   const lookalikes = new Map(
     PREFIX_LENGTHS.flatMap((length) => [
       ...groupBy(documentedWords, (word) => getLookalikeKey(word, length)),

@@ -35,10 +35,12 @@ export type QuizWord = Spelling & {
   senses: QuizSense[];
 };
 
-const QUIZ_GRAMMAR =
-  /^(?:nom (?:masculin ou féminin|masculin|féminin)|verbe|adjectif|adverbe|locution (?:verbale|adverbiale|adjectivale))/;
-const SIMPLE_HEADWORD = /^\p{Ll}{3,}(?:-\p{Ll}+)*$/u;
-const PHRASE_HEADWORD = /^[\p{Ll} ’-]{5,35}$/u;
+/** The grammars that quizzes use, each with the shape of its regular headwords. */
+const HEADWORD_PATTERNS: [RegExp, RegExp][] = [
+  [/^(?:nom (?:masculin|féminin)|adjectif(?! numéral)|adverbe)/, /^\p{Ll}{3,}(?:-\p{Ll}+)*$/u],
+  [/^verbe/, /^[\p{Ll}-]+re?$/u],
+  [/^locution (?:verbale|adverbiale|adjectivale)/, /^[\p{Ll} ’-]{5,35}$/u],
+];
 const OBSCURE_LABEL =
   /vieilli|désuet|archaï|rare|vieux|région|jargon|néolog|héraldique|ellipse|pronominal|^(?!France|Antiquité|Industrie|Internet)\p{Lu}/u;
 const COLLOQUIAL_LABEL = /familier|plaisanterie|euphémisme|ironique/;
@@ -46,7 +48,8 @@ const GENERAL_LABEL =
   /^(?:figuré|par .*|en particulier|(?:in)?transitif|littéraire|soutenu|(?:plus )?courant)$/;
 
 /** Wiktionnaire lists the marginal senses of a word last. */
-const MAX_IMPORTED_SENSE_COUNT = 4;
+const MAX_IMPORTED_SENSE_COUNT = 6;
+
 const SECONDARY_SENSE_LEVEL = 4;
 const TECHNICAL_SENSE_LEVEL = 6;
 /** The expert texts of an everyday word comment on it more than they define it. */
@@ -81,6 +84,17 @@ function getSenseLevel(entry: EntryDraft, { labels = [] }: SenseBody, index: num
     : TECHNICAL_SENSE_LEVEL;
 }
 
+/** A single word is often a mere genus: « Couleur. » */
+function isSpecific({ text, stems }: Definition): boolean {
+  return stems.size > 0 && text.includes(" ");
+}
+
+function revealsWord({ foldedText, stems }: Definition, spelling: Spelling): boolean {
+  return (
+    containsRoot(foldedText, spelling) || [...stems].some((stem) => spelling.key.includes(stem))
+  );
+}
+
 function createSense(
   entry: EntryDraft,
   spelling: Spelling,
@@ -90,8 +104,9 @@ function createSense(
   const definitions = listLevelTexts(body.textByLevel)
     .filter(({ level }) => level <= entry.minLevel + MAX_TEXT_LEVEL_GAP)
     .flatMap((text) => createDefinition(text) ?? []);
+
   const clues = definitions.filter(
-    ({ foldedText, stems }) => stems.size > 0 && !containsRoot(foldedText, spelling)
+    (definition) => isSpecific(definition) && !revealsWord(definition, spelling)
   );
   return { index, level: getSenseLevel(entry, body, index), body, definitions, clues };
 }
@@ -114,8 +129,12 @@ export function createQuizWord(entry: EntryDraft): QuizWord | undefined {
   }
   const { headword } = parseEntryId(entry.id);
   const { grammar = "" } = entry;
-  const headwordPattern = grammar.startsWith("locution") ? PHRASE_HEADWORD : SIMPLE_HEADWORD;
-  if (!QUIZ_GRAMMAR.test(grammar) || !headwordPattern.test(headword)) {
+  if (
+    !HEADWORD_PATTERNS.some(
+      ([grammarPattern, headwordPattern]) =>
+        grammarPattern.test(grammar) && headwordPattern.test(headword)
+    )
+  ) {
     return undefined;
   }
   const key = foldText(headword);

@@ -1,3 +1,4 @@
+import { type Level, MIN_IMPORTED_CONTENT_LEVEL } from "../../../domain/level";
 import type { QuizItemDraft } from "../../types";
 import { calculateSimilarity } from "../imported/similarity";
 import { createWordItem, formatDefinition, getHighestLevel, quoteText } from "./createWordItem";
@@ -8,7 +9,7 @@ import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./voca
 
 /** Above this, two level texts of a sense make the same question. */
 const MAX_TEXT_SIMILARITY = 0.75;
-const MAX_CHOICE_LENGTH = 70;
+const MAX_CHOICE_LENGTH = 90;
 
 function listDistinctClues({ clues }: QuizSense): Definition[] {
   return clues.filter((clue, index) =>
@@ -38,8 +39,10 @@ function createWordChoiceItem(
   });
 }
 
-function findShortClue(sense: QuizSense | undefined): Definition | undefined {
-  return sense?.clues.find(({ text }) => text.length <= MAX_CHOICE_LENGTH);
+function findShortClue(sense: QuizSense | undefined, minLevel: Level = 1): Definition | undefined {
+  return sense?.clues.find(
+    ({ level, text }) => level >= minLevel && text.length <= MAX_CHOICE_LENGTH
+  );
 }
 
 function createMeaningChoiceItem(
@@ -48,8 +51,12 @@ function createMeaningChoiceItem(
   word: VocabularyWord,
   sense: QuizSense
 ): QuizItemDraft | undefined {
-  const clue = findShortClue(sense);
-  const occurrence = clue && listOccurrences(word, sense, getForms)[0];
+  const [sentence] = listOccurrences(word, sense, getForms);
+  // A simplified text may be aligned with the wrong sense, and so contradict its sentence.
+  const sentenceClue =
+    sentence && findShortClue(sense, word.isAuthored ? 1 : MIN_IMPORTED_CONTENT_LEVEL);
+  const occurrence = sentenceClue && sentence;
+  const clue = sentenceClue ?? findShortClue(sense);
   // Without a sentence, a word has its main sense.
   if (!clue || (!occurrence && sense.index > 0)) {
     return undefined;

@@ -15,10 +15,14 @@ function listGlosses({ senses: [sense] }: VocabularyWord): string[] {
   );
 }
 
+function haveSimilarSenses(left: VocabularyWord, right: VocabularyWord): boolean {
+  return calculateSimilarity(left.mainSenseStems, right.mainSenseStems) >= MIN_SENSE_SIMILARITY;
+}
+
 /** Wiktionnaire lists loose synonyms, of any sense: their main senses must confirm the link. */
 function isConfirmedSynonym(word: VocabularyWord, synonym: VocabularyWord): boolean {
   return (
-    calculateSimilarity(word.mainSenseStems, synonym.mainSenseStems) >= MIN_SENSE_SIMILARITY ||
+    haveSimilarSenses(word, synonym) ||
     (word.synonyms.includes(synonym.headword) &&
       (word.isAuthored ||
         listGlosses(word).includes(synonym.headword) ||
@@ -44,7 +48,7 @@ export function createSynonymLookup(vocabulary: Vocabulary): SynonymLookup {
   );
   // A link may lead to a broader word, or to one of its minor senses, and then has no converse.
   const converseLinks = links
-    .filter(({ word, synonym }) => hasIntersection(word.mainSenseStems, synonym.mainSenseStems))
+    .filter(({ word, synonym }) => !synonym.isAuthored && haveSimilarSenses(word, synonym))
     .map(({ word, synonym }) => ({ word: synonym, synonym: word }));
   const linksByWord = groupBy([...links, ...converseLinks], ({ word }) => word);
   return (word) => [...new Set(linksByWord.get(word)?.map(({ synonym }) => synonym))];

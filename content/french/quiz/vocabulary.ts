@@ -5,6 +5,8 @@ import type { Definition } from "./definition";
 import { createQuizWord, listLinkedHeadwords, type QuizWord } from "./quizWord";
 
 export type VocabularyWord = QuizWord & {
+  /** False for a variant or an inflected form, and for a word that out of context may offend. */
+  canBeDistractor: boolean;
   synonyms: string[];
   family: string[];
   /** The headword, and the words that a link of meaning or of family joins to it, either way. */
@@ -64,6 +66,9 @@ function createVocabularyWord(word: QuizWord): VocabularyWord {
   const family = listLinkedHeadwords(entry, "family");
   return {
     ...word,
+    canBeDistractor:
+      Boolean(word.senses[0]?.definitions.length) &&
+      (word.isAuthored || !entry.senses.some((sense) => sense.isRestricted)),
     synonyms,
     family,
     neighbours: new Set([
@@ -88,9 +93,9 @@ export function createVocabulary(entries: EntryDraft[]): Vocabulary {
     }
   }
   const getPoolKey = ({ grammar, level }: QuizWord): string => `${grammar} ${level}`;
-  // A word without a definition of its own is a spelling variant or an inflected form.
+
   const pools = groupBy(
-    words.filter(({ senses }) => senses[0]?.definitions.length),
+    words.filter((word) => word.canBeDistractor),
     getPoolKey
   );
   return {
