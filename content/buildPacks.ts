@@ -12,37 +12,47 @@ import type { BuildContext, PackContent } from "./types";
 
 export type BuildOptions = BuildContext & { outputDirectory: string; version: number };
 
+type EntryIds = { all: Set<string>; restricted: Set<string> };
+
 type ContentLoader = {
-  takeContent: (dictId: DictId) => PackContent;
-  hasEntry: (entryId: string) => boolean;
+  loadContent: (dictId: DictId) => PackContent;
+  /** Returns the ids of the dictionary of `entryId`, which it loads if no one has yet. */
+  getEntryIds: (entryId: string) => EntryIds;
 };
 
-/** Loads each dictionary once. After its content is taken, only its entry ids stay in memory. */
-function createContentLoader(context: BuildContext): ContentLoader {
-  const contents = new Map<DictId, PackContent>();
-  const entryIds = new Map<DictId, Set<string>>();
+function listEntryIds({ entries }: PackContent): EntryIds {
+  return {
+    all: new Set(entries.map(({ id }) => id)),
+    restricted: new Set(entries.filter(({ isRestricted }) => isRestricted).map(({ id }) => id)),
+  };
+}
 
-  function loadContent(dictId: DictId): PackContent {
+function createContentLoader(context: BuildContext): ContentLoader {
+  const idsByDictionary = new Map<DictId, EntryIds>();
+
+  function loadDictionary(dictId: DictId): { content: PackContent; ids: EntryIds } {
     context.reportProgress(`${dictId}: reading the ${context.dataset} dataset`);
     const content = DICTIONARY_BUILDERS[dictId].loadContent(context);
-    entryIds.set(dictId, new Set(content.entries.map(({ id }) => id)));
-    return content;
+    const ids = listEntryIds(content);
+    idsByDictionary.set(dictId, ids);
+    return { content, ids };
   }
 
   return {
-    takeContent: (dictId) => {
-      const content = contents.get(dictId) ?? loadContent(dictId);
-      contents.delete(dictId);
-      return content;
-    },
-    hasEntry: (entryId) => {
+    loadContent: (dictId) => loadDictionary(dictId).content,
+    getEntryIds: (entryId) => {
       const { dictId } = parseEntryId(entryId);
-      if (!entryIds.has(dictId)) {
-        contents.set(dictId, loadContent(dictId));
-      }
-      return entryIds.get(dictId)?.has(entryId) ?? false;
+      return idsByDictionary.get(dictId) ?? loadDictionary(dictId).ids;
     },
   };
+}
+
+/** sharp renders on other threads, so the images progress while earlier packs are written. */
+function startRendering(content: PackContent): PackContent {
+  const images = content.renderImages?.() ?? Promise.resolve([]);
+  // The pack that awaits `images` reports the failure.
+  images.catch(() => undefined);
+  return { ...content, renderImages: () => images };
 }
 
 /** Replaces the previous pack only once the new one is written and verified. */
@@ -68,14 +78,25 @@ export async function buildPack(
   }
 }
 
+/** Reads every dictionary before it writes any, so that a malformed input replaces no pack. */
 export async function buildPacks(dictIds: readonly DictId[], options: BuildOptions): Promise<void> {
   const { dataset, version, outputDirectory, reportProgress } = options;
-  const loader = createContentLoader(options);
-  for (const dictId of dictIds) {
-    const content = loader.takeContent(dictId);
+  const { loadContent, getEntryIds } = createContentLoader(options);
+  const contents = new Map(
+    Array.from(new Set(dictIds), (dictId) => [dictId, startRendering(loadContent(dictId))])
+  );
+  for (const [dictId, content] of contents) {
     reportProgress(`${dictId}: writing ${content.entries.length} entries`);
-    const input = { dictId, version, dataset, content, hasExternalEntry: loader.hasEntry };
+    const input: PackInput = {
+      dictId,
+      version,
+      dataset,
+      content,
+      hasExternalEntry: (entryId) => getEntryIds(entryId).all.has(entryId),
+      isExternalEntryRestricted: (entryId) => getEntryIds(entryId).restricted.has(entryId),
+    };
     const { sizeBytes } = await buildPack(input, outputDirectory);
+    contents.delete(dictId);
     reportProgress(`${dictId}: version ${version} verified, ${(sizeBytes / 1e6).toFixed(1)} MB`);
   }
 }

@@ -8,6 +8,7 @@ import { createCountryEntry } from "./createCountryEntry";
 import { createFeatureEntry } from "./createFeatureEntry";
 import { DOMAIN_TITLES } from "./domains";
 import { createFeatureCollection } from "./featureCollection";
+import type * as Images from "./images/renderImages";
 import { PACKAGE_SOURCES } from "./packageData";
 import { createBorderItems } from "./quiz/borderItems";
 import { createCapitalItems, isInCapitalQuiz } from "./quiz/capitalItems";
@@ -42,9 +43,9 @@ function loadContent({ dataDirectory }: BuildContext): PackContent {
       ...createBorderItems(countries),
       ...createChronologyItems(countries),
     ],
-    renderImages: async () => {
-      // Every `content` command imports this builder, and only a geography build needs sharp.
-      const { renderImages } = await import("./images/renderImages");
+    renderImages: () => {
+      // Only a geography build needs sharp. An asynchronous import would delay the rendering.
+      const { renderImages }: typeof Images = require("./images/renderImages");
       return renderImages(countries);
     },
   };

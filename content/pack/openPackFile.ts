@@ -8,8 +8,15 @@ import { ContentError } from "../contentError";
 import { createNodeConnection } from "./nodeConnection";
 
 export async function openPackFile(file: string, dictId: DictId): Promise<Pack> {
+  const hint = `Run: npm run content -- build ${dictId}`;
   if (!existsSync(file)) {
-    throw new ContentError(`${file} does not exist. Run: npm run content -- build ${dictId}`);
+    throw new ContentError(`${file} does not exist. ${hint}`);
   }
-  return loadPack(createNodeConnection(new Database(file, { readonly: true })), dictId);
+  const database = new Database(file, { readonly: true });
+  try {
+    return await loadPack(createNodeConnection(database), dictId);
+  } catch (error) {
+    database.close();
+    throw new ContentError(`${file} cannot be opened: ${String(error)}. ${hint}`);
+  }
 }

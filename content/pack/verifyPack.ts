@@ -5,7 +5,7 @@ import { ContentError } from "../contentError";
 import type { EntryDraft } from "../types";
 import { openPackFile } from "./openPackFile";
 
-const MAX_VERIFIED_ENTRIES = 1000;
+const MAX_VERIFIED_ENTRIES = 200;
 
 /** Checks the SQLite structure of `file`, then reads a sample of `entries` as the app would. */
 export async function verifyPack(

@@ -3,7 +3,7 @@ import type { Database } from "better-sqlite3";
 import { type EntryBody, type EntryLink, mapLinks } from "../../domain/entry";
 import { summarizeEntry } from "../../domain/entrySummary";
 import type { EntryDraft } from "../types";
-import { createPresetDictionary, deflateBody } from "./compression";
+import { compressBodies } from "./compression";
 
 export type LinkResolver = (link: EntryLink) => EntryLink;
 
@@ -35,7 +35,7 @@ export function writeEntries(
   resolveLink: LinkResolver
 ): Buffer {
   const rows = entries.map((entry) => ({ entry, body: createBody(entry, resolveLink) }));
-  const dictionary = createPresetDictionary(rows.map(({ body }) => body));
+  const { dictionary, blocks } = compressBodies(rows.map(({ body }) => body));
   const insertEntry = database.prepare("INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?)");
   rows.forEach(({ entry, body }, index) => {
     insertEntry.run(
@@ -44,7 +44,7 @@ export function writeEntries(
       entry.isRare ? 1 : 0,
       entry.isRestricted ? 1 : 0,
       entry.isRare ? null : JSON.stringify(summarizeEntry(body)),
-      deflateBody(body, dictionary)
+      blocks.get(index) ?? null
     );
   });
   return dictionary;

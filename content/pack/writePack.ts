@@ -22,6 +22,7 @@ export type PackInput = {
   content: PackContent;
   /** Tells whether an entry exists in another dictionary of the same dataset. */
   hasExternalEntry: (entryId: string) => boolean;
+  isExternalEntryRestricted?: (entryId: string) => boolean;
 };
 
 function writeTables(database: Database.Database, input: PackInput, images: PackImage[]): void {
@@ -30,12 +31,13 @@ function writeTables(database: Database.Database, input: PackInput, images: Pack
   const index = createEntryIndex(content.entries);
 
   function resolveLink(link: EntryLink): EntryLink {
-    const target = index.findEntry(link.entryId);
-    if (target) {
-      return target.isRestricted ? { ...link, isRestricted: true } : link;
+    const { entryId } = link;
+    const target = index.findEntry(entryId);
+    if (!target && (entryId.startsWith(`${dictId}:`) || !input.hasExternalEntry(entryId))) {
+      return { ...link, isMissing: true };
     }
-    const isExternal = !link.entryId.startsWith(`${dictId}:`);
-    return isExternal && input.hasExternalEntry(link.entryId) ? link : { ...link, isMissing: true };
+    const isRestricted = target ? target.isRestricted : input.isExternalEntryRestricted?.(entryId);
+    return isRestricted ? { ...link, isRestricted } : link;
   }
 
   database.exec(PACK_SCHEMA);

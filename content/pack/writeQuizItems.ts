@@ -7,7 +7,7 @@ import type { QuizPool } from "../../domain/packMetadata";
 import type { QuizItemBody } from "../../domain/quizItem";
 import { ContentError } from "../contentError";
 import type { QuizItemDraft } from "../types";
-import { createPresetDictionary, deflateBody } from "./compression";
+import { compressBodies } from "./compression";
 import type { EntryIndex } from "./entryIndex";
 
 type QuizRow = Pick<QuizPool, "type" | "domain" | "minLevel"> & {
@@ -72,9 +72,11 @@ export function writeQuizItems(
 ): { pools: QuizPool[]; dictionary: Buffer } {
   checkItems(items);
   const rows = createRows(items, index);
-  const dictionary = createPresetDictionary(rows.map(({ body }) => body));
   const insertItem = database.prepare("INSERT INTO quiz_items VALUES (?, ?, ?, ?)");
   const groups = groupBy(rows, ({ type, domain, minLevel }) => `${type} ${domain} ${minLevel}`);
+  const { dictionary, blocks } = compressBodies(
+    [...groups.values()].flat().map(({ body }) => body)
+  );
 
   const rowsByLevel = [...rows].sort((left, right) => left.minLevel - right.minLevel);
   const firstOfType = new Set(deduplicateBy(rowsByLevel, ({ rank, type }) => `${rank} ${type}`));
@@ -83,8 +85,9 @@ export function writeQuizItems(
   let position = 0;
   const pools = Array.from(groups.values(), (poolRows) => {
     const firstPosition = position;
-    for (const { rank, variant, body } of poolRows) {
-      insertItem.run(position++, rank, variant, deflateBody(body, dictionary));
+    for (const { rank, variant } of poolRows) {
+      insertItem.run(position, rank, variant, blocks.get(position) ?? null);
+      position += 1;
     }
     const [{ type, domain, minLevel }] = poolRows;
     return {

@@ -1,5 +1,3 @@
-import { inflateSync, strFromU8 } from "fflate";
-
 import type { DictId } from "../../domain/dictionary";
 import type { PackDetails, PackMetadata } from "../../domain/packMetadata";
 import { readUserVersion, type SqlConnection } from "../sqlConnection";
@@ -43,9 +41,4 @@ export async function loadPack(connection: SqlConnection, dictId: DictId): Promi
     entryDictionary: row.entry_dictionary,
     quizDictionary: row.quiz_dictionary,
   };
-}
-
-/** A pack is verified by checksum before it is opened, so its JSON is not validated again. */
-export function inflateBody<Body>(bytes: Uint8Array, dictionary: Uint8Array): Body {
-  return JSON.parse(strFromU8(inflateSync(bytes, { dictionary })));
 }

@@ -1,11 +1,14 @@
 import type { QuizPool } from "../../domain/packMetadata";
 import type { QuizItem, QuizItemBody } from "../../domain/quizItem";
-import { inflateBody, type Pack } from "./pack";
+import { type CompressedBody, createBlockSql, inflateBody } from "./bodies";
+import type { Pack } from "./pack";
 
 /** A quiz item whose body is still compressed, so that reading a candidate costs little. */
-export type StoredQuizItem = Omit<QuizItem, keyof QuizItemBody> & { body: Uint8Array };
+export type StoredQuizItem = Omit<QuizItem, keyof QuizItemBody> & { body: CompressedBody };
 
-type QuizItemRow = { position: number; entry_id: string; variant: string; body: Uint8Array };
+type QuizItemRow = CompressedBody & { position: number; entry_id: string; variant: string };
+
+const BLOCK_SQL = createBlockSql("quiz_items", "position");
 
 function getQuizPool(pack: Pack, position: number): QuizPool {
   const pool = pack.metadata.quizPools.findLast(({ firstPosition }) => firstPosition <= position);
@@ -21,10 +24,11 @@ export async function listStoredQuizItems(
   positions: number[]
 ): Promise<StoredQuizItem[]> {
   const rows = await pack.connection.getAllAsync<QuizItemRow>(
-    `SELECT position, entries.id AS entry_id, variant, quiz_items.body
+    `SELECT quiz_items.position, entries.id AS entry_id, quiz_items.variant, ${BLOCK_SQL.columns}
      FROM json_each(?) AS requested
-     CROSS JOIN quiz_items ON position = requested.value
+     CROSS JOIN quiz_items ON quiz_items.position = requested.value
      CROSS JOIN entries USING (rank)
+     ${BLOCK_SQL.join}
      ORDER BY requested.key`,
     [JSON.stringify(positions)]
   );
@@ -36,7 +40,7 @@ export async function listStoredQuizItems(
       type,
       minLevel,
       entryId: row.entry_id,
-      body: row.body,
+      body: row,
     };
   });
 }

@@ -3,6 +3,9 @@ export const PACK_FORMAT_VERSION = 1;
 
 export const MAX_SEARCH_RESULTS = 20;
 
+/** Separates the JSON bodies of a compressed block. JSON escapes every line break of its own. */
+export const BODY_SEPARATOR = "\n";
+
 /** docs/pack-format.md describes each table. */
 export const PACK_SCHEMA = `
   CREATE TABLE metadata (
@@ -19,7 +22,7 @@ export const PACK_SCHEMA = `
     is_rare INTEGER NOT NULL,
     is_restricted INTEGER NOT NULL,
     summary TEXT,
-    body BLOB NOT NULL
+    body BLOB
   );
 
   CREATE TABLE search_keys (
@@ -83,7 +86,7 @@ export const PACK_SCHEMA = `
     position INTEGER PRIMARY KEY,
     rank INTEGER NOT NULL,
     variant TEXT NOT NULL,
-    body BLOB NOT NULL
+    body BLOB
   );
 
   CREATE TABLE images (name TEXT PRIMARY KEY, uri TEXT NOT NULL);

@@ -1,6 +1,6 @@
 import type { Level } from "../../domain/level";
 import { cleanQuery, trimPunctuation } from "../../domain/search/cleanQuery";
-import { rankMatches } from "../../domain/search/rankMatches";
+import { rankMatches, rankVerbFormsFirst } from "../../domain/search/rankMatches";
 import { SEARCH_RULES } from "../../domain/search/searchRules";
 import type { SearchMatch, SearchResponse, SearchResult } from "../../domain/search/types";
 import { listMatches } from "./matches";
@@ -29,7 +29,9 @@ async function listRankedMatches(
   const reducedMatches = await Promise.all(
     reducedQueries.map((reducedQuery) => listMatches(pack, reducedQuery, profileLevel))
   );
-  return rankMatches([...matches, ...reducedMatches.flat()]);
+  const allMatches = [...matches, ...reducedMatches.flat()];
+  const isVerbPhrase = SEARCH_RULES[pack.metadata.dictId].isVerbPhrase?.(bareQuery);
+  return isVerbPhrase ? rankVerbFormsFirst(allMatches) : rankMatches(allMatches);
 }
 
 export async function searchEntries(
@@ -44,7 +46,7 @@ export async function searchEntries(
     return { results, suggestions: [] };
   }
   const resultIds = new Set(results.map((result) => result.entryId));
-  const suggestions = await listSuggestions(pack, query, profileLevel);
+  const suggestions = await listSuggestions(pack, trimPunctuation(query), profileLevel);
   return { results, suggestions: suggestions.filter(({ entryId }) => !resultIds.has(entryId)) };
 }
 

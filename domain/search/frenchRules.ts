@@ -21,6 +21,11 @@ const LEADING_WORDS = [
   new RegExp(`^(?:${AUXILIARY_FORMS}) (?:(?:pas|plus|jamais) )?(?:[ée]t[ée] )?`, "i"),
 ];
 
+const VERB_PHRASE = new RegExp(
+  `^(?:que |qu’)?(?:(?:je|tu|ils?|elles?|on|nous|vous|${AUXILIARY_FORMS}) |j’)`,
+  "i"
+);
+
 const LEADING_LAW_WORDS = [...LEADING_WORDS, /^(?:arr[êe]t|d[ée]cision|affaire) /i];
 
 /** Uppercase letters stand for sounds, so that no later replacement matches them. */
@@ -63,6 +68,7 @@ function listQueriesWithoutLeadingWords(query: string, patterns: RegExp[]): stri
 export const FRENCH_SEARCH_RULES: SearchRules = {
   normalize: foldText,
   listReducedQueries: (query) => listQueriesWithoutLeadingWords(query, LEADING_WORDS),
+  isVerbPhrase: (query) => VERB_PHRASE.test(query),
   createPhoneticKey: (key) => applyReplacements(key, PHONETIC_REPLACEMENTS),
   alphabet: "abcdefghijklmnopqrstuvwxyz ",
 };

@@ -9,10 +9,11 @@ const SPELLING_REPLACEMENTS: Replacement[] = [
   [/ϑ/g, "θ"],
   [/ϕ/g, "φ"],
   // Editions mark an elision with a koronis or a spacing breathing as often as with an apostrophe.
-  [/[\u1FBD\u1FBF]|[,·;]/g, ""],
+  [/[\u1FBD\u1FBF]|[,·;]/g, " "],
+  [/^ +| +(?= |$)/g, ""],
   [/y/g, "u"],
   [/k/g, "c"],
-  [/rh/g, "r"],
+  [/rh+/g, "r"],
 ];
 
 const PHONETIC_REPLACEMENTS: Replacement[] = [

@@ -1,4 +1,5 @@
 import { deduplicateBy } from "../collections";
+import { isVerbMorph } from "../formAnalyses";
 import type { SearchMatch } from "./types";
 
 /** Grades how literally the query spells the match: 0 is the headword as typed. */
@@ -33,4 +34,10 @@ function compareMatches(left: SearchMatch, right: SearchMatch): number {
 /** Sorts the best match first and keeps one match per entry. */
 export function rankMatches(matches: SearchMatch[]): SearchMatch[] {
   return deduplicateBy([...matches].sort(compareMatches), (match) => match.entryId);
+}
+
+/** After a subject or an auxiliary, « pris » is a form of prendre before it is an adjective. */
+export function rankVerbFormsFirst(matches: SearchMatch[]): SearchMatch[] {
+  const verbForms = matches.filter(({ formOf }) => formOf?.morphs.some(isVerbMorph));
+  return deduplicateBy([verbForms, matches].flatMap(rankMatches), (match) => match.entryId);
 }

@@ -6,6 +6,8 @@ export type SearchRules = {
   normalize: (text: string) => string;
   /** Returns the shorter queries to try when `query` is not a word: « l’arbre » gives « arbre ». */
   listReducedQueries: (query: string) => string[];
+  /** Tells whether the leading words of `query` call for a verb form: « nous avons pris ». */
+  isVerbPhrase?: (query: string) => boolean;
   /** Maps search keys that sound alike to one string. */
   createPhoneticKey: (key: string) => string;
   /** The characters that spelling suggestions insert and substitute. */

@@ -57,9 +57,14 @@ function selectFramedPolygons(polygons: LandPolygon[]): LandPolygon[] {
 
 /** Returns the angle from `center` to the nearest land that is large enough to be recognized. */
 function measureReferenceDistance(center: Vector, land: LandPolygon[]): number {
+  const references = land.filter(({ area }) => area > MIN_REFERENCE_AREA);
+  // The bounding circles rule out most polygons, whose vertices are then not measured.
+  const maxDistance = Math.min(
+    ...references.map(({ centroid, radius }) => measureAngle(center, centroid) + radius)
+  );
   return Math.min(
-    ...land
-      .filter(({ area }) => area > MIN_REFERENCE_AREA)
+    ...references
+      .filter(({ centroid, radius }) => measureAngle(center, centroid) - radius <= maxDistance)
       .flatMap(({ vectorRings }) => vectorRings.map((ring) => measureAngleRange(center, ring).min))
   );
 }

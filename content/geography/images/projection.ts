@@ -46,5 +46,5 @@ export function measureAngleRange(center: Vector, vectors: Vector[]): { min: num
 }
 
 export function measureAngle(left: Vector, right: Vector): number {
-  return measureAngleRange(left, [right]).min;
+  return Math.acos(Math.min(1, getDotProduct(left, right)));
 }

@@ -12,7 +12,8 @@ const FLAG_HEIGHT = 360;
 async function renderFlag(name: string, iconCode: string): Promise<PackImage> {
   const webpBytes = await sharp(require.resolve(`flag-icons/flags/4x3/${iconCode}.svg`))
     .resize(FLAG_WIDTH, FLAG_HEIGHT)
-    .webp({ lossless: true, effort: 1 })
+    // In lossless mode, `quality` trades encoding time for size.
+    .webp({ lossless: true, effort: 1, quality: 10 })
     .toBuffer();
   return { name, webpBytes };
 }
