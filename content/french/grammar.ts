@@ -1,3 +1,5 @@
+import { memoize } from "../memoize";
+
 export const PART_OF_SPEECH_NAMES = {
   noun: "nom",
   verb: "verbe",
@@ -39,13 +41,7 @@ const WORD_CLASS_PATTERNS = [
 export type WordClass = (typeof WORD_CLASS_PATTERNS)[number][0] | "other";
 
 /** The full dataset asks millions of times about a hundred distinct strings. */
-const wordClassByGrammar = new Map<string, WordClass>();
-
-export function getWordClass(grammar: string): WordClass {
-  let wordClass = wordClassByGrammar.get(grammar);
-  if (!wordClass) {
-    wordClass = WORD_CLASS_PATTERNS.find(([, pattern]) => pattern.test(grammar))?.[0] ?? "other";
-    wordClassByGrammar.set(grammar, wordClass);
-  }
-  return wordClass;
-}
+export const getWordClass = memoize(
+  (grammar: string): WordClass =>
+    WORD_CLASS_PATTERNS.find(([, pattern]) => pattern.test(grammar))?.[0] ?? "other"
+);

@@ -5,6 +5,7 @@ import { createCultureCollection, createCultureEntry } from "../classical/cultur
 import { createClassicalLists } from "../classical/lists";
 import { createPhraseCollection, createPhraseEntry } from "../classical/phrases";
 import { createClassicalQuizItems } from "../classical/quiz/createQuizItems";
+import { memoize } from "../memoize";
 import { AUTHORED_SOURCE, getPackSource } from "../sources/sources";
 import type { BuildContext, DictionaryBuilder, EntryDraft, PackContent } from "../types";
 import { createAlphabetList, createLessonEntry, LESSON_COLLECTION } from "./alphabet";
@@ -36,10 +37,11 @@ function loadContent(context: BuildContext): PackContent {
     ),
   ];
 
-  function listFormGroups({ id }: EntryDraft): Inflection[][] {
+  // The pack and the quizzes both need the forms, whose accents are slow to place.
+  const listFormGroups = memoize(({ id }: EntryDraft): Inflection[][] => {
     const word = wordsById.get(id);
     return word ? listWordFormGroups(word) : [];
-  }
+  });
 
   return {
     entries,

@@ -3,6 +3,7 @@ import { type Inflection, type MorphTag, parseMorph } from "../../../domain/form
 import { clampLevel } from "../../../domain/level";
 import { createRandom, shuffleItems } from "../../../domain/random";
 import { foldText } from "../../../domain/search/foldText";
+import { memoize } from "../../memoize";
 import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
 import type { QuizWord } from "./quizWord";
@@ -44,22 +45,18 @@ const TAG_ANALYSES: Partial<Record<MorphTag, Analysis>> = {
 };
 
 /** A million forms share a few hundred morphs. */
-const analysesByMorph = new Map<string, Analysis | undefined>();
-
-function describeMorph(morph: string): Analysis | undefined {
-  if (!analysesByMorph.has(morph)) {
-    const tags = parseMorph(morph);
-    const parts = tags.flatMap((tag) => TAG_ANALYSES[tag] ?? []);
-    const isQuizzed = tags.length > 1 && parts.length === tags.length;
-    const label = parts
-      .map((part) => part.label)
-      .join(" ")
-      .replace(/ (?=\d)/, ", ");
-    const level = Math.max(...parts.map((part) => part.level));
-    analysesByMorph.set(morph, isQuizzed ? { label, level } : undefined);
+const describeMorph = memoize((morph: string): Analysis | null => {
+  const tags = parseMorph(morph);
+  const parts = tags.flatMap((tag) => TAG_ANALYSES[tag] ?? []);
+  if (tags.length < 2 || parts.length < tags.length) {
+    return null;
   }
-  return analysesByMorph.get(morph);
-}
+  const label = parts
+    .map((part) => part.label)
+    .join(" ")
+    .replace(/ (?=\d)/, ", ");
+  return { label, level: Math.max(...parts.map((part) => part.level)) };
+});
 
 export function createFormAnalysisItems(word: QuizWord, forms: Inflection[]): QuizItemDraft[] {
   const { entry, headword } = word;

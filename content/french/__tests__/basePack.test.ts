@@ -1,23 +1,12 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
+import { openBasePack } from "../../../database/pack/__tests__/testPacks";
 import { listEntries } from "../../../database/pack/entries";
 import type { Pack } from "../../../database/pack/pack";
 import { searchEntries } from "../../../database/pack/search";
-import { DATA_DIRECTORY } from "../../paths";
-import { buildTestPack } from "./buildTestPack";
 
-const sourcesDirectory = mkdtempSync(path.join(tmpdir(), "french-base-"));
 let pack: Pack;
 
 beforeAll(async () => {
-  pack = await buildTestPack({ dataset: "base", dataDirectory: DATA_DIRECTORY, sourcesDirectory });
-}, 180_000);
-
-afterAll(async () => {
-  await pack.connection.closeAsync();
-  rmSync(sourcesDirectory, { recursive: true });
+  pack = await openBasePack("french");
 });
 
 describe("base French pack", () => {

@@ -1,6 +1,7 @@
 import { deduplicateBy } from "../../../domain/collections";
 import type { EntryLink } from "../../../domain/entry";
 import { createEntryId } from "../../../domain/entryId";
+import { removeLengthMarks } from "../../../domain/formAnalyses";
 import { cleanSourceText, closeTruncatedText, formatSentence } from "./cleanText";
 
 export const TRUNCATION_MARK = /\s*\[…\]$/;
@@ -45,10 +46,6 @@ export function cleanEtymology(paragraphs: string[] = []): string | undefined {
   return /^$|^Voir (?:à )?\S+$|^[^.]*:$|^\([^()]*\)\.$/.test(etymology)
     ? undefined
     : formatSentence(etymology);
-}
-
-function removeLengthMarks(word: string): string {
-  return word.normalize("NFD").replaceAll("\u0304", "").replaceAll("\u0306", "").normalize("NFC");
 }
 
 /** Links the Latin and Greek words of `etymology`, and spells them in the text as in the links. */

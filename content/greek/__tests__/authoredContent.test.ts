@@ -1,54 +1,18 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
+import { openBasePack } from "../../../database/pack/__tests__/testPacks";
 import { listForms } from "../../../database/pack/forms";
 import type { Pack } from "../../../database/pack/pack";
 import { searchEntries } from "../../../database/pack/search";
-import { parseCollection, readCollection } from "../../authored/readCollection";
-import { openPackFile } from "../../pack/openPackFile";
-import { writePack } from "../../pack/writePack";
-import { DATA_DIRECTORY, getPackFile } from "../../paths";
-import { AUTHORED_SOURCE } from "../../sources/sources";
-import type { PackContent } from "../../types";
+import { readCollection } from "../../authored/readCollection";
+import { DATA_DIRECTORY } from "../../paths";
 import { LESSON_COLLECTION } from "../alphabet";
-import { listWordFormGroups } from "../formGroups";
 import { createLetterItems } from "../letterItems";
 import { formatPronunciation } from "../pronunciation";
-import { createGreekWord, WORD_COLLECTION } from "../words";
 
-const BUILD_TIMEOUT_MS = 60_000;
-
-describe("a pack of the most frequent words", () => {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), "greek-pack-"));
+describe("the base pack", () => {
   let pack: Pack;
 
   beforeAll(async () => {
-    const files = ["frequent-0001-0075.yaml", "frequent-0076-0150.yaml"].map((name) =>
-      path.join(DATA_DIRECTORY, "greek", "words", name)
-    );
-    const words = parseCollection(WORD_COLLECTION, files).records.map(createGreekWord);
-    const content: PackContent = {
-      entries: words.map(({ entry }) => entry),
-      sources: [AUTHORED_SOURCE],
-      listFormGroups: ({ id }) =>
-        words.filter(({ entry }) => entry.id === id).flatMap(listWordFormGroups),
-      createQuizItems: () => [],
-    };
-    const packFile = getPackFile(outputDirectory, "greek");
-    await writePack(packFile, {
-      dictId: "greek",
-      version: 1,
-      dataset: "base",
-      content,
-      hasExternalEntry: () => false,
-    });
-    pack = await openPackFile(packFile, "greek");
-  }, BUILD_TIMEOUT_MS);
-
-  afterAll(async () => {
-    await pack.connection.closeAsync();
-    rmSync(outputDirectory, { recursive: true });
+    pack = await openBasePack("greek");
   });
 
   it.each([

@@ -1,6 +1,8 @@
-/** The glosses have no usage labels, and word sexual and crude senses in these terms. */
+import { isCrudeText } from "../../classical/crudeText";
+
+/** The glosses have no usage labels, so terms that the French blocklist allows count here too. */
 const RESTRICTED_TRANSLATION =
-  /prostitu|sodom|pénis|phallus|sexuel|membre viril|obscène|lubri[cq]|masturb|coït|copul(?:er|ation)|forniq|fornic|pédérast|bordel|érection|érotique|proxén|encul|godemich|fellat|(?<!\p{L})(?:cul|con|pute|putain|bite|couilles?|chier|pisser|merde|baiseur|branler)(?!\p{L})/iu;
+  /sodom|pénis|phallus|sexuel|obscène|copulation|érection|godemich|(?<!\p{L})(?:con|branler)(?!\p{L})/iu;
 
 /** Neutral as the first translation of a word, and slang as a later one: « figue, vulve ». */
 const ANATOMICAL_TRANSLATION = /vulve|vagin|parties génitales/i;
@@ -16,6 +18,7 @@ export function listRestrictedTranslations(headword: string, translations: strin
   return translations.filter(
     (text) =>
       RESTRICTED_HEADWORD.test(headword) ||
+      isCrudeText(text) ||
       RESTRICTED_TRANSLATION.test(text) ||
       (!isAnatomicalTerm && ANATOMICAL_TRANSLATION.test(text))
   );

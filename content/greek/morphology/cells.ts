@@ -1,4 +1,5 @@
-import { formatMorph, type Inflection, type MorphTag } from "../../../domain/form";
+import { formatMorph, type Inflection, type MorphTag, parseMorph } from "../../../domain/form";
+import { memoize } from "../../memoize";
 import { formatSpelling, parseSpelling } from "./accents";
 
 /** The spellings of one table cell, the standard Attic one first. Empty when the form is absent. */
@@ -11,27 +12,15 @@ export const CASE_TAGS = (["singular", "plural"] as const).flatMap((number) =>
   CASES.map((caseName) => [caseName, number] as const)
 );
 
-/** Hundreds of thousands of forms share a few hundred rows and morphs. */
-const cellsByRow = new Map<string, Cell[]>();
-const morphsByTags = new Map<string, string>();
-
 /** Parses cells separated by spaces. `/` separates variants, `(ν)` is movable and `-` is no form. */
-export function parseCells(row: string): Cell[] {
-  const cells =
-    cellsByRow.get(row) ??
-    parseSpelling(row)
-      .split(" ")
-      .map((cell) => (cell === "-" ? [] : cell.replace(/([^/]*)\(ν\)/g, "$1/$1ν").split("/")));
-  cellsByRow.set(row, cells);
-  return cells;
-}
+export const parseCells = memoize((row: string): Cell[] =>
+  parseSpelling(row)
+    .split(" ")
+    .map((cell) => (cell === "-" ? [] : cell.replace(/([^/]*)\(ν\)/g, "$1/$1ν").split("/")))
+);
 
-function getMorph(tags: MorphTag[]): string {
-  const key = tags.join();
-  const morph = morphsByTags.get(key) ?? formatMorph(tags);
-  morphsByTags.set(key, morph);
-  return morph;
-}
+/** Hundreds of thousands of forms share a few hundred morphs. */
+const sortMorphTags = memoize((tags: string): string => formatMorph(parseMorph(tags)));
 
 /** Labels the cell at each index with `rowTags` and the `cellTags` at that index. */
 export function labelCells(
@@ -40,7 +29,7 @@ export function labelCells(
   rowTags: MorphTag[]
 ): Inflection[] {
   return cells.flatMap((cell, index) => {
-    const morph = getMorph([...rowTags, ...(cellTags[index] ?? [])]);
+    const morph = sortMorphTags([...rowTags, ...(cellTags[index] ?? [])].join(" "));
     return cell.map((spelling) => ({ form: formatSpelling(spelling), morph }));
   });
 }

@@ -1,46 +1,14 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
+import { openBasePack } from "../../../database/pack/__tests__/testPacks";
 import type { Pack } from "../../../database/pack/pack";
 import { searchEntries } from "../../../database/pack/search";
 import { QUIZ_TYPES } from "../../../domain/quizItem";
-import { openPackFile } from "../../pack/openPackFile";
-import { writePack } from "../../pack/writePack";
-import { DATA_DIRECTORY } from "../../paths";
-import { LATIN_BUILDER } from "../builder";
+import { isQuizPlayable } from "../../../domain/quizSelection";
 
-const directory = mkdtempSync(path.join(tmpdir(), "latin-base-"));
-const content = LATIN_BUILDER.loadContent({
-  dataset: "base",
-  dataDirectory: DATA_DIRECTORY,
-  sourcesDirectory: directory,
-  reportProgress: () => undefined,
-});
-const quizItems = content.createQuizItems();
 let pack: Pack;
 
 beforeAll(async () => {
-  const file = path.join(directory, "latin.db");
-  await writePack(file, {
-    dictId: "latin",
-    version: 1,
-    dataset: "base",
-    content: { ...content, createQuizItems: () => quizItems },
-    hasExternalEntry: () => true,
-  });
-  pack = await openPackFile(file, "latin");
-}, 60_000);
-
-afterAll(async () => {
-  await pack.connection.closeAsync();
-  rmSync(directory, { recursive: true });
+  pack = await openBasePack("latin");
 });
-
-function countQuizEntries(type: string, level: number) {
-  const items = quizItems.filter((item) => item.type === type && item.minLevel <= level);
-  return new Set(items.map(({ entryId }) => entryId)).size;
-}
 
 it.each([
   ["rosam", "rosa"],
@@ -69,9 +37,12 @@ it.each([
 });
 
 it.each(QUIZ_TYPES.latin)("has a playable %s quiz at Collège", (type) => {
-  expect(countQuizEntries(type, 3)).toBeGreaterThanOrEqual(10);
+  expect(isQuizPlayable(pack.metadata.quizPools, { type }, 3)).toBe(true);
 });
 
-it.each(["meaning", "word", "culture", "phrases"])("has a playable %s quiz at CP-CE2", (type) => {
-  expect(countQuizEntries(type, 1)).toBeGreaterThanOrEqual(10);
-});
+it.each(["meaning", "word", "culture", "phrases"] as const)(
+  "has a playable %s quiz at CP-CE2",
+  (type) => {
+    expect(isQuizPlayable(pack.metadata.quizPools, { type }, 1)).toBe(true);
+  }
+);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { deduplicateBy } from "../../../domain/collections";
+import { removeLengthMarks } from "../../../domain/formAnalyses";
 import { readTextFile } from "../../readTextFile";
 import { parseSourceRecord } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
@@ -41,13 +42,11 @@ const SCHOOL_HEADWORDS = new Map([
   ["salvos", "salvus"],
 ]);
 
-/** Collatinus writes a short y with the Cyrillic letter ў. */
-function removeLengthMarks(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/\u0304|\u0306|\u0323/g, "")
-    .replaceAll("\u0443", "y")
-    .normalize("NFC");
+/** Collatinus writes a short y with the Cyrillic letter ў, and a consonantal u with a dot below. */
+function normalizeSpelling(text: string): string {
+  return removeLengthMarks(
+    text.normalize("NFD").replaceAll("\u0323", "").replaceAll("\u0443", "y")
+  );
 }
 
 function readLines<Line>(
@@ -78,7 +77,7 @@ export function readCollatinus(sourcesDirectory: string): CollatinusLemma[] {
     readLines(getFile("lemmes.fr"), glossLineSchema, (text) => text.split(/:(.*)/, 2))
   );
   const lines = readLines(getFile("lemmes.la"), lemmaLineSchema, (text) =>
-    removeLengthMarks(text.replace(/(?<=\d)\s*!.*/, "")).split("|")
+    normalizeSpelling(text.replace(/(?<=\d)\s*!.*/, "")).split("|")
   );
   const lemmas = lines.flatMap(
     ([names, model, firstStem, secondStem, notes, frequency]): CollatinusLemma[] => {
