@@ -1,8 +1,14 @@
 import { applyReplacements, type Replacement } from "../domain/replacements";
 
-const TYPOGRAPHY_REPLACEMENTS: Replacement[] = [
+const WORD_REPLACEMENTS: Replacement[] = [
   [/[ \t\r\n]{2,}|[\t\r\n]/g, " "],
   [/'/g, "’"],
+];
+
+/** Matches wherever one of PUNCTUATION_REPLACEMENTS could. Most texts are spared them all. */
+const PUNCTUATION_HINT = /["«»:;!?%]|\.\.|\d \d/;
+
+const PUNCTUATION_REPLACEMENTS: Replacement[] = [
   [/\.\.\./g, "…"],
   [/"([^"]+)"/g, "«$1»"],
   [/«\s*/g, "«\u00A0"],
@@ -13,7 +19,8 @@ const TYPOGRAPHY_REPLACEMENTS: Replacement[] = [
 
 /** Sets curly apostrophes, guillemets and no-break spaces. */
 export function applyFrenchTypography(text: string): string {
-  return applyReplacements(text.trim(), TYPOGRAPHY_REPLACEMENTS);
+  const words = applyReplacements(text.trim(), WORD_REPLACEMENTS);
+  return PUNCTUATION_HINT.test(words) ? applyReplacements(words, PUNCTUATION_REPLACEMENTS) : words;
 }
 
 export function capitalizeText(text: string): string {

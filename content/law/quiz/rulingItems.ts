@@ -6,7 +6,7 @@ import {
   listQuizDefinitions,
   maskDefinition,
   type QuizDefinition,
-} from "../../quiz/definitionItems";
+} from "../../quiz/quizDefinitions";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { applyFrenchTypography } from "../../typography";
 import { createRulingEntry } from "../createRulingEntry";

@@ -1,5 +1,6 @@
 import type { EntryDraft } from "../../types";
-import { createDefinitionItems, maskDefinition } from "../definitionItems";
+import { createDefinitionItems } from "../definitionItems";
+import { maskDefinition } from "../quizDefinitions";
 
 const SALE_TEXT = "Échange définitif d’un objet contre une somme.";
 
