@@ -209,7 +209,7 @@
     Façon de retrouver un souvenir entier à partir d'un bout, comme une chanson dès ses premières notes.
     Système qui retrouve une information à partir d'un fragment ou d'un indice ressemblant, sans avoir besoin de savoir où elle est rangée.
     Dispositif de stockage que l'on interroge par le contenu plutôt que par une adresse. Il complète un motif partiel ou bruité, ou restitue un second motif appris avec le premier.
-    Capacité et taille des bassins d'attraction sont en compromis. Le stockage linéaire par produits extérieurs est exact pour des clés orthonormées ; sinon, leurs recouvrements créent des interférences, que réduisent la pseudo-inverse ou une fonction de séparation non linéaire comme la softmax.
+    Stocker davantage de motifs rétrécit leurs bassins d'attraction. Le stockage linéaire par produits dyadiques est exact pour des clés orthonormées ; sinon, leurs recouvrements créent des interférences, que réduisent la pseudo-inverse ou une fonction de séparation non linéaire comme la softmax.
   formalism: |
     W = ∑ᵢ vᵢ kᵢᵀ
     W kⱼ = vⱼ si les clés kᵢ sont orthonormées
@@ -1102,3 +1102,21 @@
     x ∼ p(x | c), avec p(x | c) ∝ p(c | x) p(x)
     c : condition
   related: [GAN conditionnel, guidage sans classifieur, guidage par classifieur, IA générative]
+- headword: GFlowNet
+  english: GFlowNet
+  domain: deep-learning
+  aliases: [réseau de flot génératif]
+  minLevel: 7
+  texts: |
+    Programme qui assemble des objets pièce par pièce, et fabrique chacun d'autant plus souvent qu'il est bien noté.
+    Modèle qui construit pas à pas des solutions variées, comme des molécules, avec des chances proportionnelles à leur qualité.
+    Modèle génératif dont la politique construit des objets par étapes, avec une probabilité finale proportionnelle à une récompense positive. Il vise la diversité, là où le renforcement classique cherche le maximum.
+    La conservation d'un flot sur le graphe acyclique des états évite de favoriser les objets atteints par de nombreux chemins. L'entraînement peut se faire hors politique, mais la garantie suppose une perte nulle sur toutes les trajectoires. Il amortit un échantillonnage que les chaînes de Markov paient à chaque tirage.
+  formalism: |
+    but : P(x) = R(x) / Z
+    Z ∏ₜ F(sₜ₊₁ | sₜ) = R(x) ∏ₜ B(sₜ | sₜ₊₁)
+    F, B : politiques avant et arrière
+    R : récompense ; x : état final
+  references: |
+    Bengio et al. | Flow Network based Generative Models for Non-Iterative Diverse Candidate Generation | 2021
+  related: [modèle à base d'énergie, inférence amortie, renforcement à entropie maximale]

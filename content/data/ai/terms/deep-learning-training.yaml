@@ -900,7 +900,7 @@
   texts: |
     Trajet d'une goutte qui glisse sans à-coups sur la pente la plus raide, image idéale d'un apprentissage.
     Version idéale de l'entraînement, où les paramètres descendent la pente de l'erreur de façon continue, par pas infiniment petits.
-    Équation différentielle dont la vitesse est l'opposé du gradient de l'objectif. Elle est la limite de la descente de gradient quand le pas tend vers zéro ; la perte y décroît toujours.
+    Équation différentielle dont la vitesse est l'opposé du gradient de l'objectif. Elle est la limite de la descente de gradient quand le pas tend vers zéro ; la perte n'y augmente jamais.
     Le schéma d'Euler explicite redonne la descente de gradient, le schéma implicite la méthode proximale. Sous l'inégalité de Polyak-Łojasiewicz, la perte converge exponentiellement. Les symétries du réseau y créent des quantités conservées, mais le modèle ignore le bruit et les instabilités dues aux grands pas.
   formalism: |
     dθ/dt = −∇L(θ)

@@ -411,7 +411,7 @@
   minLevel: 3
   texts: |
     Assistant de Google, à qui l'on peut écrire, parler ou montrer des images.
-    Famille de modèles présentée par Google fin 2023, qui traite texte, images, sons et vidéos, et a donné son nom à l'assistant Bard.
+    Famille de modèles présentée par Google fin 2023, qui traite texte, images, sons et vidéos, et a donné son nom à l'assistant d'abord appelé Bard.
     Famille de modèles multimodaux de Google DeepMind, annoncée en décembre 2023 pour succéder à PaLM 2. Elle est entraînée conjointement sur du texte, des images, du son et de la vidéo.
     La première génération, des transformeurs décodeurs entraînés sur TPU, se déclinait en Ultra, Pro et Nano, cette dernière distillée pour les téléphones. La version 1.5 Pro a adopté un mélange d'experts et un contexte de l'ordre du million de jetons. Gemma en est la parente à poids ouverts.
   references: |
@@ -425,7 +425,7 @@
     Famille de programmes d'écriture de l'entreprise Meta, que l'on peut télécharger sur son propre ordinateur.
     Série de modèles de langage lancée par Meta en 2023, dont les poids téléchargeables ont servi de point de départ à de nombreux dérivés.
     Famille de grands modèles de langage à poids ouverts de Meta. La première version, de 7 à 65 milliards de paramètres, a montré qu'un modèle plus petit, entraîné plus longtemps, pouvait égaler de bien plus grands.
-    Son décodeur associe prénormalisation RMSNorm, SwiGLU et encodage rotatif, recette largement reprise ; l'attention à requêtes groupées arrive avec la deuxième génération. D'abord réservée à la recherche, sa licence a ensuite permis le commerce sous des restrictions incompatibles avec la définition de l'open source.
+    Son décodeur associe prénormalisation RMSNorm, SwiGLU et encodage rotatif, recette largement reprise ; l'attention à requêtes groupées arrive avec la deuxième génération. D'abord réservée à la recherche, sa licence a ensuite permis l'usage commercial sous des restrictions incompatibles avec la définition de l'open source.
   references: |
     Touvron et al. | LLaMA: Open and Efficient Foundation Language Models | 2023
   related: [grand modèle de langage, architecture à décodeur seul, llama.cpp, Mistral 7B]
@@ -449,7 +449,7 @@
   texts: |
     Programme d'écriture français qui, à chaque étape, fait travailler deux spécialistes choisis parmi huit.
     Modèle de langage français diffusé librement fin 2023, qui n'active que deux de ses huit sous-réseaux par couche pour chaque morceau de texte.
-    Mélange d'experts parcimonieux à poids ouverts de Mistral AI, dont chaque couche dirige un jeton vers deux blocs denses sur huit. La version 8x7B compte environ 47 milliards de paramètres, dont 13 actifs.
+    Mélange d'experts parcimonieux à poids ouverts de Mistral AI, dont chaque couche dirige un jeton vers deux blocs denses sur huit. La version 8x7B compte environ 47 milliards de paramètres, dont 13 milliards actifs par jeton.
     Le total n'atteint pas 56 milliards, car l'attention et les plongements ne sont pas dupliqués. Le calcul suit les paramètres actifs, la mémoire leur totalité. L'analyse des auteurs ne trouve pas de spécialisation nette par domaine, mais des régularités syntaxiques et entre jetons consécutifs.
   references: |
     Jiang et al. | Mixtral of Experts | 2024
@@ -461,7 +461,7 @@
   texts: |
     Programme chinois offert à tous début 2025, qui montre son long brouillon avant de répondre.
     Modèle chinois téléchargeable, publié en janvier 2025, qui a appris à résoudre des problèmes pas à pas en étant récompensé pour ses résultats justes.
-    Modèle de raisonnement à poids ouverts de janvier 2025, entraîné par l'algorithme GRPO avec des récompenses en grande partie vérifiables. C'est un mélange d'experts de 671 milliards de paramètres, dont 37 actifs.
+    Modèle de raisonnement à poids ouverts de janvier 2025, entraîné par l'algorithme GRPO avec des récompenses en grande partie vérifiables. C'est un mélange d'experts de 671 milliards de paramètres, dont 37 milliards actifs par jeton.
     La variante Zero, sans ajustement supervisé préalable, allonge d'elle-même ses traces, mais mélange les langues et se lit mal. La version finale alterne donc supervision et renforcement. Les petits modèles diffusés sous ce nom sont des Qwen et des Llama distillés sur ses sorties.
   references: |
     DeepSeek-AI | DeepSeek-R1: Incentivizing Reasoning Capability in LLMs via Reinforcement Learning | 2025

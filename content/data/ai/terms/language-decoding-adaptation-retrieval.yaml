@@ -925,7 +925,6 @@
 - headword: plongement matriochka
   english: Matryoshka embedding
   domain: language
-  acronym: MRL
   minLevel: 7
   texts: |
     Liste de nombres qui décrit un texte et reste utile si on n'en garde que le début.
@@ -1016,3 +1015,18 @@
   references: |
     Koehn | Europarl: A Parallel Corpus for Statistical Machine Translation | 2005
   related: [corpus parallèle, traduction automatique statistique, alignement de mots]
+- headword: complétion au milieu
+  english: fill-in-the-middle
+  domain: language
+  acronym: FIM
+  minLevel: 6
+  texts: |
+    Exercice où une machine reçoit le début et la fin d'un texte, et écrit tout le passage manquant.
+    Technique qui permet à un modèle d'insérer un passage entre un début et une fin donnés, par exemple à l'endroit du curseur dans un programme.
+    Objectif qui découpe un document en trois segments et déplace le segment central à la fin. Un décodeur causal apprend ainsi à le générer sachant le préfixe et le suffixe.
+    Transformer une large part des documents ne dégrade presque pas la génération de gauche à droite. Couper au niveau des caractères apprend à gérer un curseur situé dans un jeton. Placer le suffixe en premier préserve le cache pendant la frappe ; s'arrêter au bon raccord reste difficile.
+  formalism: |
+    <PRE> préfixe <SUF> suffixe <MID> milieu
+  references: |
+    Bavarian et al. | Efficient Training of Language Models to Fill in the Middle | 2022
+  related: [génération de code, prédiction du jeton suivant, modèle de langage masqué]

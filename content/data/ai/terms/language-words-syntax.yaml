@@ -405,7 +405,7 @@
   domain: language
   minLevel: 5
   texts: |
-    Petit bout qui sert à en construire de plus longs, comme « re », « dessin » et « er » dans « redessiner ».
+    Petit morceau de mot réutilisable, comme « re », « dessin » et « er » dans « redessiner ».
     Fragment de texte entre la lettre et le mot entier, qui permet à un modèle d'écrire même les termes rares en plusieurs morceaux.
     Unité de segmentation intermédiaire, apprise sur les fréquences d'un corpus : les formes courantes restent entières, les formes rares sont décomposées. Un vocabulaire fini couvre ainsi un lexique ouvert.
     Ces unités statistiques ne coïncident qu'en partie avec les morphèmes et conviennent mal aux morphologies non concaténatives. Une espace, une majuscule ou une coquille change tout le découpage. Une chaîne admet plusieurs segmentations, dont le modèle ne voit d'ordinaire que la forme canonique.
