@@ -3,12 +3,12 @@ import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { TodayProvider } from "../../contexts/today";
-import { ToastProvider } from "../ui/ToastProvider";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { BundledPackGate } from "./BundledPackGate";
 import { MutationErrorReporter } from "./MutationErrorReporter";
 import { ProfileSelectionProvider } from "./ProfileSelectionProvider";
 import { StorageProvider } from "./StorageProvider";
+import { ToastProvider } from "./ToastProvider";
 
 const CACHE_DURATION_MS = 30_000;
 

@@ -25,6 +25,7 @@ export function PracticeSession({
   const recordView = useRecordEntryView();
   const [practice, setPractice] = useState<Practice>({ pendingIds: entryIds, missedIds: [] });
   const [answerCount, setAnswerCount] = useState(0);
+  const [wordCount, setWordCount] = useState(entryIds.length);
   const [entryId] = practice.pendingIds;
 
   function submitAnswer(answeredId: string, isRecalled: boolean): void {
@@ -34,15 +35,21 @@ export function PracticeSession({
     setAnswerCount(answerCount + 1);
   }
 
-  if (entryIds.length === 0) {
+  /** Drops a word that the pack does not have. */
+  function skipWord(): void {
+    setPractice({ ...practice, pendingIds: practice.pendingIds.slice(1) });
+    setWordCount(wordCount - 1);
+  }
+
+  if (wordCount === 0) {
     return <EmptySession skippedCount={skippedCount} />;
   }
   if (entryId === undefined) {
-    const count = entryIds.length - practice.missedIds.length;
+    const count = wordCount - practice.missedIds.length;
     return (
       <SessionSummary
         correctCount={count}
-        totalCount={entryIds.length}
+        totalCount={wordCount}
         title={t("review.practiceFinished")}
         subtitle={t("review.recalledAtOnce", { count })}
       >
@@ -54,10 +61,10 @@ export function PracticeSession({
   return (
     <>
       <SessionHeader
-        step={{ number: entryIds.length - practice.pendingIds.length + 1, count: entryIds.length }}
+        step={{ number: wordCount - practice.pendingIds.length + 1, count: wordCount }}
         onClose={router.back}
       />
-      <Flashcard key={answerCount} entryId={entryId} onSkip={() => submitAnswer(entryId, true)}>
+      <Flashcard key={answerCount} entryId={entryId} onSkip={skipWord}>
         <ButtonRow>
           <Button
             variant="secondary"

@@ -3,8 +3,9 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "../../constants/layout";
+import { useProfileSelection } from "../../contexts/profile";
 import { type Toast, ToastContext } from "../../contexts/toast";
-import { ToastView } from "./ToastView";
+import { ToastView } from "../ui/ToastView";
 
 /** Clears the tab bar and the main actions of every screen. */
 const BOTTOM_OFFSET = 160;
@@ -13,6 +14,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [toasts, setToasts] = useState<(Toast & { id: number })[]>([]);
   const lastId = useRef(0);
+  const profileId = useProfileSelection().activeProfile?.id;
+  const [ownerId, setOwnerId] = useState(profileId);
+
+  // The messages of one profile, and their undo, must not reach the next one.
+  if (ownerId !== profileId) {
+    setOwnerId(profileId);
+    setToasts(ownerId === undefined ? toasts : []);
+  }
 
   // Both callbacks are stable: every screen consumes the first, and a timer depends on the second.
   const showToast = useCallback((toast: Toast) => {
