@@ -2,7 +2,7 @@ import type { SQLiteDatabase } from "expo-sqlite";
 
 import type { SqlConnection, SqlParameters } from "../../database/sqlConnection";
 
-const BLOB_COLUMN_PATTERN = /^body$|_dictionary$/;
+const BLOB_COLUMN_PATTERN = /^block$|_dictionary$/;
 
 function decodeHex(hex: string): Uint8Array {
   return Uint8Array.from(hex.match(/../g) ?? [], (digits) => Number.parseInt(digits, 16));
