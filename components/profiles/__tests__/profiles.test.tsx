@@ -1,0 +1,229 @@
+import { screen } from "@testing-library/react-native";
+
+import { addFavourite, findFavourite } from "../../../database/user/favourites";
+import { SAMPLE_PROFILE } from "../../../dev/node/sampleBackup";
+import { readDefinition } from "../../../dev/testing/basePacks";
+import { getButton, getHeading, pickLevel, searchWord } from "../../../dev/testing/flows";
+import {
+  doublePressButton,
+  navigateBack,
+  pressButton,
+  selectTab,
+  typeText,
+} from "../../../dev/testing/interactions";
+import { getEntryUrl, launchApp, renderApp } from "../../../dev/testing/renderApp";
+import { TestDevice } from "../../../dev/testing/TestDevice";
+
+const OTHER_PROFILE = {
+  id: "00000000-0000-4000-8000-000000000002",
+  name: "Tom",
+  level: 1,
+} as const;
+const NAME_ERROR = "Enter a name of 1 to 30 characters.";
+
+/** Léa, the active profile, has one favourite. Tom has no record. */
+async function renderTwoProfiles() {
+  const device = new TestDevice();
+  await device.addProfile(OTHER_PROFILE);
+  await renderApp({ device, seedRecords: (scope) => addFavourite(scope, "french:maison") });
+  await pressButton("Léa");
+  return device;
+}
+
+async function switchProfile(name: string) {
+  await pressButton(/, switch profile$/);
+  await pressButton(name);
+}
+
+async function openProfileEditor(name: string) {
+  await pressButton("Settings");
+  await pressButton(name);
+}
+
+describe("onboarding", () => {
+  it("previews a definition at the chosen level", async () => {
+    await launchApp(new TestDevice());
+
+    await pickLevel("CP-CE2");
+
+    expect(screen.getByText(await readDefinition("french:éphémère", 1))).toBeOnTheScreen();
+  });
+
+  it.each(["", "   ", "a".repeat(31)])("refuses the name %j", async (name) => {
+    await launchApp(new TestDevice());
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+
+    await typeText("First name", name);
+    await pressButton("Create profile");
+
+    expect(screen.getByRole("alert", { name: NAME_ERROR })).toBeOnTheScreen();
+  });
+
+  it("accepts a name of 30 characters, without its surrounding spaces", async () => {
+    const name = "a".repeat(30);
+    await launchApp(new TestDevice());
+
+    await typeText("First name", ` ${name} `);
+    await pressButton("Create profile");
+
+    expect(getButton(`${name}, switch profile`)).toBeOnTheScreen();
+  });
+
+  it("creates one profile on a double tap", async () => {
+    await launchApp(new TestDevice());
+
+    await typeText("First name", "Léa");
+    await doublePressButton("Create profile");
+    await pressButton("Léa, switch profile");
+
+    expect(screen.getAllByRole("button", { name: "Léa" })).toHaveLength(1);
+  });
+
+  it("comes before a deep link when there is no profile", async () => {
+    await launchApp(new TestDevice(), getEntryUrl("french:maison"));
+
+    expect(getButton("Create profile")).toBeOnTheScreen();
+  });
+});
+
+describe("switching", () => {
+  it("enters a profile created from Settings", async () => {
+    await renderApp({ url: "/settings" });
+
+    await pressButton("New profile");
+    await typeText("First name", "Tom");
+    await pressButton("Create profile");
+
+    expect(getHeading("Discover")).toBeOnTheScreen();
+    expect(getButton("Tom, switch profile")).toBeOnTheScreen();
+  });
+
+  it("shows none of the previous profile's cached words, searches or streak", async () => {
+    await renderTwoProfiles();
+    await selectTab("My words");
+    expect(getButton("maison")).toBeOnTheScreen();
+    await searchWord("maison");
+    await pressButton("maison");
+    await navigateBack();
+    expect(getButton("1-day streak")).toBeOnTheScreen();
+
+    await switchProfile("Tom");
+
+    expect(getHeading("Discover")).toBeOnTheScreen();
+    expect(getButton("0-day streak")).toBeOnTheScreen();
+    await selectTab("Search");
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("");
+    expect(screen.queryByText("Recent searches")).not.toBeOnTheScreen();
+    await selectTab("My words");
+    expect(screen.getByText("Star a word to keep it here.")).toBeOnTheScreen();
+  });
+
+  it("withdraws the previous profile's undo message", async () => {
+    await renderTwoProfiles();
+    await selectTab("My words");
+    await pressButton("maison");
+    await pressButton("Remove from favourites");
+    await navigateBack();
+    expect(getButton("Undo")).toBeOnTheScreen();
+
+    await switchProfile("Tom");
+
+    expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
+  });
+
+  it("stores the profile ids and the active id in the key-value storage", async () => {
+    const { keyValueStorage } = await renderTwoProfiles();
+
+    await switchProfile("Tom");
+
+    expect(await keyValueStorage.getItem("activeProfileId")).toBe(OTHER_PROFILE.id);
+    expect(JSON.parse((await keyValueStorage.getItem("profileIds")) ?? "[]").sort()).toEqual([
+      SAMPLE_PROFILE.id,
+      OTHER_PROFILE.id,
+    ]);
+  });
+
+  it("follows the database when the key-value storage names another profile", async () => {
+    const device = new TestDevice();
+    await device.keyValueStorage.setItem("activeProfileId", OTHER_PROFILE.id);
+    await device.keyValueStorage.setItem("profileIds", JSON.stringify([OTHER_PROFILE.id]));
+
+    await renderApp({ device });
+
+    expect(getButton("Léa, switch profile")).toBeOnTheScreen();
+    expect(await device.keyValueStorage.getItem("activeProfileId")).toBe(SAMPLE_PROFILE.id);
+  });
+});
+
+describe("editing", () => {
+  it("renames the active profile", async () => {
+    await renderApp();
+    await openProfileEditor("Léa");
+
+    await typeText("First name", "Léonie");
+    await pressButton("Save");
+    await navigateBack();
+
+    expect(getButton("Léonie, switch profile")).toBeOnTheScreen();
+  });
+
+  it("renames another profile without entering it", async () => {
+    await renderTwoProfiles();
+    await openProfileEditor("Tom");
+
+    await typeText("First name", "Thomas");
+    await pressButton("Save");
+
+    expect(getButton("Thomas")).toBeOnTheScreen();
+    expect(getButton("Léa")).toHaveTextContent(/active profile/);
+  });
+
+  it("keeps the profile when its deletion is not confirmed", async () => {
+    const device = await renderApp();
+    device.shouldConfirm = false;
+    await openProfileEditor("Léa");
+
+    await pressButton("Delete profile");
+
+    expect(device.confirmations).toMatchObject([{ title: "Delete the profile “Léa”?" }]);
+    expect(screen.getByLabelText("First name")).toHaveDisplayValue("Léa");
+  });
+
+  it("returns to Settings after deleting another profile, and keeps its own records", async () => {
+    const device = await renderTwoProfiles();
+    await openProfileEditor("Tom");
+
+    await pressButton("Delete profile");
+
+    expect(getHeading("Settings")).toBeOnTheScreen();
+    expect(screen.queryByText("Tom")).not.toBeOnTheScreen();
+    expect(
+      await device.runProfileTask((scope) => findFavourite(scope, "french:maison"))
+    ).not.toBeNull();
+  });
+
+  it("shows the grid after deleting the active profile and its records", async () => {
+    const device = await renderTwoProfiles();
+    await openProfileEditor("Léa");
+
+    await pressButton("Delete profile");
+
+    expect(getHeading("Who is reading today?")).toBeOnTheScreen();
+    expect(screen.queryByText("Léa")).not.toBeOnTheScreen();
+    expect(
+      await device.runProfileTask((scope) => findFavourite(scope, "french:maison"))
+    ).toBeNull();
+    await pressButton("Tom");
+    expect(getHeading("Discover")).toBeOnTheScreen();
+  });
+
+  it("returns to onboarding after deleting the last profile", async () => {
+    await renderApp();
+    await openProfileEditor("Léa");
+
+    await pressButton("Delete profile");
+
+    expect(getHeading("Palier")).toBeOnTheScreen();
+    expect(screen.getByLabelText("First name")).toHaveDisplayValue("");
+  });
+});
