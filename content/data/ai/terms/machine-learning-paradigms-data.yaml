@@ -467,7 +467,7 @@
     Chose qu'on ne voit pas mais qu'on devine à ses effets, comme l'humeur de quelqu'un d'après son visage.
     Grandeur jamais mesurée directement, qu'un modèle suppose pour expliquer les observations, comme le thème d'un texte ou le niveau d'un élève.
     Variable aléatoire non observée d'un modèle probabiliste, que l'on marginalise pour obtenir la loi des données. Elle est discrète dans un mélange, continue dans l'analyse factorielle ou un auto-encodeur variationnel.
-    Sa marginalisation crée des dépendances entre les observations et rend souvent la vraisemblance multimodale ou incalculable, d'où l'algorithme EM et l'inférence variationnelle. Elle n'est identifiable au mieux qu'à des transformations près, ce qui interdit de l'interpréter sans hypothèse supplémentaire.
+    Sa marginalisation crée des dépendances entre les observations et rend souvent la vraisemblance multimodale ou trop coûteuse à évaluer, d'où l'algorithme EM et l'inférence variationnelle. Elle n'est identifiable au mieux qu'à des transformations près, ce qui interdit de l'interpréter sans hypothèse supplémentaire.
   formalism: |
     p(x) = ∫ p(x | z) p(z) dz
   related: [algorithme espérance-maximisation, analyse factorielle, facteur de confusion, modèle de Markov caché]

@@ -325,7 +325,7 @@
     Modèle de hasard où chaque case ne dépend directement que de ses voisines, comme de petits aimants côte à côte.
     Modèle de probabilités sur un réseau aux liens sans direction, où connaître les voisins d'un élément rend inutile de connaître tous les autres.
     Modèle graphique non orienté dans lequel chaque variable est indépendante des autres sachant ses voisines. Sa loi jointe s'écrit comme un produit normalisé de potentiels définis sur les cliques.
-    Le théorème de Hammersley-Clifford déduit cette factorisation des indépendances si la densité est strictement positive. La fonction de partition, généralement incalculable, conduit à la pseudo-vraisemblance ou à l'échantillonnage. Pour des variables binaires à énergies de paires sous-modulaires, une coupe minimale donne exactement le mode.
+    Le théorème de Hammersley-Clifford déduit cette factorisation des indépendances si la densité est strictement positive. La fonction de partition, généralement trop coûteuse à calculer, conduit à la pseudo-vraisemblance ou à l'échantillonnage. Pour des variables binaires à énergies de paires sous-modulaires, une coupe minimale donne exactement le mode.
   formalism: |
     p(x) = (1/Z) ∏ₐ ψₐ(xₐ)
     a : clique ; Z : fonction de partition

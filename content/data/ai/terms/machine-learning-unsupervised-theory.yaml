@@ -215,7 +215,7 @@
     Rangement des lignes et des colonnes d'un tableau en même temps, pour faire apparaître des blocs qui se ressemblent.
     Méthode qui regroupe à la fois les lignes et les colonnes d'un tableau, par exemple des spectateurs et les films qu'ils aiment en commun.
     Recherche simultanée de groupes d'individus et de groupes de variables formant des sous-matrices homogènes. Elle révèle des ressemblances limitées à certaines colonnes, comme des gènes coexprimés dans quelques conditions seulement.
-    Les variantes imposent un damier ou autorisent des blocs chevauchants, et sont pour la plupart NP-difficiles. L'approche spectrale partitionne le graphe biparti par décomposition en valeurs singulières. Dans le modèle à blocs latents, l'étape E exacte est incalculable, d'où une approximation variationnelle ou stochastique.
+    Les variantes imposent un damier ou autorisent des blocs chevauchants, et sont pour la plupart NP-difficiles. L'approche spectrale partitionne le graphe biparti par décomposition en valeurs singulières. Dans le modèle à blocs latents, l'étape E exacte a un coût prohibitif, d'où une approximation variationnelle ou stochastique.
   references: |
     Hartigan | Direct Clustering of a Data Matrix | 1972
   related: [partitionnement de données, graphe biparti, factorisation en matrices non négatives]

@@ -271,7 +271,7 @@
     Règle de hasard qui préfère les situations demandant peu d'énergie, surtout quand il fait froid.
     Répartition, venue de la physique, où un état est d'autant moins probable que son énergie est élevée, une température réglant la force de cette préférence.
     Loi qui attribue à chaque état une probabilité proportionnelle à l'exponentielle de l'opposé de son énergie divisée par la température. Sur un ensemble fini, c'est un softmax, uniforme à haute température et concentré sur les minima à basse température.
-    Elle maximise l'entropie à énergie moyenne fixée, ou minimise l'énergie libre. Sa fonction de partition, somme sur un nombre souvent exponentiel d'états, est en général incalculable ; elle disparaît des rapports de probabilités, ce qu'exploitent l'algorithme de Metropolis et le recuit simulé.
+    Elle maximise l'entropie à énergie moyenne fixée, ou minimise l'énergie libre. Sa fonction de partition, somme sur un nombre souvent exponentiel d'états, est en général trop coûteuse à calculer ; elle disparaît des rapports de probabilités, ce qu'exploitent l'algorithme de Metropolis et le recuit simulé.
   formalism: |
     p(x) = exp(−E(x) / T) / Z
     Z = ∑ₓ exp(−E(x) / T)
@@ -297,7 +297,7 @@
   aliases: [distribution à queue épaisse]
   minLevel: 6
   texts: |
-    Toute sorte de hasard où les résultats gigantesques restent rares, mais bien moins qu'on ne le croirait.
+    Toute sorte de hasard où les résultats gigantesques arrivent bien plus souvent qu'on ne le croirait.
     Nom général des répartitions où les valeurs extrêmes se raréfient si lentement qu'une seule observation peut peser beaucoup dans un total.
     Loi dont la probabilité de dépasser un seuil décroît plus lentement que toute exponentielle. Les lois de Pareto, de Student et log-normale en sont des exemples ; certains de leurs moments peuvent être infinis.
     Faute de moment exponentiel, la méthode de Chernoff ne s'applique pas ; dans la classe sous-exponentielle, une grande somme provient typiquement d'un seul terme. Si la variance est finie, la médiane des moyennes retrouve des déviations sous-gaussiennes que la moyenne empirique ne garantit pas.
@@ -662,7 +662,7 @@
   minLevel: 6
   texts: |
     Méthode qui remplace une courbe de chances trop compliquée par une forme simple, ajustée pour lui ressembler au mieux.
-    Technique qui approche une loi de probabilité incalculable en cherchant, par optimisation, la plus ressemblante dans une famille de lois maniables.
+    Technique qui approche une loi de probabilité trop difficile à calculer en cherchant, par optimisation, la plus ressemblante dans une famille de lois maniables.
     Approximation d'une loi a posteriori par le membre d'une famille choisie qui minimise une divergence de Kullback-Leibler. On maximise pour cela une borne inférieure de l'évidence, souvent plus vite qu'on n'échantillonnerait par chaîne de Markov.
     Le sens KL(q ‖ p) favorise un seul mode et tend à sous-estimer la variance ; ce biais ne disparaît pas avec le temps de calcul. Les gradients stochastiques permettent le passage à l'échelle, et l'amortissement par un encodeur ajoute son propre écart à l'optimum.
   formalism: |
@@ -841,7 +841,7 @@
   texts: |
     Méthode qui essaie plein de réglages dans un simulateur et garde ceux dont le résultat ressemble à la réalité.
     Technique qui estime les paramètres d'un modèle en simulant de nombreux jeux de données et en retenant les valeurs qui reproduisent à peu près les observations.
-    Méthode d'inférence pour les modèles que l'on sait simuler mais dont la vraisemblance est incalculable. Elle conserve les paramètres tirés a priori dont les données simulées ont des résumés proches de ceux des données observées.
+    Méthode d'inférence pour les modèles que l'on sait simuler mais dont la vraisemblance est trop coûteuse à évaluer. Elle conserve les paramètres tirés a priori dont les données simulées ont des résumés proches de ceux des données observées.
     Quand la tolérance tend vers zéro, on obtient la loi a posteriori sachant les résumés, exacte s'ils sont exhaustifs. Le taux d'acceptation chute avec leur dimension, d'où les variantes séquentielles ; des résumés insuffisants peuvent rendre le choix de modèle non convergent.
   formalism: |
     θ ∼ p(θ), x ∼ p(x | θ)

@@ -706,7 +706,7 @@
   domain: mathematics
   minLevel: 5
   texts: |
-    Petit lot de directions, sans aucune de trop, qui suffit pour aller partout, comme l'est et le nord.
+    Petit lot de directions, sans aucune de trop, qui suffit pour aller partout, comme le nord et l'est.
     Famille de vecteurs de référence à partir desquels tout autre s'écrit d'une seule façon, grâce à ses coordonnées.
     Famille de vecteurs à la fois libre et génératrice. Tout vecteur s'y décompose de manière unique, et son cardinal définit la dimension.
     Si elle est orthonormée, les coordonnées sont de simples produits scalaires et le changement de repère préserve la norme. En changer transforme la matrice d'un endomorphisme en P⁻¹AP ; un choix adapté peut rendre un opérateur diagonal ou un signal parcimonieux.

@@ -342,7 +342,7 @@
     Multiplication case par case de deux tableaux de même taille, qui en donne un troisième.
     Opération qui multiplie chaque nombre d'une matrice par celui qui occupe la même position dans une autre, sans faire aucune addition.
     Multiplication coefficient par coefficient de deux matrices de mêmes dimensions. Commutative, contrairement au produit matriciel, elle sert à appliquer un masque, comme dans le dropout, ou une porte, comme dans un réseau récurrent.
-    D'après le théorème de Schur, il préserve la semi-définie positivité, si bien qu'un produit de noyaux est un noyau. Le rang du résultat est majoré par le produit des rangs. Limité par la bande passante mémoire, son calcul gagne à être fusionné avec les opérations voisines.
+    D'après le théorème de Schur, il préserve le caractère semi-défini positif, si bien qu'un produit de noyaux est un noyau. Le rang du résultat est majoré par le produit des rangs. Limité par la bande passante mémoire, son calcul gagne à être fusionné avec les opérations voisines.
   formalism: |
     (A ⊙ B)ᵢⱼ = Aᵢⱼ Bᵢⱼ
   related: [produit matriciel, produit de Kronecker, produit scalaire]
@@ -575,7 +575,7 @@
     Nombre de lettres qui changent entre deux mots de même longueur : une seule entre « lapin » et « sapin ».
     Nombre de positions où deux suites de symboles de même longueur diffèrent, utilisé par exemple pour compter les erreurs d'une transmission.
     Nombre minimal de substitutions qui transforment une séquence en une autre de même longueur. Contrairement à la distance de Levenshtein, elle n'autorise ni insertion ni suppression ; sur des bits, elle coïncide avec celle de Manhattan.
-    Un code de distance minimale d détecte d − 1 erreurs et en corrige ⌊(d − 1)/2⌋. Sur des mots binaires, un ou exclusif suivi d'un comptage de bits suffit à la calculer, ce qui accélère la recherche parmi des plongements binarisés.
+    Un code de distance minimale d peut détecter d − 1 erreurs ou en corriger ⌊(d − 1)/2⌋. Sur des mots binaires, un ou exclusif suivi d'un comptage de bits suffit à la calculer, ce qui accélère la recherche parmi des plongements binarisés.
   formalism: |
     d(x, y) = card {i : xᵢ ≠ yᵢ}
   references: |
