@@ -1,6 +1,6 @@
 import type { Level, LevelText } from "../../../domain/level";
 import { foldText } from "../../../domain/search/foldText";
-import { listStems } from "../imported/similarity";
+import { listTextStems } from "./stems";
 
 /** The first sentence of a level text. */
 export type Definition = LevelText & { foldedText: string; stems: Set<string> };
@@ -29,8 +29,8 @@ export function createDefinition({ level, text: fullText }: LevelText): Definiti
   ) {
     return undefined;
   }
-  const foldedText = foldText(text);
-  return { level, text, foldedText, stems: listStems(foldedText) };
+
+  return { level, text, foldedText: foldText(text), stems: listTextStems(text) };
 }
 
 /** Returns the definition that a reader of `level` sees. */

@@ -1,10 +1,10 @@
 import { foldText } from "../../../domain/search/foldText";
 import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
-import { listStems } from "../imported/similarity";
 import { createItemRandom, createWordItem, getHighestLevel, quoteText } from "./createWordItem";
 import { getFirstSentence } from "./definition";
 import { containsRoot, shareInitials } from "./roots";
+import { listTextStems } from "./stems";
 import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 type Etymon = { language: string; spelling: string; gloss: string };
@@ -94,7 +94,7 @@ function createEtymonItems(
     return [];
   }
   const { language, spelling, gloss } = etymon;
-  const glossStems = listStems(gloss);
+  const glossStems = listTextStems(gloss);
   const origin = `Le mot ${quoteText(word.headword)} vient du ${language} ${spelling}`;
   const question = {
     type: "etymology",

@@ -2,7 +2,7 @@ import { deduplicateBy, groupBy } from "../../../domain/collections";
 import { createChoices, DISTRACTOR_COUNT, pickDistractors } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
 import { capitalizeText } from "../../typography";
-import { findCategory } from "./categories";
+import { type Category, findCategory } from "./categories";
 import { createItemRandom, getHighestLevel } from "./createWordItem";
 import { shareRoot } from "./roots";
 import type { SynonymLookup } from "./synonyms";
@@ -16,6 +16,8 @@ type WordGroup = {
   predicate: string;
   intruders: VocabularyWord[];
 };
+
+type CategoryMember = { word: VocabularyWord; category: Category };
 
 const COMPANION_COUNT = DISTRACTOR_COUNT - 1;
 const LIST_FORMAT = new Intl.ListFormat("fr");
@@ -74,32 +76,34 @@ function listSynonymGroups(vocabulary: Vocabulary, listSynonyms: SynonymLookup):
   });
 }
 
+/** `members` have one gender and one level. */
+function groupByCategory(members: CategoryMember[]): WordGroup[] {
+  return [...groupBy(members, ({ category }) => category)].flatMap(
+    ([category, categoryMembers]) => {
+      const words = categoryMembers.map(({ word }) => word);
+      const intruders = members
+        .filter((member) => member.category.group !== category.group)
+        .map(({ word }) => word);
+      const predicate = `désignent des ${category.name}`;
+      return words.flatMap((word) => {
+        const companions = pickDistractors(
+          words,
+          (candidate, picked) => ![word, ...picked].some((other) => shareRoot(other, candidate)),
+          createItemRandom({ type: "oddOneOut", entryId: word.entry.id })
+        )?.slice(0, COMPANION_COUNT);
+        return companions ? { word, companions, variant: "category", predicate, intruders } : [];
+      });
+    }
+  );
+}
+
 function listCategoryGroups(vocabulary: Vocabulary): WordGroup[] {
   const members = vocabulary.words.flatMap((word) => {
     const category = findCategory(word);
     return category ? { word, category } : [];
   });
-  return [...groupBy(members, ({ word }) => word.grammar).values()].flatMap((pool) =>
-    pool.flatMap(({ word, category }) => {
-      const knownMembers = pool.filter((member) => member.word.level <= word.level);
-      const companions = pickDistractors(
-        knownMembers.filter((member) => member.category === category).map((member) => member.word),
-        (candidate, picked) => ![word, ...picked].some((other) => shareRoot(other, candidate)),
-        createItemRandom({ type: "oddOneOut", entryId: word.entry.id })
-      )?.slice(0, COMPANION_COUNT);
-      const intruders = knownMembers
-        .filter((member) => member.category.group !== category.group)
-        .map((member) => member.word);
-      return companions
-        ? {
-            word,
-            companions,
-            variant: "category",
-            predicate: `désignent des ${category.name}`,
-            intruders,
-          }
-        : [];
-    })
+  return [...groupBy(members, ({ word }) => `${word.grammar} ${word.level}`).values()].flatMap(
+    groupByCategory
   );
 }
 

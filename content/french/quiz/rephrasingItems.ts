@@ -9,7 +9,7 @@ import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./voca
 
 /** Above this, two level texts of a sense make the same question. */
 const MAX_TEXT_SIMILARITY = 0.75;
-const MAX_CHOICE_LENGTH = 90;
+const MAX_CHOICE_LENGTH = 110;
 
 function listDistinctClues({ clues }: QuizSense): Definition[] {
   return clues.filter((clue, index) =>

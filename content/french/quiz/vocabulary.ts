@@ -1,8 +1,8 @@
 import { groupBy } from "../../../domain/collections";
 import type { EntryDraft } from "../../types";
-import { listStems } from "../imported/similarity";
 import type { Definition } from "./definition";
 import { createQuizWord, listLinkedHeadwords, type QuizWord } from "./quizWord";
+import { listTextStems } from "./stems";
 
 export type VocabularyWord = QuizWord & {
   /** False for a variant or an inflected form, and for a word that out of context may offend. */
@@ -77,10 +77,12 @@ function createVocabularyWord(word: QuizWord): VocabularyWord {
       ...family,
       ...listLinkedHeadwords(entry, "antonyms"),
     ]),
-    headwordStems: listStems(headword),
-    originStems: listStems(`${headword} ${entry.etymology?.replace(ETYMOLOGY_TERMS, " ") ?? ""}`),
-    mainSenseStems: listStems(senseTexts[0] ?? ""),
-    meaningStems: listStems([headword, ...synonyms, ...senseTexts].join(" ")),
+    headwordStems: listTextStems(headword),
+    originStems: listTextStems(
+      `${headword} ${entry.etymology?.replace(ETYMOLOGY_TERMS, " ") ?? ""}`
+    ),
+    mainSenseStems: listTextStems(senseTexts[0] ?? ""),
+    meaningStems: listTextStems([headword, ...synonyms, ...senseTexts].join(" ")),
   };
 }
 
