@@ -43,6 +43,7 @@ export function ScreenContent({
   return (
     <ScrollView
       ref={ref}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

@@ -1,9 +1,10 @@
 import { expect, type Page, type TestInfo } from "@playwright/test";
 
 import { test } from "../support/test";
+import { DAMAGED_PACK_TOUR, FAILURE_TOUR } from "./faultTours";
 import { NEW_READER_TOUR, QUIZ_TOUR, REVIEW_TOUR } from "./learningTours";
 import { CLASSICS_TOUR, FRENCH_TOUR, SPECIALIST_TOUR } from "./readingTours";
-import { DOWNLOAD_TOUR, FAULT_TOUR, FIRST_LAUNCH_TOUR, SETTINGS_TOUR } from "./setupTours";
+import { DOWNLOAD_TOUR, FIRST_LAUNCH_TOUR, SETTINGS_TOUR } from "./setupTours";
 
 const TOURS = [
   FIRST_LAUNCH_TOUR,
@@ -15,7 +16,8 @@ const TOURS = [
   NEW_READER_TOUR,
   SETTINGS_TOUR,
   DOWNLOAD_TOUR,
-  FAULT_TOUR,
+  DAMAGED_PACK_TOUR,
+  FAILURE_TOUR,
 ];
 
 /** Longer than the entrance animations, during which colours and positions are not final. */
@@ -34,7 +36,9 @@ export function defineTourTests(
           app,
           textScale: testInfo.project.metadata.textScale ?? 1,
           visitScreen: async (screenName, expectedText) => {
-            await expect(app.getText(expectedText)).toBeVisible();
+            if (expectedText) {
+              await expect(app.getText(expectedText)).toBeVisible();
+            }
             await page.waitForTimeout(ANIMATION_DURATION_MS);
             await inspectScreen(page, screenName, testInfo);
           },

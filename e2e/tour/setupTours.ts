@@ -1,6 +1,6 @@
 import { enterSampleProfile, importSampleProfiles, type Tour } from "./tour";
 
-const BUNDLED_PACK_URL = /french\.db/;
+const BUNDLED_PACK_URL = /french\b.*\.db/;
 const FAILED_REQUEST = /Failed to load resource/;
 
 export const FIRST_LAUNCH_TOUR: Tour = {
@@ -63,33 +63,5 @@ export const DOWNLOAD_TOUR: Tour = {
     await app.page.route("**/manifest", (route) => route.abort());
     await app.press("Télécharger, Latin");
     await visitScreen("dictionaries-offline", /Pas de connexion/);
-  },
-};
-
-/** Overwrites all of the French pack but its first pages, which hold the metadata. */
-async function corruptFrenchPack() {
-  const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle("packs");
-  const fileNames = await Array.fromAsync(directory.keys());
-  const handle = await directory.getFileHandle(
-    fileNames.find((name) => name.startsWith("french")) ?? ""
-  );
-  const position = 300_000;
-  const data = new Uint8Array((await handle.getFile()).size - position);
-  const stream = await handle.createWritable({ keepExistingData: true });
-  await stream.write({ type: "write", position, data });
-  await stream.close();
-}
-
-export const FAULT_TOUR: Tour = {
-  name: "a damaged pack",
-  run: async (context) => {
-    const { app, visitScreen } = context;
-    await importSampleProfiles(context, []);
-    await app.page.evaluate(corruptFrenchPack);
-    await app.page.reload();
-    await app.press(/^Camille/);
-    await visitScreen("pack-damaged", /est illisible/);
-    await app.press("Réinstaller");
-    await visitScreen("pack-reinstalled", "Trop facile");
   },
 };

@@ -8,7 +8,7 @@ export type TourContext = {
   app: PalierPage;
   textScale: number;
   /** Called on each screen or state, once `expectedText` is visible. */
-  visitScreen: (name: string, expectedText: string | RegExp) => Promise<void>;
+  visitScreen: (name: string, expectedText?: string | RegExp) => Promise<void>;
 };
 
 /** A walk through some screens. The accessibility test and the screenshot script share them. */
