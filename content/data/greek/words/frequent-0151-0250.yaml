@@ -1383,7 +1383,7 @@
 - headword: φύω
   rank: 239
   partOfSpeech: verb
-  morphology: φύω, φύ_σω, ἔφυ_σα/ἔφυ_ν, πέφυ_κα
+  morphology: { parts: "φύω, φύ_σω, ἔφυ_σα/ἔφυ_ν, πέφυ_κα", forms: { indicative present mediopassive first singular: φύομαι, indicative present mediopassive second singular: φύῃ, indicative present mediopassive third singular: φύεται, indicative present mediopassive first plural: φυόμεθα, indicative present mediopassive second plural: φύεσθε, indicative present mediopassive third plural: φύονται } }
   child: Faire pousser, comme la terre fait pousser les plantes.
   senses:
     - text: faire pousser, produire
@@ -1402,7 +1402,7 @@
 - headword: ἀπόλλυμι
   rank: 240
   partOfSpeech: verb
-  morphology: ἀπο + ὄλλυ_μι, ὀλῶ/ὀλοῦμαι, ὤλεσα/ὠλόμην, ὀλώλεκα/ὄλωλα
+  morphology: { parts: "ἀπο + ὄλλυ_μι, ὀλῶ/ὀλοῦμαι, ὤλεσα/ὠλόμην, ὀλώλεκα/ὄλωλα", forms: { indicative present mediopassive first singular: ἀπόλλυμαι, indicative present mediopassive second singular: ἀπόλλυσαι, indicative present mediopassive third singular: ἀπόλλυται, indicative present mediopassive first plural: ἀπολλύμεθα, indicative present mediopassive second plural: ἀπόλλυσθε, indicative present mediopassive third plural: ἀπόλλυνται } }
   child: Détruire ou perdre quelque chose.
   senses:
     - faire périr, détruire
