@@ -203,7 +203,7 @@
 - headword: χαίρω
   rank: 361
   partOfSpeech: verb
-  morphology: χαίρω, χαιρήσω, ἐχάρην, κεχάρηκα
+  morphology: { parts: "χαίρω, χαιρήσω, -, κεχάρηκα", forms: { indicative aorist passive first singular: ἐχάρην, indicative aorist passive second singular: ἐχάρης, indicative aorist passive third singular: ἐχάρη, indicative aorist passive first plural: ἐχάρημεν, indicative aorist passive second plural: ἐχάρητε, indicative aorist passive third plural: ἐχάρησαν } }
   child: Être content, se réjouir.
   senses:
     - text: se réjouir
