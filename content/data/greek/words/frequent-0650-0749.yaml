@@ -189,7 +189,7 @@
 - headword: ῥέω
   rank: 662
   partOfSpeech: verb
-  morphology: { parts: "ῥέω, ῥυήσομαι, ἐρρύην (ῥυ), ἐρρύηκα" }
+  morphology: { parts: "ῥέω, ῥυήσομαι, -, ἐρρύηκα", forms: { indicative aorist passive first singular: ἐρρύην, indicative aorist passive second singular: ἐρρύης, indicative aorist passive third singular: ἐρρύη, indicative aorist passive first plural: ἐρρύημεν, indicative aorist passive second plural: ἐρρύητε, indicative aorist passive third plural: ἐρρύησαν } }
   child: Couler, comme l'eau de la rivière.
   senses:
     - text: couler, s'écouler
