@@ -608,3 +608,9 @@
   licence: Obligation de l'administration de répondre, à côté de son agent, d'une unique faute personnelle non dépourvue de lien avec le service (CE, Lemonnier, 1918 ; Mimeur, 1949).
   contrasts: [cumul de fautes]
   related: [faute personnelle, action récursoire]
+- headword: prescription quadriennale
+  domain: administrative
+  minLevel: 6
+  plain: Règle qui efface les dettes de l'État et des collectivités si on ne les réclame pas dans les quatre ans.
+  licence: Extinction des créances sur les personnes publiques dotées d'un comptable public, quatre ans après le premier jour de l'année suivant l'acquisition des droits. Elle résulte de la loi du 31 décembre 1968.
+  related: [prescription extinctive]

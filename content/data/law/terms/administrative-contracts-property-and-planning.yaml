@@ -45,7 +45,7 @@
   domain: administrative
   minLevel: 6
   plain: Relation entre une administration et un organisme qu'elle contrôle étroitement, à qui elle peut passer commande sans mise en concurrence.
-  licence: Relation dispensée de publicité et de mise en concurrence, parce que l'acheteur contrôle son cocontractant comme ses propres services et que celui-ci travaille essentiellement pour lui (CJCE, Teckal, 1999).
+  licence: Relation dispensée de mise en concurrence, parce que l'acheteur contrôle son cocontractant comme ses propres services et que celui-ci travaille essentiellement pour lui (CJCE, Teckal, 1999).
   articles: [ccp L2511-1]
   synonyms: [in house]
   related: [société publique locale, commande publique]
@@ -163,7 +163,7 @@
   domain: administrative
   minLevel: 6
   plain: Exigence qui empêche l'administration ou son partenaire d'invoquer une petite irrégularité pour échapper à ses engagements.
-  licence: Exigence imposant au juge administratif, saisi par une partie, d'appliquer la convention malgré ses irrégularités, sauf contenu illicite ou vice d'une particulière gravité (CE, Commune de Béziers, 2009).
+  licence: Exigence imposant au juge administratif, saisi par une partie, d'appliquer la convention malgré ses irrégularités, sauf contenu illicite ou vice d'une particulière gravité. Elle vient de l'arrêt Commune de Béziers de 2009.
   related: [contrat administratif, bonne foi]
 - headword: acte détachable
   domain: administrative
@@ -191,7 +191,7 @@
   domain: administrative
   minLevel: 6
   plain: Action permettant à une personne lésée par un accord de l'administration, sans l'avoir signé, de l'attaquer directement devant le juge.
-  licence: Action de pleine juridiction ouverte contre une convention administrative à tout tiers lésé de façon suffisamment directe et certaine, ainsi qu'au préfet et aux élus concernés (CE, Tarn-et-Garonne, 2014).
+  licence: Action de pleine juridiction ouverte contre une convention administrative à tout tiers lésé de façon suffisamment directe et certaine. Le préfet et les élus concernés peuvent aussi l'exercer (CE, Tarn-et-Garonne, 2014).
   synonyms: [recours Tarn-et-Garonne]
   related: [recours de plein contentieux, acte détachable]
 - headword: pouvoir adjudicateur
@@ -617,3 +617,9 @@
   plain: Façon de répondre à nos besoins d'aujourd'hui sans empêcher les générations futures de répondre aux leurs.
   licence: Objectif commandant aux politiques publiques de concilier protection de l'environnement, essor économique et progrès social. Popularisé par le rapport Brundtland de 1987, il figure dans la Charte de l'environnement.
   related: [Charte de l'environnement]
+- headword: changement de destination
+  domain: administrative
+  minLevel: 6
+  plain: Transformation de l'utilisation d'un bâtiment, par exemple d'une grange en logement, qui demande l'accord de la mairie.
+  licence: Passage d'une construction de l'une à l'autre des catégories d'affectation définies par le droit de l'urbanisme. Il est soumis au moins à déclaration préalable, même en l'absence de travaux.
+  related: [déclaration préalable de travaux, autorisation d'urbanisme]

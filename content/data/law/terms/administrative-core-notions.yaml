@@ -27,7 +27,7 @@
 - headword: maire
   domain: administrative
   minLevel: 1
-  plain: Personne élue pour diriger une ville ou un village.
+  plain: Personne élue pour diriger une ville ou un village, et qui célèbre les mariages.
   licence: Organe exécutif de la commune, élu par le conseil municipal en son sein pour six ans. Il détient le pouvoir de police et agit aussi au nom de l'État, notamment pour l'état civil.
   master: Exécutif communal qui est aussi agent de l'État, par dédoublement fonctionnel. Il exécute les délibérations, dirige les services et exerce en propre la police municipale. Pour l'État, il agit sous l'autorité du préfet ou, comme officier d'état civil et de police judiciaire, sous celle du procureur.
   articles: [cgct L2122-21, cgct L2212-1]

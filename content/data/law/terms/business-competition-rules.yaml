@@ -98,3 +98,10 @@
   licence: Protection d'une information peu accessible, qui tire une valeur commerciale de sa confidentialité et fait l'objet de précautions raisonnables. Elle cède notamment devant la liberté d'informer et le droit d'alerte.
   articles: [com L151-1]
   related: [savoir-faire]
+- headword: publicité comparative
+  domain: business
+  minLevel: 4
+  plain: Annonce dans laquelle une entreprise mesure ses produits ou ses prix à ceux d'un concurrent reconnaissable.
+  licence: Message promotionnel identifiant un concurrent ou ses produits. Il n'est licite que s'il confronte objectivement des caractéristiques vérifiables de biens répondant aux mêmes besoins, sans tromper ni dénigrer.
+  articles: [conso L122-1]
+  related: [dénigrement]

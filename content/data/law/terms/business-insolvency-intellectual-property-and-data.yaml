@@ -599,3 +599,10 @@
   licence: Faculté de recevoir dans un format lisible par machine les données personnelles que l'on a fournies et de les transmettre ailleurs. Elle vise les traitements automatisés fondés sur le consentement ou un contrat.
   contrasts: [droit à l'oubli]
   related: [règlement général sur la protection des données]
+- headword: épuisement des droits
+  domain: business
+  minLevel: 6
+  plain: Règle selon laquelle une marque ou un auteur ne peut plus s'opposer à la revente d'un exemplaire déjà vendu avec son accord.
+  licence: Perte, par le titulaire d'un monopole intellectuel, du contrôle de la revente des exemplaires commercialisés avec son consentement dans l'Espace économique européen.
+  articles: [cpi L713-4]
+  related: [propriété intellectuelle, marché intérieur]

@@ -8,7 +8,7 @@
   domain: business
   minLevel: 6
   plain: Juridiction testée dans quelques villes pour traiter les difficultés de presque tous les professionnels, agriculteurs et associations compris.
-  licence: Nom donné à titre expérimental, depuis 2025, à douze juridictions consulaires dont la compétence s'étend aux procédures amiables et collectives de tous les débiteurs, hors professions réglementées du droit.
+  licence: Nom donné à titre expérimental, depuis 2025, à douze juridictions consulaires dont la compétence s'étend aux procédures amiables et collectives de presque tous les débiteurs. Les professions réglementées du droit font exception.
   acronym: TAE
   related: [tribunal de commerce, procédure collective]
 - headword: juge consulaire

@@ -59,7 +59,7 @@
   licence: Prérogatives inhérentes à tout individu, qui protègent son intégrité physique et morale contre les atteintes d'autrui. Elles sont en principe incessibles, insaisissables et imprescriptibles.
   master: Droits subjectifs extrapatrimoniaux protégeant les attributs de l'individu, construits par les juges avant la loi du 17 juillet 1970. La seule constatation de l'atteinte à la vie privée ouvre droit à réparation. L'exploitation commerciale de l'image et du nom nourrit le débat sur leur patrimonialisation.
   articles: [civ 9, civ 16-1]
-  related: [droit extrapatrimonial, droit à l'image, droit au respect de la vie privée]
+  related: [droit extrapatrimonial, droit à l'image, vie privée]
 - headword: droit à l'image
   domain: civil
   minLevel: 3
@@ -67,7 +67,7 @@
   licence: Prérogative permettant à une personne identifiable de s'opposer à la captation, à la conservation et à la diffusion de ses traits sans son accord.
   master: Maîtrise de la représentation de ses traits, déduite par la jurisprudence du respect de la vie privée. L'autorisation donnée s'interprète strictement. Ce droit cède devant l'illustration pertinente d'un événement d'actualité ou d'un débat d'intérêt général, sous réserve de la dignité de la personne.
   articles: [civ 9]
-  related: [droits de la personnalité, droit au respect de la vie privée]
+  related: [droits de la personnalité, vie privée]
 - headword: domicile
   domain: civil
   minLevel: 2

@@ -123,7 +123,7 @@
 - headword: entrée en vigueur
   domain: civil
   minLevel: 3
-  plain: Moment à partir duquel une loi commence à s'appliquer.
+  plain: Moment à partir duquel une loi commence à s'appliquer et doit être respectée.
   licence: Moment où un texte devient obligatoire, soit à la date qu'il fixe, soit le lendemain de sa publication. Il est reporté pour les dispositions qui exigent des mesures d'application.
   articles: [civ 1]
   contrasts: [abrogation]
@@ -469,7 +469,7 @@
 - headword: préteur
   domain: civil
   minLevel: 6
-  plain: Magistrat de la Rome antique chargé d'organiser les procès.
+  plain: Magistrat de la Rome antique chargé d'organiser les procès avant de les confier à un juge.
   licence: Magistrat romain qui organisait l'instance et annonçait dans son édit annuel les actions qu'il accorderait. Il a ainsi complété et corrigé le vieux droit civil.
   related: [prétorien, droit romain]
 - headword: pérégrin

@@ -16,7 +16,7 @@
   kind: maxim
   domain: civil
   minLevel: 6
-  plain: Il ne faut pas faire de tort aux autres.
+  plain: Chacun doit se conduire de façon à ne pas faire de tort aux autres.
   licence: Ne pas nuire à autrui. Deuxième des trois préceptes du droit selon Ulpien, il est présenté comme le fondement de la responsabilité extracontractuelle.
   variants: [neminem laedere]
   related: [responsabilité extracontractuelle, honeste vivere]
@@ -483,7 +483,7 @@
   kind: latin
   domain: civil
   minLevel: 5
-  plain: D'après les règles telles qu'elles existent aujourd'hui.
+  plain: D'après les règles telles qu'elles existent aujourd'hui, qu'on les approuve ou non.
   licence: Du point de vue du droit en vigueur. L'expression annonce une description de l'état du droit, sans jugement sur les réformes souhaitables.
   contrasts: [de lege ferenda]
   related: [droit positif]
@@ -491,7 +491,7 @@
   kind: latin
   domain: civil
   minLevel: 5
-  plain: D'après les règles telles qu'on souhaiterait qu'elles deviennent.
+  plain: D'après les règles telles qu'on souhaiterait qu'elles deviennent grâce à une future réforme.
   licence: Du point de vue de la loi à faire. L'expression annonce une proposition de réforme plutôt qu'un exposé du droit positif.
   contrasts: [de lege lata]
   related: [doctrine]

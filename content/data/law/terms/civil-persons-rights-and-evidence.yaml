@@ -354,7 +354,7 @@
 - headword: tiers
   domain: civil
   minLevel: 4
-  plain: Personne extérieure à un contrat ou à un procès.
+  plain: Personne extérieure à un contrat ou à un procès, comme le voisin d'un locataire.
   licence: Personne qui n'est ni partie ni représentée à un acte ou à une instance. Elle n'est pas obligée par le contrat, mais doit respecter la situation qu'il crée.
   articles: [civ 1199, civ 1200]
   related: [effet relatif, opposabilité]

@@ -246,7 +246,7 @@
   domain: civil
   minLevel: 5
   plain: Acte d'un salarié si étranger à son travail que son employeur n'a pas à en répondre.
-  licence: Fait du préposé qui agit hors de son emploi, sans autorisation et à des fins étrangères à ses attributions. Ces trois conditions cumulatives exonèrent le commettant.
+  licence: Fait du préposé qui agit hors du cadre de son emploi, sans autorisation et à des fins étrangères à ses attributions. Ces trois conditions cumulatives exonèrent le commettant.
   related: [responsabilité du commettant]
 - headword: immunité du préposé
   domain: civil
@@ -300,3 +300,9 @@
   plain: Maladie due à un microbe attrapé pendant un séjour à l'hôpital ou à la clinique.
   licence: Affection microbienne contractée lors d'une prise en charge, qui n'était ni présente ni en incubation à son début. L'établissement en répond sauf cause étrangère, les cas les plus graves relevant de la solidarité nationale.
   related: [responsabilité médicale]
+- headword: non-cumul des responsabilités
+  domain: civil
+  minLevel: 5
+  plain: Règle qui oblige la victime d'un contrat mal exécuté à agir selon les règles des contrats, sans pouvoir en choisir d'autres.
+  licence: Principe interdisant au créancier d'une obligation contractuelle d'invoquer contre son débiteur les règles délictuelles, même plus favorables. Il s'agit en réalité d'un refus d'option.
+  related: [responsabilité contractuelle, responsabilité extracontractuelle]

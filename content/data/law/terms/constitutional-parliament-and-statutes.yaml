@@ -33,7 +33,7 @@
 - headword: monocamérisme
   domain: constitutional
   minLevel: 5
-  plain: Organisation d'un Parlement qui ne compte qu'une seule assemblée.
+  plain: Organisation d'un Parlement qui ne compte qu'une seule assemblée pour voter les lois.
   licence: Système dans lequel le Parlement est formé d'une chambre unique. La France l'a retenu notamment dans les Constitutions de 1791 et de 1848.
   variants: [monocaméralisme]
   contrasts: [bicamérisme]
@@ -419,3 +419,10 @@
   licence: Acte du congrès de la Nouvelle-Calédonie ayant valeur législative et relevant du Conseil constitutionnel. En Polynésie française, l'acte du même nom reste administratif et relève du Conseil d'État.
   articles: [const 77]
   related: [collectivités d'outre-mer]
+- headword: délégalisation
+  domain: constitutional
+  minLevel: 6
+  plain: Procédure qui permet au Gouvernement de modifier par décret un texte que le Parlement a voté en dehors de son domaine.
+  licence: Reconnaissance du caractère réglementaire d'une disposition de forme législative, qui permet de la modifier par décret. Elle relève du Conseil constitutionnel pour les textes postérieurs à la Constitution de 1958.
+  articles: [const 37]
+  related: [domaine de la loi, pouvoir réglementaire]

@@ -23,7 +23,7 @@
 - headword: assemblée constituante
   domain: constitutional
   minLevel: 4
-  plain: Groupe d'élus chargé d'écrire le texte suprême d'un pays.
+  plain: Groupe d'élus chargé d'écrire le texte suprême d'un pays, souvent après une révolution ou une guerre.
   licence: Organe collégial, généralement élu, chargé d'élaborer une nouvelle loi fondamentale. Son projet peut être soumis au peuple, comme à deux reprises en 1946.
   related: [pouvoir constituant originaire]
 - headword: pouvoir constituant originaire
@@ -44,7 +44,7 @@
 - headword: constitution rigide
   domain: constitutional
   minLevel: 5
-  plain: Texte suprême plus difficile à modifier qu'une simple loi.
+  plain: Texte suprême d'un pays, lorsqu'il est plus difficile à modifier qu'une simple loi.
   licence: Loi fondamentale dont la révision exige un organe ou une procédure plus contraignants que ceux de la loi ordinaire, ce qui assure sa supériorité.
   contrasts: [constitution souple]
   related: [Constitution, constitution formelle]

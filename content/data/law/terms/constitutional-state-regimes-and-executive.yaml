@@ -590,7 +590,7 @@
   domain: constitutional
   minLevel: 5
   plain: Organisme indépendant qui vérifie ce que possèdent les ministres et les élus, ainsi que leurs liens d'intérêts.
-  licence: Institution indépendante créée en 2013, qui contrôle les déclarations de patrimoine et d'intérêts des responsables publics, leurs reconversions dans le privé et l'activité des représentants d'intérêts.
+  licence: Institution indépendante créée en 2013, qui contrôle les déclarations de patrimoine et d'intérêts des responsables publics. Elle surveille aussi leurs reconversions dans le privé et l'activité des représentants d'intérêts.
   acronym: HATVP
   related: [conflit d'intérêts, autorité administrative indépendante]
 - headword: Contrôleur général des lieux de privation de liberté
