@@ -5,6 +5,7 @@ import type { DictId } from "../domain/dictionary";
 import { parseEntryId } from "../domain/entryId";
 import type { PackDescriptor } from "../domain/packMetadata";
 import { DICTIONARY_BUILDERS } from "./dictionaryBuilders";
+import { memoize } from "./memoize";
 import { verifyPack } from "./pack/verifyPack";
 import { type PackInput, writePack } from "./pack/writePack";
 import { getDescriptorFile, getPackFile } from "./paths";
@@ -14,36 +15,17 @@ export type BuildOptions = BuildContext & { outputDirectory: string; version: nu
 
 type EntryIds = { all: Set<string>; restricted: Set<string> };
 
-type ContentLoader = {
-  loadContent: (dictId: DictId) => PackContent;
-  /** Returns the ids of the dictionary of `entryId`, which it loads if no one has yet. */
-  getEntryIds: (entryId: string) => EntryIds;
-};
+export type EntryIdIndex = Map<DictId, EntryIds>;
+
+function loadContent(dictId: DictId, context: BuildContext): PackContent {
+  context.reportProgress(`${dictId}: reading the ${context.dataset} dataset`);
+  return DICTIONARY_BUILDERS[dictId].loadContent(context);
+}
 
 function listEntryIds({ entries }: PackContent): EntryIds {
   return {
     all: new Set(entries.map(({ id }) => id)),
     restricted: new Set(entries.filter(({ isRestricted }) => isRestricted).map(({ id }) => id)),
-  };
-}
-
-function createContentLoader(context: BuildContext): ContentLoader {
-  const idsByDictionary = new Map<DictId, EntryIds>();
-
-  function loadDictionary(dictId: DictId): { content: PackContent; ids: EntryIds } {
-    context.reportProgress(`${dictId}: reading the ${context.dataset} dataset`);
-    const content = DICTIONARY_BUILDERS[dictId].loadContent(context);
-    const ids = listEntryIds(content);
-    idsByDictionary.set(dictId, ids);
-    return { content, ids };
-  }
-
-  return {
-    loadContent: (dictId) => loadDictionary(dictId).content,
-    getEntryIds: (entryId) => {
-      const { dictId } = parseEntryId(entryId);
-      return idsByDictionary.get(dictId) ?? loadDictionary(dictId).ids;
-    },
   };
 }
 
@@ -78,13 +60,29 @@ export async function buildPack(
   }
 }
 
-/** Reads every dictionary before it writes any, so that a malformed input replaces no pack. */
-export async function buildPacks(dictIds: readonly DictId[], options: BuildOptions): Promise<void> {
+/**
+ * Reads every dictionary before it writes any, so that a malformed input replaces no pack.
+ * `exchangeEntryIds` returns the ids of the dictionaries that another thread has read.
+ */
+export async function buildPacks(
+  dictIds: readonly DictId[],
+  options: BuildOptions,
+  exchangeEntryIds?: (entryIds: EntryIdIndex) => Promise<EntryIdIndex>
+): Promise<void> {
   const { dataset, version, outputDirectory, reportProgress } = options;
-  const { loadContent, getEntryIds } = createContentLoader(options);
   const contents = new Map(
-    Array.from(new Set(dictIds), (dictId) => [dictId, startRendering(loadContent(dictId))])
+    Array.from(new Set(dictIds), (dictId) => [dictId, startRendering(loadContent(dictId, options))])
   );
+  const ownIds = new Map(
+    Array.from(contents, ([dictId, content]) => [dictId, listEntryIds(content)])
+  );
+  const otherIds = await exchangeEntryIds?.(ownIds);
+  const getDictionaryIds = memoize(
+    (dictId: DictId): EntryIds =>
+      ownIds.get(dictId) ?? otherIds?.get(dictId) ?? listEntryIds(loadContent(dictId, options))
+  );
+  const getEntryIds = (entryId: string): EntryIds => getDictionaryIds(parseEntryId(entryId).dictId);
+
   for (const [dictId, content] of contents) {
     reportProgress(`${dictId}: writing ${content.entries.length} entries`);
     const input: PackInput = {

@@ -7,7 +7,7 @@ import { Argument, Command, InvalidArgumentError, Option } from "@commander-js/e
 
 import { DICT_IDS } from "../domain/dictionary";
 import { listYamlFiles } from "./authored/readCollection";
-import { buildPacks } from "./buildPacks";
+import { buildInParallel } from "./commands/buildInParallel";
 import { RECORD_EXPORTERS, RECORD_KINDS } from "./commands/exportRecords";
 import { formatStatistics } from "./commands/formatStatistics";
 import { searchQueries } from "./commands/searchQueries";
@@ -20,6 +20,7 @@ import {
   DEFAULT_SOURCES_DIRECTORY,
   getPackFile,
 } from "./paths";
+import { reportProgress } from "./reportProgress";
 import { fetchSource } from "./sources/fetchSource";
 import SOURCES from "./sources/sources.json";
 
@@ -33,10 +34,6 @@ function parsePackVersion(text: string): number {
     throw new InvalidArgumentError("Expected a positive integer of at most 15 digits.");
   }
   return Number(text);
-}
-
-function reportProgress(message: string): void {
-  console.error(`[${process.uptime().toFixed(1).padStart(5)} s] ${message}`);
 }
 
 async function printJsonLines(records: AsyncIterable<object>): Promise<void> {
@@ -97,11 +94,10 @@ program
   .action(async (dictIds, { packVersion, ...options }) => {
     // A file outside every collection would otherwise be left out of the pack without notice.
     listYamlFiles(DATA_DIRECTORY).forEach(getCollectionOfFile);
-    await buildPacks(dictIds, {
+    await buildInParallel(dictIds, {
       ...options,
       version: packVersion,
       dataDirectory: DATA_DIRECTORY,
-      reportProgress,
     });
     reportProgress(`peak memory: ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`);
   });
@@ -145,6 +141,6 @@ program.parseAsync().catch((error: unknown) => {
   if (error instanceof Error && "code" in error && error.code === "EPIPE") {
     return;
   }
-  console.error(error instanceof ContentError ? error.message : error);
+  console.error(error instanceof Error && error.name === ContentError.name ? error.message : error);
   process.exitCode = 1;
 });

@@ -7,8 +7,10 @@ export function createLineLookup(text: string): (path: FieldPath) => number {
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { lineCounter, prettyErrors: false });
 
-  return function findLine(path) {
-    const node = document.getIn(path, true);
+  return function findLine(path): number {
+    // The key of a level is a number in the document, and a string in a parsed object.
+    const keys = path.map((key) => (/^\d+$/.test(String(key)) ? Number(key) : key));
+    const node = document.getIn(keys, true);
     if (isNode(node) && node.range) {
       return lineCounter.linePos(node.range[0]).line;
     }

@@ -18,7 +18,8 @@ function runGit(directory: string, ...gitArguments: string[]): string {
 function checkOutPaths(directory: string, source: PinnedSource): void {
   const patterns = source.paths.map((pattern) => `/${pattern}`);
   runGit(directory, "sparse-checkout", "set", "--no-cone", ...patterns);
-  runGit(directory, "checkout", "--quiet", source.commit);
+  // --force restores the files that were deleted or edited since the last fetch.
+  runGit(directory, "checkout", "--quiet", "--force", source.commit);
 }
 
 /** Checks out the pinned paths of `source`. A failure leaves an existing `directory` as it was. */

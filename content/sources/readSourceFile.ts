@@ -70,17 +70,19 @@ export function parseSourceRecord<Value>(
 /** Reads unquoted tab-separated rows. Without `columnNames`, the first line names the columns. */
 export function readTsvFile<Row>(
   file: string,
-  rowSchema: z.ZodType<Row>,
+  rowSchema: z.ZodType<Row> & { shape: object },
   columnNames?: string[]
 ): Row[] {
   const lines = readTextFile(file).split(/\r?\n/);
   const names = columnNames ?? lines[0]?.split("\t") ?? [];
+  const columns = [...names.entries()].filter(([, name]) => name in rowSchema.shape);
+  const cellCount = (columns.at(-1)?.[0] ?? 0) + 1;
   return lines.flatMap((line, index) => {
     if (line === "" || (index === 0 && !columnNames)) {
       return [];
     }
-    const cells = line.split("\t");
-    const record = Object.fromEntries(names.map((name, column) => [name, cells[column]]));
+    const cells = line.split("\t", cellCount);
+    const record = Object.fromEntries(columns.map(([column, name]) => [name, cells[column]]));
     return [parseSourceRecord({ file, line: index + 1 }, rowSchema, record)];
   });
 }

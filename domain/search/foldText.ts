@@ -1,4 +1,5 @@
-const FOLDED_WORD = /^[a-z]*$/;
+/** Most of the millions of forms that a build folds can skip the later steps. */
+const FOLDED_WORD = /^[a-zα-ω]*$/;
 const SEPARATORS = /[\s'’‘ʼ`´\-‐‑–—]+/g;
 const MARKS_AND_FORMAT_CHARACTERS = /[\p{M}\p{Cf}]/gu;
 
@@ -7,12 +8,8 @@ export function foldText(text: string): string {
   if (FOLDED_WORD.test(text)) {
     return text;
   }
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(MARKS_AND_FORMAT_CHARACTERS, "")
-    .replaceAll("œ", "oe")
-    .replaceAll("æ", "ae")
-    .replace(SEPARATORS, " ")
-    .trim();
+  const letters = text.toLowerCase().normalize("NFD").replace(MARKS_AND_FORMAT_CHARACTERS, "");
+  return FOLDED_WORD.test(letters)
+    ? letters
+    : letters.replaceAll("œ", "oe").replaceAll("æ", "ae").replace(SEPARATORS, " ").trim();
 }

@@ -24,7 +24,7 @@ function hasCrudeSense({ words, filter }: ImportContext, headword: string): bool
 function createSenseLinks(
   context: ImportContext,
   headword: string,
-  relatedWords: CoreRelatedWord[] = []
+  relatedWords: CoreRelatedWord[]
 ): EntryLink[] {
   const knownWords = relatedWords
     .map(({ word, note, labels }) => ({ word: word.replaceAll("'", "’"), note, labels }))
@@ -62,11 +62,11 @@ function createFamilyLinks(context: ImportContext, headword: string): EntryLink[
 export function createImportedLinks(
   context: ImportContext,
   headword: string,
-  mainSection: Section
+  { synonyms, antonyms }: Section
 ): EntryLinks {
   return {
-    synonyms: createSenseLinks(context, headword, mainSection.synonyms),
-    antonyms: createSenseLinks(context, headword, mainSection.antonyms),
+    synonyms: synonyms && createSenseLinks(context, headword, synonyms),
+    antonyms: antonyms && createSenseLinks(context, headword, antonyms),
     family: createFamilyLinks(context, headword),
   };
 }

@@ -13,7 +13,7 @@ export function listNuclei(word: string): string[] {
   return word.match(NUCLEUS) ?? [];
 }
 
-export function hasAccent(text: string): boolean {
+function hasAccent(text: string): boolean {
   return ACCENT.test(text);
 }
 

@@ -10,7 +10,7 @@ const DEGREES = [
 ] as const;
 
 /** The degrees of an adjective decline. Those of an adverb, which has no model, do not. */
-export function listDegreeGroups(lemma: Lemma): Inflection[][] {
+function listDegreeGroups(lemma: Lemma): Inflection[][] {
   return DEGREES.map(({ degree, endings }) => {
     const form = lemma[degree];
     if (!form) {
