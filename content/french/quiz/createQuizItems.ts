@@ -20,8 +20,8 @@ export function createQuizItems(
   { entries, listFormGroups }: Required<Pick<PackContent, "entries" | "listFormGroups">>,
   dataDirectory: string
 ): QuizItemDraft[] {
-  const vocabulary = createVocabulary(entries);
   const getForms = createFormLookup(listFormGroups);
+  const vocabulary = createVocabulary(entries, getForms);
   const listSynonyms = createSynonymLookup(vocabulary);
   const findEntry = createEntryLookup(entries);
   return [

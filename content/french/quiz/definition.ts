@@ -14,7 +14,7 @@ const UNUSABLE_DEFINITION =
 
 /** The text leans on the sense before it: « Résultat de cette action. » */
 const DEPENDENT_DEFINITION =
-  /(?:^| )(?:cet|cette|ces|celle-ci|celui-ci|ce(?! qu| dont| à | sur | par | en | soit| pour | avec )|(?:dit|désigne|emploie) (?:aussi|encore|également)|même sens)[ ,.]/i;
+  /(?:^| )(?:cet|cette|ces|celle-ci|celui-ci|ce(?! qu| dont| à | sur | par | en | soit| pour | avec )|(?:dit|dire|désigne|emploie) (?:aussi|encore|également)|même (?:sens|forme|nom|usage|genre))[ ,.]/i;
 
 export function getFirstSentence(text: string): string {
   return text.split(SENTENCE_BOUNDARY, 1).join("");

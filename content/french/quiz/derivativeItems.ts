@@ -27,9 +27,14 @@ function listRelatives(vocabulary: Vocabulary, word: VocabularyWord): Vocabulary
       relative !== word &&
       relative.level <= word.level + MAX_LEVEL_GAP &&
       relative.canBeDistractor &&
+      hasIntersection(word.originStems, relative.originStems) &&
       getWordClass(relative.grammar) === getWordClass(word.grammar) &&
       shareRoot(word, relative)
   );
+}
+
+function isClipping({ key, isFamiliar }: VocabularyWord, word: VocabularyWord): boolean {
+  return isFamiliar && word.key.startsWith(key);
 }
 
 /** Rival suffixes make near synonyms: « lavage » and « lavement », « laveur » and « laveuse ». */
@@ -37,6 +42,8 @@ function areRivalDerivatives(left: VocabularyWord, right: VocabularyWord): boole
   return (
     shareInitials(left.key, right.key) &&
     (getWordClass(left.grammar) !== "noun" ||
+      isClipping(left, right) ||
+      isClipping(right, left) ||
       AGENT_SUFFIX.test(left.key) === AGENT_SUFFIX.test(right.key))
   );
 }
@@ -71,6 +78,7 @@ function createItem(vocabulary: Vocabulary, word: VocabularyWord): QuizItemDraft
       !areRivalDerivatives(word, candidate) &&
       !isNarrowedForm(word, candidate) &&
       !isNarrowedForm(candidate, word) &&
+      !candidate.senses[0]?.definitions.some(({ foldedText }) => foldedText.startsWith(word.key)) &&
       !word.synonyms.includes(candidate.headword) &&
       !candidate.synonyms.includes(word.headword) &&
       !definition.foldedText.includes(candidate.key) &&

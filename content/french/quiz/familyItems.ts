@@ -42,6 +42,7 @@ function mayBeRelatives(word: VocabularyWord, candidate: VocabularyWord): boolea
     hasIntersection(word.originStems, candidate.originStems) ||
     hasIntersection(word.originStems, candidate.meaningStems) ||
     hasIntersection(candidate.originStems, word.meaningStems) ||
+    hasIntersection(word.etymonInitials, candidate.etymonInitials) ||
     areRelated(word, candidate) ||
     shareRoot(word, candidate) ||
     [...word.originStems].some((stem) => containsRoot(stem, candidate))

@@ -8,9 +8,10 @@ import {
 } from "../../../domain/level";
 import { foldText } from "../../../domain/search/foldText";
 import type { EntryDraft } from "../../types";
+import { REGISTER_LABELS } from "../grammar";
 import { hasRestrictedLabel } from "../imported/contentFilter";
 import { createDefinition, type Definition } from "./definition";
-import { containsRoot, listRoots, type Spelling } from "./roots";
+import { containsRoot, containsShortRoot, listRoots, type Spelling } from "./roots";
 
 export type QuizSense = {
   /** The index in `entry.senses`. */
@@ -31,6 +32,7 @@ export type QuizWord = Spelling & {
   /** The lowest level at which an item may show the word. */
   level: Level;
   isAuthored: boolean;
+  isFamiliar: boolean;
   /** The senses that an item may ask about. */
   senses: QuizSense[];
 };
@@ -91,7 +93,9 @@ function isSpecific({ text, stems }: Definition): boolean {
 
 function revealsWord({ foldedText, stems }: Definition, spelling: Spelling): boolean {
   return (
-    containsRoot(foldedText, spelling) || [...stems].some((stem) => spelling.key.includes(stem))
+    containsRoot(foldedText, spelling) ||
+    containsShortRoot(foldedText, spelling) ||
+    [...stems].some((stem) => spelling.key.includes(stem))
   );
 }
 
@@ -146,6 +150,7 @@ export function createQuizWord(entry: EntryDraft): QuizWord | undefined {
     grammar,
     level: clampLevel(Math.max(entry.minLevel, isAuthored(entry) ? 1 : MIN_IMPORTED_CONTENT_LEVEL)),
     isAuthored: isAuthored(entry),
+    isFamiliar: (mainSense.labels ?? []).includes(REGISTER_LABELS.familiar),
     senses: createSenses(entry, spelling),
   };
 }

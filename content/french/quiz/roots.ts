@@ -2,9 +2,10 @@
 export type Spelling = { key: string; roots: string[] };
 
 const ROOT_LENGTH = 4;
-const INITIAL_COUNT = 3;
+export const INITIAL_COUNT = 3;
 const PREFIX =
   /^(?:anti|contre|entre|inter|super|trans|sous|sur|pre|des?|re?|in|im|ir|il|en|em|a|e)(?=.{4})/;
+const SHORT_ROOT = /\b[a-z]{2}([a-z])(?=\1?e[ers]?\b)/g;
 const SHORT_WORD_ENDING = /(?<=^.{3})(?:e|er|ir|re|eur|age|ement)$/;
 
 export function listTokens(text: string): string[] {
@@ -23,6 +24,13 @@ export function listRoots(key: string): string[] {
 
 export function containsRoot(foldedText: string, { roots }: Spelling): boolean {
   return roots.some((root) => foldedText.includes(root));
+}
+
+/** Finds a root of three letters: « type » for « atypique », « plier » for « pliure ». */
+export function containsShortRoot(foldedText: string, { roots }: Spelling): boolean {
+  return (foldedText.match(SHORT_ROOT) ?? []).some((shortRoot) =>
+    roots.some((root) => root.startsWith(shortRoot))
+  );
 }
 
 export function shareRoot(left: Spelling, right: Spelling): boolean {

@@ -8,7 +8,7 @@ const MIN_HEADWORD_LENGTH = 3;
 
 /** Fit for a dictionary entry, but not for a question that comes unasked. */
 const SENSITIVE_TERM =
-  /\b(?:chatte|cocu|cuisses|verges?\b|hétéro\b|vénérien|ganja|nazi|hitl|(?:la|sa|ta) gueule|fleuve à la mer|téton|pisso|slip\b|troussé|poitrine d|lubri[qc]|lasci[fv]|débauch|excrément|race (?:blanche|noire|jaune|juive)|youp|mongolien)/i;
+  /\b(?:chatte|cocu|cuisses|caca\b|enjuiv|juiverie|judéo-(?:maç|bolch)|négr(?:ill|oïd|ess)|arbi\b|bicot|moricaud|mouquère|moukère|squaw|peau-rouge|bamboula|métèque|verges?\b|hétéro\b|vénérien|ganja|nazi|hitl|(?:la|sa|ta) gueule|fleuve à la mer|téton|pisso|slip\b|troussé|poitrine d|lubri[qc]|lasci[fv]|débauch|excrément|race (?:blanche|noire|jaune|juive)|youp|mongolien)/i;
 
 /** Returns a predicate that rejects an item with a restricted word in any of its texts. */
 export function createSafetyCheck(

@@ -6,7 +6,7 @@ import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabul
 
 export type SynonymLookup = (word: VocabularyWord) => VocabularyWord[];
 
-const MIN_SENSE_SIMILARITY = 0.25;
+const MIN_SENSE_SIMILARITY = 0.3;
 
 /** Returns the first term of each main definition: « quittance » in « Quittance, décharge. » */
 function listGlosses({ senses: [sense] }: VocabularyWord): string[] {
@@ -17,6 +17,11 @@ function listGlosses({ senses: [sense] }: VocabularyWord): string[] {
 
 function haveSimilarSenses(left: VocabularyWord, right: VocabularyWord): boolean {
   return calculateSimilarity(left.mainSenseStems, right.mainSenseStems) >= MIN_SENSE_SIMILARITY;
+}
+
+/** The first sense of such a word is often not its current one: « dégoter », to surpass. */
+function isImportedColloquialism({ isAuthored, isFamiliar }: VocabularyWord): boolean {
+  return !isAuthored && isFamiliar;
 }
 
 /** Wiktionnaire lists loose synonyms, of any sense: their main senses must confirm the link. */
@@ -40,6 +45,7 @@ export function createSynonymLookup(vocabulary: Vocabulary): SynonymLookup {
       .filter(
         (synonym) =>
           getWordClass(synonym.grammar) === getWordClass(word.grammar) &&
+          (word.isAuthored || ![word, synonym].some(isImportedColloquialism)) &&
           !shareRoot(word, synonym) &&
           !shareInitials(word.key, synonym.key) &&
           isConfirmedSynonym(word, synonym)

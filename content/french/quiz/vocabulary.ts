@@ -2,6 +2,8 @@ import { groupBy } from "../../../domain/collections";
 import type { EntryDraft } from "../../types";
 import type { Definition } from "./definition";
 import { createQuizWord, listLinkedHeadwords, type QuizWord } from "./quizWord";
+import { INITIAL_COUNT } from "./roots";
+import type { FormLookup } from "./sentences";
 import { listTextStems } from "./stems";
 
 export type VocabularyWord = QuizWord & {
@@ -17,6 +19,7 @@ export type VocabularyWord = QuizWord & {
   meaningStems: Set<string>;
   /** The stems of the headword, of its etymons and of their meanings. */
   originStems: Set<string>;
+  etymonInitials: Set<string>;
 };
 
 export type Vocabulary = {
@@ -81,13 +84,27 @@ function createVocabularyWord(word: QuizWord): VocabularyWord {
     originStems: listTextStems(
       `${headword} ${entry.etymology?.replace(ETYMOLOGY_TERMS, " ") ?? ""}`
     ),
+    etymonInitials: new Set(
+      listLinkedHeadwords(entry, "etymons").map((etymon) => etymon.slice(0, INITIAL_COUNT))
+    ),
     mainSenseStems: listTextStems(senseTexts[0] ?? ""),
     meaningStems: listTextStems([headword, ...synonyms, ...senseTexts].join(" ")),
   };
 }
 
-export function createVocabulary(entries: EntryDraft[]): Vocabulary {
-  const words = entries.flatMap((entry) => createQuizWord(entry) ?? []).map(createVocabularyWord);
+/** The obscure noun « glorieuse » owes its frequency, and so its level, to the adjective. */
+function omitAdjectiveForms(words: QuizWord[], getForms: FormLookup): QuizWord[] {
+  const adjectiveForms = new Set(
+    words
+      .filter(({ grammar }) => grammar === "adjectif")
+      .flatMap((word) => [...getForms(word).values()].filter((form) => form !== word.headword))
+  );
+  return words.filter(({ headword, isAuthored }) => isAuthored || !adjectiveForms.has(headword));
+}
+
+export function createVocabulary(entries: EntryDraft[], getForms: FormLookup): Vocabulary {
+  const quizWords = entries.flatMap((entry) => createQuizWord(entry) ?? []);
+  const words = omitAdjectiveForms(quizWords, getForms).map(createVocabularyWord);
   const wordByHeadword = new Map(words.map((word) => [word.headword, word]));
   for (const { headword, neighbours } of words) {
     for (const neighbour of neighbours) {
