@@ -1,6 +1,7 @@
 /** Most of the millions of forms that a build folds can skip the later steps. */
 const FOLDED_WORD = /^[a-zα-ω]*$/;
-const SEPARATORS = /[\s'’‘ʼ`´\-‐‑–—]+/g;
+/** A single space between two words needs no replacement. */
+const SEPARATORS = /(?! [a-z])[\s'’‘ʼ`´\-‐‑–—]+/g;
 const MARKS_AND_FORMAT_CHARACTERS = /[\p{M}\p{Cf}]/gu;
 
 /** Folds case, diacritics and ligatures, and turns apostrophes and hyphens into single spaces. */

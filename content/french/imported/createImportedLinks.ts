@@ -47,8 +47,11 @@ function createSenseLinks(
 
 function createFamilyLinks(context: ImportContext, headword: string): EntryLink[] {
   const isCommon = (word: string): boolean => context.findFrequency(word) !== undefined;
-  const { bases, derivatives, siblings } = context.findFamily(headword);
-  const relatives = [...derivatives, ...(isCommon(headword) ? siblings : [])].sort((left, right) =>
+  const { bases, derivatives } = context.findFamily(headword);
+  const siblings = isCommon(headword)
+    ? bases.flatMap((base) => context.findFamily(base).derivatives)
+    : [];
+  const relatives = [...derivatives, ...siblings].sort((left, right) =>
     compareFrequencies(context, left, right)
   );
   const family = [...new Set([...bases, ...relatives])]

@@ -5,12 +5,8 @@ import { hasRestrictedLabel } from "./contentFilter";
 import { findBaseWord } from "./etymology";
 import type { ImportedWords } from "./importedWord";
 
-/** `siblings` are the derivatives of `bases`. The lists may repeat a word. */
-export type FamilyLookup = (headword: string) => {
-  bases: string[];
-  derivatives: string[];
-  siblings: string[];
-};
+/** The lists may repeat a word. */
+export type FamilyLookup = (headword: string) => { bases: string[]; derivatives: string[] };
 
 const SHARED_STEM_LENGTH = 3;
 
@@ -43,15 +39,9 @@ export function createFamilyLookup(words: ImportedWords, derivations: Derivation
   );
   const byBase = groupBy(knownDerivations, ({ base }) => base);
   const byDerivative = groupBy(knownDerivations, ({ derivative }) => derivative);
-  const listDerivatives = (base: string): string[] =>
-    byBase.get(base)?.map(({ derivative }) => derivative) ?? [];
 
-  return (headword) => {
-    const bases = [...new Set(byDerivative.get(headword)?.map(({ base }) => base))];
-    return {
-      bases,
-      derivatives: listDerivatives(headword),
-      siblings: bases.flatMap(listDerivatives),
-    };
-  };
+  return (headword) => ({
+    bases: [...new Set(byDerivative.get(headword)?.map(({ base }) => base))],
+    derivatives: byBase.get(headword)?.map(({ derivative }) => derivative) ?? [],
+  });
 }

@@ -56,17 +56,19 @@ function listNewSenses(rawSection: Section, knownSections: Section[]): ImportedS
     const prefix = sense.text.slice(0, MATCHED_PREFIX_LENGTH).replaceAll("'", "’");
     const isRepeated = hasSense(knownSections, (knownText) => knownText.startsWith(prefix));
     const text = isRepeated ? undefined : cleanDefinition(sense.text);
-    return text && !hasSense(similarSections, (knownText) => isRewording(text, knownText))
-      ? [{ ...sense, text }]
-      : [];
+    return text && !isRewording(text, similarSections) ? [{ ...sense, text }] : [];
   });
 }
 
-function isRewording(left: string, right: string): boolean {
-  return (
-    left === right ||
-    calculateSimilarity(listStems(left), listStems(right)) >= MIN_REWORDING_SIMILARITY
-  );
+function isRewording(text: string, sections: Section[]): boolean {
+  let stems: Set<string> | undefined;
+  return hasSense(sections, (knownText) => {
+    stems ??= listStems(text);
+    return (
+      text === knownText ||
+      calculateSimilarity(stems, listStems(knownText)) >= MIN_REWORDING_SIMILARITY
+    );
+  });
 }
 
 /**

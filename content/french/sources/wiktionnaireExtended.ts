@@ -4,7 +4,14 @@ import { readJsonFile } from "../../sources/readSourceFile";
 import { getSourcePath } from "../../sources/sources";
 
 const recordSchema = z.object({ label: z.string().default(""), text: z.string() });
-const fileSchema = z.object({ entries: z.record(z.string(), z.array(recordSchema)) });
+
+// `z.record` would copy 400,000 keys into a second object, which is far slower than a Map.
+const entriesSchema = z.preprocess(
+  (entries) =>
+    entries && typeof entries === "object" ? new Map(Object.entries(entries)) : entries,
+  z.map(z.string(), z.array(recordSchema), "expected an object")
+);
+const fileSchema = z.object({ entries: entriesSchema });
 
 /** `label` is the title of a section, such as « Nom commun 2 », or the name of a tense. */
 export type ExtendedRecord = z.infer<typeof recordSchema>;
@@ -16,5 +23,5 @@ export function readExtendedRecords(
 ): Map<string, ExtendedRecord[]> {
   const relativePath = `resources/${kind}/${kind}.json`;
   const file = getSourcePath(sourcesDirectory, "wiktionnaire-extended", relativePath);
-  return new Map(Object.entries(readJsonFile(file, fileSchema).entries));
+  return readJsonFile(file, fileSchema).entries;
 }
