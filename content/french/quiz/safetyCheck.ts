@@ -7,8 +7,14 @@ import { listTokens } from "./roots";
 const MIN_HEADWORD_LENGTH = 3;
 
 /** Fit for a dictionary entry, but not for a question that comes unasked. */
-const SENSITIVE_TERM =
-  /\b(?:chatte|cocu|cuisses|caca\b|enjuiv|juiverie|judéo-(?:maç|bolch)|négr(?:ill|oïd|ess)|arbi\b|bicot|moricaud|mouquère|moukère|squaw|peau-rouge|bamboula|métèque|verges?\b|hétéro\b|vénérien|ganja|nazi|hitl|(?:la|sa|ta) gueule|fleuve à la mer|téton|pisso|slip\b|troussé|poitrine d|lubri[qc]|lasci[fv]|débauch|excrément|race (?:blanche|noire|jaune|juive)|youp|mongolien)/i;
+const SENSITIVE_TERM = new RegExp(
+  "\\b(?:chatte|cocu|cuisses|troussé|poitrine d|téton|verges?\\b|slip\\b|hétéro\\b|vénérien|" +
+    "lubri[qc]|lasci[fv]|débauch|caca\\b|excrément|pisso|foutr|(?:la|sa|ta) gueule|ganja|" +
+    "nazi|hitl|fleuve à la mer|race (?:blanche|noire|jaune|juive)|mongolien|youp|enjuiv|" +
+    "juiverie|judéo-(?:maç|bolch)|négr(?:ill|o|ess)|arbi\\b|bicot|ratonn|moricaud|mou(?:qu|k)ère|" +
+    "squaw|peau-rouge|bamboula|métèque)",
+  "i"
+);
 
 /** Returns a predicate that rejects an item with a restricted word in any of its texts. */
 export function createSafetyCheck(

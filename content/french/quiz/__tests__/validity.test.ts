@@ -94,6 +94,7 @@ describe("rephrasing", () => {
     ["shows the root", "Action de laver le linge."],
     ["depends on the previous sense", "Résultat de cette action."],
     ["is a cross-reference", "Variante de lessivage."],
+    ["has a sensitive term", "Nettoyage des excréments."],
     ["has a crude word", "Nettoyage de la merde."],
   ])("omits a definition that %s", (_, definition) => {
     expect(listItems("rephrasing", createTestEntry("lavage", definition))).toEqual([]);
