@@ -33,3 +33,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The limit for text in fixed bars and grids, which would otherwise crowd out the content. */
 export const COMPACT_MAX_TEXT_SCALE = 1.3;
+
+/** The limit for text beside an icon or a control, and for notes around the content. */
+export const SECONDARY_MAX_TEXT_SCALE = 1.5;

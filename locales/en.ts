@@ -102,6 +102,7 @@ export const en: typeof fr = {
     recent: "Recent searches",
     clearRecent: "Clear history",
     noResult: "No entry found",
+    noResultHint: "Check the spelling, or try another dictionary.",
     suggestions: "Closest spellings",
     otherDictionaries: "Also in",
     formOf: "Form of {{headword}}",

@@ -101,6 +101,7 @@ export const fr = {
     recent: "Recherches récentes",
     clearRecent: "Effacer l’historique",
     noResult: "Aucune entrée trouvée",
+    noResultHint: "Vérifiez l’orthographe, ou essayez un autre dictionnaire.",
     suggestions: "Orthographes proches",
     otherDictionaries: "Aussi dans",
     formOf: "Forme du mot {{headword}}",

@@ -1,96 +1,120 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useTextScale } from "../../contexts/textScale";
 import { createStyleHook } from "../../contexts/theme";
 import type { InflectionTable, OptionalTag } from "../../domain/classical/inflectionTable";
+import { splitIntoChunks } from "../../domain/collections";
 import { AppText } from "../ui/AppText";
 import { Touchable } from "../ui/Touchable";
 
-type Props = {
-  table: InflectionTable;
-  highlightedForms: string[];
-  onSelectForm: (form: string) => void;
-};
+type SelectionProps = { highlightedForms: string[]; onSelectForm: (form: string) => void };
 
-const ROW_HEADER_WIDTH = 92;
+type CellProps = SelectionProps & { forms: string[]; analysis: string };
+
+const ROW_HEADER_WIDTH = 88;
 const CHARACTER_WIDTH = 10;
 /** The length of the longest column header. */
 const MIN_COLUMN_CHARACTERS = 9;
 
-/** Scrolls sideways when its longest form would otherwise break across lines. */
+function Cell({ forms, analysis, highlightedForms, onSelectForm }: CellProps): ReactNode {
+  const styles = useStyles();
+  if (forms.length === 0) {
+    return <AppText color="textMuted">—</AppText>;
+  }
+  return forms.map((form) => {
+    const isHighlighted = highlightedForms.includes(form);
+    return (
+      <Touchable
+        key={form}
+        role="link"
+        accessibilityHint={analysis}
+        onPress={() => onSelectForm(form)}
+      >
+        <AppText
+          color="accent"
+          font={isHighlighted ? "semibold" : "regular"}
+          style={isHighlighted && styles.highlight}
+        >
+          {form}
+        </AppText>
+      </Touchable>
+    );
+  });
+}
+
+/** The plural moves below the singular when their longest forms do not fit side by side. */
 export function InflectionGrid({
   table: { columns, rows },
-  highlightedForms,
-  onSelectForm,
-}: Props): ReactNode {
+  ...selectionProps
+}: SelectionProps & { table: InflectionTable }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = useTextScale();
+  const [width, setWidth] = useState(Infinity);
   const formLengths = rows.flatMap(({ cells }) =>
     cells.flatMap(({ forms }) => forms.map((form) => form.length))
   );
-  const headerStyle = { width: rows.some(({ tag }) => tag) ? ROW_HEADER_WIDTH * scale : 0 };
-  const cellStyle = {
-    flexGrow: 1,
-    width: Math.max(MIN_COLUMN_CHARACTERS, ...formLengths) * CHARACTER_WIDTH * scale,
-  };
+  const headerWidth =
+    useTextScale(COMPACT_MAX_TEXT_SCALE) * (rows.some(({ tag }) => tag) ? ROW_HEADER_WIDTH : 0);
+  const cellWidth =
+    useTextScale() * CHARACTER_WIDTH * Math.max(MIN_COLUMN_CHARACTERS, ...formLengths);
+  const cellStyle = [styles.cell, { width: cellWidth }];
+  const columnsPerBlock = headerWidth + columns.length * cellWidth <= width ? columns.length : 1;
   const getTagName = (tag: OptionalTag): string => (tag ? t(`grammar.tags.${tag}`) : "");
 
   return (
-    <ScrollView horizontal contentContainerStyle={styles.grid}>
-      <View style={styles.grid}>
-        <View style={styles.headerRow}>
-          <View style={headerStyle} />
-          {columns.map((column) => (
-            <AppText key={column ?? ""} variant="label" color="textMuted" style={cellStyle}>
-              {getTagName(column)}
-            </AppText>
-          ))}
-        </View>
-        {rows.map(({ tag, cells }) => (
-          <View key={tag ?? ""} style={styles.row}>
-            <AppText variant="detail" color="textMuted" style={headerStyle}>
-              {getTagName(tag)}
-            </AppText>
-            {cells.map(({ column, forms }) => (
-              <View key={column ?? ""} style={cellStyle}>
-                {forms.length === 0 && <AppText color="textMuted">—</AppText>}
-                {forms.map((form) => (
-                  <Touchable
-                    key={form}
-                    role="link"
-                    accessibilityHint={`${getTagName(tag)} ${getTagName(column)}`}
-                    onPress={() => onSelectForm(form)}
-                  >
-                    <AppText
-                      color="accent"
-                      font={highlightedForms.includes(form) ? "semibold" : "regular"}
-                      style={highlightedForms.includes(form) && styles.highlight}
-                    >
-                      {form}
-                    </AppText>
-                  </Touchable>
-                ))}
-              </View>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {splitIntoChunks(columns, columnsPerBlock).map((blockColumns) => (
+        <View key={blockColumns.join()}>
+          <View style={styles.headerRow}>
+            <View style={{ width: headerWidth }} />
+            {blockColumns.map((column) => (
+              <AppText key={column ?? ""} variant="label" color="textMuted" style={cellStyle}>
+                {getTagName(column)}
+              </AppText>
             ))}
           </View>
-        ))}
-      </View>
-    </ScrollView>
+          {rows.map(({ tag, cells }) => (
+            <View key={tag ?? ""} style={styles.row}>
+              <AppText
+                variant="detail"
+                color="textMuted"
+                maxScale={COMPACT_MAX_TEXT_SCALE}
+                style={{ width: headerWidth }}
+              >
+                {getTagName(tag)}
+              </AppText>
+              {cells
+                .filter(({ column }) => blockColumns.includes(column))
+                .map(({ column, forms }) => (
+                  <View key={column ?? ""} style={cellStyle}>
+                    <Cell
+                      {...selectionProps}
+                      forms={forms}
+                      analysis={`${getTagName(tag)} ${getTagName(column)}`}
+                    />
+                  </View>
+                ))}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  grid: { flexGrow: 1 },
-  headerRow: { flexDirection: "row", paddingVertical: SPACING.sm },
+  headerRow: { flexDirection: "row", flexWrap: "wrap", paddingVertical: SPACING.sm },
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
+  cell: { flexGrow: 1, maxWidth: "100%" },
   highlight: { textDecorationLine: "underline" },
 }));

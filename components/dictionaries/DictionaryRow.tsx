@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useTextScale } from "../../contexts/textScale";
 import type { DictInstall } from "../../domain/dictInstall";
 import { BUNDLED_DICT_ID, type DictId } from "../../domain/dictionary";
@@ -64,7 +65,11 @@ export function DictionaryRow({ dictId }: { dictId: DictId }): ReactNode {
         isButtonInline ? downloadButton : hasPackControl && <PackControl install={install} />
       }
     >
-      <AppText variant="detail" color={install.state === "failed" ? "error" : "textMuted"}>
+      <AppText
+        maxScale={SECONDARY_MAX_TEXT_SCALE}
+        variant="detail"
+        color={install.state === "failed" ? "error" : "textMuted"}
+      >
         {statusText}
       </AppText>
       {isDownloading && (

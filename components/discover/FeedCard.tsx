@@ -18,7 +18,7 @@ type Props = { entryId: string; isDailyWord: boolean; onAdvance: () => void; onR
 export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const date = formatDate(useToday(), "d MMMM");
+  const date = formatDate(useToday(), "d\u00A0MMMM");
   const [level, setLevel] = useState(useProfile().level);
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE, COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { Flag } from "../geography/Flag";
 import { AppText } from "../ui/AppText";
 import { FittedText } from "../ui/FittedText";
@@ -29,7 +30,7 @@ function Illustration({ entry }: EntryProps): ReactNode {
         variant="headword"
         font="regular"
         color="accent"
-        maxScale={1.2}
+        maxScale={COMPACT_MAX_TEXT_SCALE}
       >
         {glyphs}
       </AppText>
@@ -61,21 +62,31 @@ export function EntryHeading({
           containerStyle={styles.headword}
         >
           {principalParts !== undefined && (
-            <AppText variant="definition" color="textMuted" style={styles.principalParts}>
+            <AppText
+              maxScale={SECONDARY_MAX_TEXT_SCALE}
+              variant="definition"
+              color="textMuted"
+              style={styles.principalParts}
+            >
               {principalParts}
             </AppText>
           )}
         </FittedText>
-        <AppText font="italic" color="textMuted">
+        <AppText maxScale={SECONDARY_MAX_TEXT_SCALE} font="italic" color="textMuted">
           {entry.grammar}
           {pronunciation !== undefined && (
-            <AppText variant="chip" font="system" color="textMuted">
+            <AppText
+              maxScale={SECONDARY_MAX_TEXT_SCALE}
+              variant="chip"
+              font="system"
+              color="textMuted"
+            >
               {`${entry.grammar ? " · " : ""}[${pronunciation}]`}
             </AppText>
           )}
         </AppText>
         {otherNames.length > 0 && (
-          <AppText variant="chip" color="textMuted">
+          <AppText maxScale={SECONDARY_MAX_TEXT_SCALE} variant="chip" color="textMuted">
             {otherNames.join(" · ")}
           </AppText>
         )}

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -47,7 +48,7 @@ export function SessionSummary({
             role="heading"
             variant="title"
             align="center"
-            maxScale={1.5}
+            maxScale={SECONDARY_MAX_TEXT_SCALE}
             style={styles.title}
           >
             {title}

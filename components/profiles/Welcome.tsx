@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { AppText } from "../ui/AppText";
 import { Logo } from "../ui/Logo";
 
@@ -12,7 +13,7 @@ export function Welcome(): ReactNode {
     <View style={styles.welcome}>
       <View style={styles.brand}>
         <Logo />
-        <AppText role="heading" variant="headword" maxScale={1.5}>
+        <AppText role="heading" variant="headword" maxScale={SECONDARY_MAX_TEXT_SCALE}>
           Palier
         </AppText>
       </View>

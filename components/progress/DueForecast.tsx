@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook } from "../../contexts/theme";
 import type { DueCount } from "../../database/user/wordLists";
 import { useFormatters } from "../../hooks/formatters";
@@ -32,7 +33,7 @@ export function DueForecast({ days }: { days: DueCount[] }): ReactNode {
               aria-label={t("progress.dueLabel", { day: formatDate(date, "EEEE"), count })}
               style={styles.column}
             >
-              <AppText variant="caption" font="semibold" maxScale={1.2}>
+              <AppText variant="caption" font="semibold" maxScale={COMPACT_MAX_TEXT_SCALE}>
                 {count}
               </AppText>
               <View
@@ -42,7 +43,7 @@ export function DueForecast({ days }: { days: DueCount[] }): ReactNode {
                   { height: (count / maxCount) * MAX_BAR_HEIGHT },
                 ]}
               />
-              <AppText variant="caption" color="textMuted" maxScale={1.2}>
+              <AppText variant="caption" color="textMuted" maxScale={COMPACT_MAX_TEXT_SCALE}>
                 {formatDate(date, "EEE")}
               </AppText>
             </View>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { RADIUS, SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useProfile } from "../../contexts/profile";
 import { createStyleHook } from "../../contexts/theme";
 import { listMainSenses, selectEntryView } from "../../domain/selectEntryView";
@@ -28,7 +29,10 @@ function Answer({ entry }: EntryProps): ReactNode {
   const styles = useStyles();
   const { KeyFacts } = DICTIONARY_LAYOUTS[entry.dictId];
   const [sense, ...otherSenses] = listMainSenses(selectEntryView(useProfile().level, entry));
-  const grammar = [entry.extras.principalParts, entry.grammar].filter(Boolean).join(" · ");
+  const { principalParts } = entry.extras;
+  const grammar = [principalParts && `${entry.headword}, ${principalParts}`, entry.grammar]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Animated.View entering={FadeIn} aria-live="polite" style={styles.answer}>
       <AppText font="italic" color="textMuted" align="center">
@@ -69,7 +73,12 @@ export function Flashcard({ entryId, onSkip, children }: Props): ReactNode {
           </ScreenContent>
           <TapGuard key={String(isRevealed)}>
             <ScreenFooter>
-              <AppText variant="label" color="textMuted" align="center" maxScale={1.2}>
+              <AppText
+                variant="label"
+                color="textMuted"
+                align="center"
+                maxScale={COMPACT_MAX_TEXT_SCALE}
+              >
                 {t(isRevealed ? "review.gradePrompt" : "review.recallPrompt")}
               </AppText>
               {isRevealed ? (

@@ -6,12 +6,26 @@ import type { DictId } from "../../domain/dictionary";
 import type { SearchResult } from "../../domain/search/types";
 import { useOpenSearchResult, useSearch } from "../../hooks/search";
 import { PackQueryView } from "../dictionaries/PackQueryView";
+import { AppText } from "../ui/AppText";
 import { RowGroup } from "../ui/RowGroup";
 import { ScreenContent } from "../ui/Screen";
 import { ScreenSection } from "../ui/Section";
 import { InlineStateMessage } from "../ui/StateMessage";
 import { OtherDictionaryMatches } from "./OtherDictionaryMatches";
 import { SearchResultRow } from "./SearchResultRow";
+
+/** With suggestions below it, the message is one line, so that they stay above the keyboard. */
+function NoResult({ hasSuggestions }: { hasSuggestions: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const message = t("search.noResult");
+  return hasSuggestions ? (
+    <AppText color="textMuted" align="center">
+      {message}
+    </AppText>
+  ) : (
+    <InlineStateMessage icon="search" title={message} message={t("search.noResultHint")} />
+  );
+}
 
 export function SearchResults({ dictId, query }: { dictId: DictId; query: string }): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +55,7 @@ export function SearchResults({ dictId, query }: { dictId: DictId; query: string
           {results.length > 0 ? (
             renderRows(results)
           ) : (
-            <InlineStateMessage icon="search" message={t("search.noResult")} />
+            <NoResult hasSuggestions={suggestions.length > 0} />
           )}
           {suggestions.length > 0 && (
             <ScreenSection title={t("search.suggestions")}>{renderRows(suggestions)}</ScreenSection>

@@ -46,7 +46,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} size={22} />}
@@ -78,6 +84,7 @@ const useStyles = createStyleHook((colors) => ({
   secondary: { backgroundColor: colors.surface },
   inset: { backgroundColor: colors.background },
   destructive: { backgroundColor: colors.surface },
+  compact: { paddingHorizontal: SPACING.md },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ import type { SelectorProps } from "./selector";
 type Props<Value> = SelectorProps<Value> & { variant?: "surface" | "inset" };
 
 /** Leaves the end of the previous chip in view. */
-const SCROLL_MARGIN = 96;
+const SCROLL_MARGIN = 128;
 
 /** A scrolling row of chips, of which one is selected. */
 export function ChipSelector<Value>({

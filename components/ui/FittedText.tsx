@@ -16,6 +16,8 @@ type Props = AppTextProps & {
   containerStyle?: StyleProp<ViewStyle>;
 };
 
+const MAX_LINE_COUNT = 2.6;
+
 /** Upper bounds of the glyph widths of Literata semibold, in em. */
 function estimateWidth(text: string): number {
   const narrowCount = text.match(/[ijlftrîï’ ]/g)?.length ?? 0;
@@ -23,7 +25,7 @@ function estimateWidth(text: string): number {
   return text.length * 0.64 - narrowCount * 0.2 + wideCount * 0.34;
 }
 
-/** A heading that shrinks until its longest word fits one line, and the whole about two. */
+/** A heading that shrinks until its longest word fits one line, and the whole a few. */
 export function FittedText({
   text,
   variant,
@@ -33,7 +35,10 @@ export function FittedText({
   ...props
 }: Props): ReactNode {
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const widthEm = Math.max(...text.split(/[ -]/).map(estimateWidth), estimateWidth(text) / 2);
+  const widthEm = Math.max(
+    ...text.split(/[ -]/).map(estimateWidth),
+    estimateWidth(text) / MAX_LINE_COUNT
+  );
   const fittedFontSize = Math.max(width / widthEm, TEXT_VARIANTS.definition.fontSize);
   const fittedScale = fittedFontSize / TEXT_VARIANTS[variant].fontSize;
   return (

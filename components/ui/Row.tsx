@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -15,19 +16,16 @@ type Props = PropsWithChildren<{
   onPress?: () => void;
 }>;
 
-/** The largest scale at which a one-word title still fits between `leading` and `trailing`. */
-const MAX_TITLE_SCALE = 1.6;
-
 export function Row({ title, subtitle, leading, trailing, onPress, children }: Props): ReactNode {
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText font="semibold" maxScale={MAX_TITLE_SCALE}>
+        <AppText font="semibold" maxScale={SECONDARY_MAX_TEXT_SCALE}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="detail" color="textMuted" maxScale={MAX_TITLE_SCALE}>
+          <AppText variant="detail" color="textMuted" maxScale={SECONDARY_MAX_TEXT_SCALE}>
             {subtitle}
           </AppText>
         )}

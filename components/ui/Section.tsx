@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 
@@ -11,7 +12,7 @@ type Props = PropsWithChildren<{ title: string }>;
 export function Section({ title, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="label" color="textMuted">
+      <AppText maxScale={SECONDARY_MAX_TEXT_SCALE} role="heading" variant="label" color="textMuted">
         {title}
       </AppText>
       {children}
@@ -32,7 +33,13 @@ export function SectionCard(props: Props): ReactNode {
 export function ScreenSection({ title, children }: Props): ReactNode {
   return (
     <View style={styles.screenSection}>
-      <AppText role="heading" variant="label" color="textMuted" style={styles.screenLabel}>
+      <AppText
+        maxScale={SECONDARY_MAX_TEXT_SCALE}
+        role="heading"
+        variant="label"
+        color="textMuted"
+        style={styles.screenLabel}
+      >
         {title}
       </AppText>
       {children}

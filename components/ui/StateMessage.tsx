@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import type { IconName } from "../../constants/icons";
 import { RADIUS, SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook } from "../../contexts/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -21,11 +22,22 @@ export function InlineStateMessage({ icon, title, message, action }: Props): Rea
         <Icon name={icon} color="accent" size={32} />
       </View>
       {title !== undefined && (
-        <AppText role="heading" variant="definition" font="semibold" align="center">
+        <AppText
+          maxScale={SECONDARY_MAX_TEXT_SCALE}
+          role="heading"
+          variant="definition"
+          font="semibold"
+          align="center"
+        >
           {title}
         </AppText>
       )}
-      <AppText color="textMuted" align="center" aria-live="polite">
+      <AppText
+        maxScale={SECONDARY_MAX_TEXT_SCALE}
+        color="textMuted"
+        align="center"
+        aria-live="polite"
+      >
         {message}
       </AppText>
       {action && <Button {...action} />}

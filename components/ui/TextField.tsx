@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { RADIUS, SPACING } from "../../constants/layout";
+import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook, useColors } from "../../contexts/theme";
 import { AppText, useTextStyle } from "./AppText";
 
@@ -13,15 +14,13 @@ type Props = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-const MAX_INPUT_SCALE = 1.5;
-
 export function TextField({ label, error, leading, trailing, ...props }: Props): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   // A line height would shift the text of a one-line input on iOS.
   const { fontFamily, fontSize } = useTextStyle({
     variant: "definition",
-    maxScale: MAX_INPUT_SCALE,
+    maxScale: SECONDARY_MAX_TEXT_SCALE,
   });
   return (
     <View style={styles.container}>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Animated, { FadeInDown, ZoomIn } from "react-native-reanimated";
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../constants/layout";
+import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook } from "../../contexts/theme";
 import type { Toast } from "../../contexts/toast";
 import { AppText } from "./AppText";
@@ -36,12 +37,23 @@ export function ToastView({ toast, onDismiss }: Props): ReactNode {
       style={[styles.toast, styles[kind]]}
     >
       {icon && <Icon name={icon} color="onAccent" />}
-      <AppText variant="chip" color="onAccent" style={styles.message}>
+      <AppText
+        maxScale={COMPACT_MAX_TEXT_SCALE}
+        variant="chip"
+        color="onAccent"
+        style={styles.message}
+      >
         {message}
       </AppText>
       {onUndo && (
         <Touchable onPress={undoAction}>
-          <AppText variant="chip" font="semibold" color="onAccent" style={styles.undo}>
+          <AppText
+            maxScale={COMPACT_MAX_TEXT_SCALE}
+            variant="chip"
+            font="semibold"
+            color="onAccent"
+            style={styles.undo}
+          >
             {t("common.undo")}
           </AppText>
         </Touchable>

@@ -67,6 +67,7 @@ export const NEW_READER_TOUR: Tour = {
     await visitScreen("discover-child", "Synonymes");
     await app.press("Trop facile");
     await visitScreen("discover-undo", /ne sera plus proposé/);
+    await app.getText(/ne sera plus proposé/).waitFor({ state: "hidden" });
     await app.openTab("Mes mots");
     await visitScreen("words-empty", /Touchez l’étoile/);
     await app.openTab("Progrès");

@@ -48,6 +48,7 @@ export const CLASSICS_TOUR: Tour = {
     const { app, visitScreen } = context;
     await enterSampleProfile(context, "Camille", ["latin", "greek"]);
     await app.press("Latin", "radio");
+    await app.getText(/^Synonymes$/).waitFor({ state: "hidden" });
     await visitScreen("discover-latin", "Trop facile");
     await app.openTab("Rechercher");
     await visitEntry(context, "latin", "rosam", "rosa");
