@@ -1,5 +1,4 @@
 import { skipToken, useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useProfile } from "../contexts/profile";
@@ -14,6 +13,7 @@ import type { Entry } from "../domain/entry";
 import { parseEntryId } from "../domain/entryId";
 import { type EntrySummary, summarizeEntry } from "../domain/entrySummary";
 import type { Form } from "../domain/form";
+import { pushRoute } from "./navigation";
 import { useInstalledPacks, usePackQuery } from "./packData";
 import { type Mutation, useProfileMutation } from "./profileData";
 
@@ -21,7 +21,7 @@ const PREVIEW_ENTRY_ID = "french:éphémère";
 
 /** `form` is an inflected form whose analysis the entry then shows. */
 export function openEntry(entryId: string, form?: string): void {
-  router.push({ pathname: "/entry", params: { entryId, form } });
+  pushRoute({ pathname: "/entry", params: { entryId, form } });
 }
 
 export function useEntry(entryId: string): UseQueryResult<Entry | null> {

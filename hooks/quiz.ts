@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { useProfile } from "../contexts/profile";
 import { drawQuiz } from "../database/drawQuiz";
@@ -10,6 +9,7 @@ import type { QuizItem } from "../domain/quizItem";
 import type { QuizFilter } from "../domain/quizSelection";
 import type { QuizTotal } from "../domain/quizTotals";
 import { createRandom } from "../domain/random";
+import { pushRoute } from "./navigation";
 import {
   type Mutation,
   useProfileDatabase,
@@ -18,7 +18,7 @@ import {
 } from "./profileData";
 
 export function startQuiz(dictId: DictId, filter: QuizFilter): void {
-  router.push({ pathname: "/quiz-session", params: { dictId, ...filter } });
+  pushRoute({ pathname: "/quiz-session", params: { dictId, ...filter } });
 }
 
 /** Draws one quiz per `seed`: answering a question does not change it. */

@@ -35,7 +35,9 @@ jest.mock("../../content/dictionaryBuilders", () => ({}));
 const CONSOLE_METHODS = ["error", "warn"] as const;
 
 beforeEach(() => {
-  CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockReset().mockImplementation());
+  // The recorded calls of native mocks would retain the component tree of every earlier test.
+  jest.clearAllMocks();
+  CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockImplementation());
 });
 
 // React reports an update outside act(), a duplicate key or an unhandled navigation only there.
@@ -54,3 +56,6 @@ Dimensions.set({ window: PHONE_METRICS, screen: PHONE_METRICS });
 jest
   .mocked(View.prototype.measureInWindow)
   .mockImplementation((callback) => callback(0, 0, PHONE_METRICS.width, 0));
+
+// React captures a stack trace per element in development, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;

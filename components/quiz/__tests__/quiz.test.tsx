@@ -91,6 +91,15 @@ describe("menu", () => {
     expect(screen.queryByText("Parsing")).not.toBeOnTheScreen();
   });
 
+  it("starts one quiz on a double tap", async () => {
+    await renderQuizMenu();
+
+    await doublePressButton("Meaning");
+    await pressButton("Close");
+
+    expect(getHeading("Mixed quiz")).toBeOnTheScreen();
+  });
+
   it.each(DICT_IDS)("plays a mixed quiz of the %s base pack", async (dictId) => {
     await renderApp({ profile: { activeDictId: dictId }, dictIds: [dictId], url: "/quiz" });
 

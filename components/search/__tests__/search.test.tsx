@@ -5,6 +5,7 @@ import { saveRecentSearch } from "../../../database/user/recentSearches";
 import { readBasePack, readDefinition } from "../../../dev/testing/basePacks";
 import { getButton, getHeading, searchWord } from "../../../dev/testing/flows";
 import {
+  doublePressButton,
   navigateBack,
   pressButton,
   pressControl,
@@ -47,6 +48,16 @@ describe("results", () => {
     await pressControl("link", "AI · rétropropagation");
 
     expect(screen.getByText(await readDefinition("ai:rétropropagation", 4))).toBeOnTheScreen();
+  });
+
+  it("open their entry once on a double tap", async () => {
+    await renderApp();
+    await searchWord("maison");
+
+    await doublePressButton("maison");
+    await navigateBack();
+
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("maison");
   });
 
   it("follow a switch of dictionary, with the same query", async () => {
