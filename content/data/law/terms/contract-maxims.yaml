@@ -444,3 +444,11 @@
   plain: Exagération habituelle d'un vendeur qui vante sa marchandise, et que le droit tolère.
   licence: Vantardise commerciale admise par l'usage, qui ne saurait abuser une personne normalement attentive. Elle ne vicie pas le consentement et n'ouvre aucune sanction.
   related: [dol]
+- headword: culpa lata dolo aequiparatur
+  kind: maxim
+  domain: contract
+  minLevel: 6
+  plain: Une négligence énorme est traitée aussi sévèrement qu'un manquement commis exprès.
+  licence: La faute lourde est assimilée au dol. Comme l'inexécution délibérée, elle prive le débiteur des clauses limitatives et l'oblige à réparer le dommage imprévisible.
+  articles: [civ 1231-3]
+  related: [faute lourde, faute dolosive]

@@ -55,7 +55,7 @@
   isRestricted: true
   plain: Fait d'imposer à quelqu'un un contact sur les parties intimes du corps, sans son accord.
   licence: Acte de nature sexuelle impliquant un contact physique non consenti. Au sens étroit, l'expression vise le délit, par opposition au crime de viol.
-  master: Acte sexuel non consenti, catégorie englobant le viol et des délits punis d'au moins cinq ans d'emprisonnement encourus. La réforme de 2025 a inscrit le défaut de consentement dans la définition, auparavant bâtie sur la violence, la contrainte, la menace ou la surprise.
+  master: Acte sexuel non consenti, catégorie englobant le viol et des délits passibles de cinq ans d'emprisonnement hors aggravation. La réforme de 2025 a inscrit le défaut de consentement dans la définition, auparavant bâtie sur la violence, la contrainte, la menace ou la surprise.
   articles: [pen 222-22, pen 222-27]
   related: [viol, atteinte sexuelle]
 - headword: trouble mental

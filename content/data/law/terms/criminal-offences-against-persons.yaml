@@ -180,7 +180,7 @@
   domain: criminal
   minLevel: 3
   plain: Crime qui vise à faire disparaître tout un peuple ou un groupe, en raison de son origine ou de sa religion.
-  licence: Crime tendant à la destruction, totale ou partielle, d'un groupe national, ethnique, racial ou religieux. Nommé par Raphael Lemkin, il fait l'objet d'une convention de 1948 et est imprescriptible.
+  licence: Crime commis pour anéantir tout ou partie d'un groupe humain, visé en raison de sa nationalité, de son ethnie, de sa prétendue race ou de sa religion. Nommé par Raphael Lemkin, il fait l'objet d'une convention de 1948 et est imprescriptible.
   articles: [pen 211-1]
   related: [crime contre l'humanité]
 - headword: crime de guerre
@@ -260,7 +260,7 @@
   domain: criminal
   minLevel: 5
   plain: Fait d'emmener un enfant loin de ceux qui en ont la garde, même quand on est son parent.
-  licence: Délit consistant à retirer un enfant des mains de ceux qui exercent l'autorité parentale ou chez qui il réside. La peine est plus lourde si l'auteur n'est pas un ascendant.
+  licence: Délit consistant à déplacer un enfant pour le retirer à ses parents ou à ceux qui en ont légalement la charge. La peine est plus lourde si l'auteur n'est pas un ascendant.
   articles: [pen 227-7, pen 227-8]
   contrasts: [non-représentation d'enfant]
   related: [déplacement illicite d'enfant, enlèvement]

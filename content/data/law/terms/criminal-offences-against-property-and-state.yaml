@@ -109,7 +109,7 @@
   domain: criminal
   minLevel: 3
   plain: Attaque violente dirigée contre un pays, ses institutions ou sa population pour des raisons politiques.
-  licence: Crime consistant en des violences propres à mettre en péril les institutions de la République ou l'intégrité du territoire. Le langage courant nomme ainsi l'acte terroriste.
+  licence: Crime politique consistant en des violences assez graves pour menacer le régime républicain ou l'unité territoriale du pays. Le langage courant nomme ainsi l'acte terroriste.
   articles: [pen 412-1]
   related: [complot, terrorisme]
 - headword: complot
@@ -123,7 +123,7 @@
   domain: criminal
   minLevel: 4
   plain: Crime d'un Français qui aide un pays étranger contre la France, par exemple en livrant des secrets.
-  licence: Atteinte aux intérêts fondamentaux de la nation, au profit d'une puissance étrangère, commise par un Français ou un militaire au service de la France.
+  licence: Atteinte aux intérêts fondamentaux de la nation, au profit d'une puissance étrangère, lorsque son auteur est français ou sert dans l'armée française.
   articles: [pen 411-1]
   contrasts: [espionnage]
   related: [intelligence avec l'ennemi, infraction politique]
@@ -331,3 +331,9 @@
   plain: Fait de prendre le volant après avoir bu plus que la limite permise.
   licence: Infraction du conducteur dont l'alcoolémie atteint le seuil légal, même sans ivresse manifeste. Elle constitue un délit à partir de 0,80 gramme par litre de sang.
   related: [infraction-obstacle, homicide routier]
+- headword: écocide
+  domain: criminal
+  minLevel: 4
+  plain: Fait de polluer exprès la nature au point de l'abîmer gravement et pour longtemps.
+  licence: Pollution intentionnelle causant des atteintes graves et durables à la santé ou aux milieux naturels. Une loi de 2021 en a fait un délit du code de l'environnement.
+  related: [préjudice écologique]

@@ -252,7 +252,7 @@
   domain: criminal
   minLevel: 6
   plain: Punition qui consiste à dédommager la victime ou à remettre en état ce que l'on a abîmé.
-  licence: Peine obligeant le condamné à indemniser la victime dans le délai et selon les modalités fixés par le juge. Elle peut s'exécuter en nature si tous deux l'acceptent.
+  licence: Peine dont l'objet même est le dédommagement de la victime, sous le contrôle du parquet. Elle peut s'exécuter en nature si le condamné et la victime l'acceptent.
   articles: [pen 131-8-1]
   related: [peine alternative, dommages et intérêts]
 - headword: suivi socio-judiciaire

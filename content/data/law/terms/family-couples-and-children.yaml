@@ -474,7 +474,7 @@
   domain: family
   minLevel: 5
   plain: Procès visant à faire dire que le père officiel d'un enfant n'est pas son vrai père.
-  licence: Demande tendant à détruire une filiation en prouvant que le mari ou l'auteur de la reconnaissance n'est pas le géniteur. Une possession d'état conforme au titre en restreint l'exercice.
+  licence: Demande tendant à détruire une filiation en prouvant que le père légal n'a pas engendré l'enfant. Une possession d'état conforme au titre en restreint l'exercice.
   articles: [civ 332, civ 333]
   contrasts: [action en recherche de paternité]
   related: [désaveu de paternité, action d'état]

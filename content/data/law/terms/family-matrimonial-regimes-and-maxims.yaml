@@ -116,7 +116,7 @@
   domain: family
   minLevel: 5
   plain: Règle qui permet à chaque époux de prendre seul les décisions ordinaires sur les biens du couple.
-  licence: Principe donnant à chaque époux le pouvoir d'administrer seul les biens communs et d'en disposer, sauf à répondre de ses fautes. Les actes graves y font exception.
+  licence: Principe selon lequel l'un ou l'autre époux peut indifféremment agir seul sur la masse commune. Les actes graves et ceux qui relèvent d'une profession séparée y font exception.
   articles: [civ 1421]
   contrasts: [cogestion]
   related: [biens communs]
@@ -383,3 +383,10 @@
   licence: L'auteur d'une libéralité entre vifs ne peut se réserver le pouvoir de la reprendre. Cette irrévocabilité spéciale prohibe notamment les conditions dépendant de sa volonté.
   articles: [civ 894, civ 944]
   related: [donation]
+- headword: aliments ne s'arréragent pas
+  kind: maxim
+  domain: family
+  minLevel: 6
+  plain: Celui qui n'a pas demandé d'aide à sa famille ne peut pas la réclamer ensuite pour le passé.
+  licence: Les secours familiaux non réclamés ne sont pas dus pour le passé, le créancier étant présumé n'en avoir pas eu besoin. La règle épargne les pensions déjà fixées en justice.
+  related: [obligation alimentaire, pension alimentaire]

@@ -185,7 +185,7 @@
   domain: international
   minLevel: 4
   plain: Cour temporaire créée par l'ONU pour juger les massacres commis en ex-Yougoslavie ou au Rwanda.
-  licence: Juridiction répressive ad hoc créée par le Conseil de sécurité, en 1993 pour l'ex-Yougoslavie et en 1994 pour le Rwanda. Toutes deux, aujourd'hui fermées, primaient les juges nationaux.
+  licence: Juridiction répressive ad hoc créée par le Conseil de sécurité, en 1993 pour l'ex-Yougoslavie et en 1994 pour le Rwanda. Ces deux juridictions, aujourd'hui fermées, primaient les juges nationaux.
   contrasts: [Cour pénale internationale]
   related: [génocide, crime de guerre]
 - headword: principe de complémentarité
@@ -353,3 +353,17 @@
   licence: Milieu situé au-delà de la zone aérienne, corps célestes compris. Le traité de 1967 en garantit la libre exploration et en interdit l'appropriation nationale.
   contrasts: [espace aérien]
   related: [patrimoine commun de l'humanité]
+- headword: disparition forcée
+  domain: international
+  minLevel: 5
+  plain: Enlèvement d'une personne par des agents d'un État, qui cachent ensuite ce qu'elle est devenue.
+  licence: Privation de liberté imputable à l'État, suivie du déni des faits ou de la dissimulation du sort de la victime. Une convention des Nations unies de 2006 impose de l'incriminer.
+  articles: [pen 221-12]
+  related: [crime contre l'humanité, enlèvement]
+- headword: potestas terrae finitur ubi finitur armorum vis
+  kind: maxim
+  domain: international
+  minLevel: 7
+  plain: Autrefois, un pays commandait sur la mer aussi loin que ses canons pouvaient tirer depuis la côte.
+  licence: Le pouvoir de la terre s'arrête où cesse la force des armes. Cette formule de Bynkershoek est à l'origine de l'ancienne limite des trois milles marins.
+  related: [mer territoriale]
