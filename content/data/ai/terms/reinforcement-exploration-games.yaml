@@ -203,7 +203,7 @@
   acronym: RND
   minLevel: 7
   texts: |
-    Astuce qui reconnaît un endroit nouveau quand un programme n'y arrive pas à imiter un autre, réglé au hasard.
+    Astuce qui juge un endroit nouveau quand un programme y imite mal un autre programme, réglé au hasard.
     Méthode qui mesure la nouveauté d'une situation par la difficulté d'un modèle à y reproduire la réponse d'un second modèle, tiré au sort et figé.
     Méthode d'exploration dont le bonus est l'erreur d'un prédicteur entraîné à imiter, sur les observations visitées, un réseau fixe initialisé au hasard. L'erreur reste forte sur les observations inédites.
     La cible, déterministe et représentable, élimine l'erreur due aux transitions stochastiques, sans protéger d'observations sans cesse nouvelles. Observations et bonus doivent être normalisés ; deux têtes de valeur séparent retours intrinsèque et extrinsèque. La méthode s'est illustrée sur Montezuma's Revenge.
@@ -645,7 +645,7 @@
     Façon de jouer en tirant son coup au sort pour rester imprévisible, comme à pierre-feuille-ciseaux.
     Manière de jouer où l'on choisit au hasard entre plusieurs plans, avec des probabilités fixées, pour que l'adversaire ne puisse pas anticiper.
     Loi de probabilité sur les stratégies pures d'un joueur, évaluée par son gain espéré. À l'équilibre, toutes celles qui sont jouées avec une probabilité positive rapportent autant.
-    Les probabilités d'équilibre d'un joueur sont fixées par l'indifférence des autres, non par ses propres gains. En forme extensive, le théorème de Kuhn rend ce tirage initial équivalent à des tirages locaux à chaque ensemble d'information, sous l'hypothèse de mémoire parfaite.
+    À deux joueurs et à supports donnés, les probabilités d'équilibre de l'un sont fixées par l'indifférence de l'autre, non par ses propres gains. En forme extensive, le théorème de Kuhn rend ce tirage initial équivalent à des tirages locaux à chaque ensemble d'information, sous l'hypothèse de mémoire parfaite.
   formalism: |
     σ(a) ≥ 0 et ∑ₐ σ(a) = 1
     uᵢ(σ) = ∑ uᵢ(a₁, …, aₙ) ∏ⱼ σⱼ(aⱼ)

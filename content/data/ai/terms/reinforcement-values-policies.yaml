@@ -240,7 +240,7 @@
   texts: |
     Façon de progresser en tentant, en ratant et en recommençant, comme pour faire du vélo.
     Manière d'apprendre sans qu'on montre la solution : on tente plusieurs choses, on garde ce qui réussit et on abandonne le reste.
-    Acquisition d'un comportement par variation des actions et sélection selon leurs conséquences. Le retour est évaluatif : il note ce qui a été fait sans indiquer ce qu'il fallait faire.
+    Acquisition d'un comportement par variation des actions et sélection selon leurs conséquences. Le signal reçu est évaluatif : il note ce qui a été fait sans indiquer ce qu'il fallait faire.
     La loi de l'effet de Thorndike y réunit recherche et mémoire, en associant à une situation les réponses suivies de satisfaction. Le procédé suppose des échecs tolérables, et une recherche non dirigée peut demander un nombre de tentatives exponentiel en la longueur de la solution.
   references: |
     Thorndike | Animal Intelligence: Experimental Studies | 1911
@@ -856,7 +856,7 @@
   minLevel: 6
   texts: |
     Fait, pour une machine, de garder ses souvenirs de jeu et d'en réviser quelques-uns au hasard.
-    Technique qui stocke les étapes vécues par un agent et les lui représente dans le désordre, pour qu'il en tire plusieurs fois des leçons.
+    Technique qui stocke les étapes vécues par un agent et les lui fait revoir dans le désordre, pour qu'il en tire plusieurs fois des leçons.
     Mécanisme qui conserve les transitions dans une mémoire tampon et y tire les mini-lots d'entraînement. Il réduit la corrélation temporelle des exemples et réutilise chaque interaction.
     Les données provenant de politiques anciennes, il suppose un algorithme off-policy et une dynamique stable. Capacité de la mémoire et nombre de mises à jour par interaction se règlent ensemble : trop de réutilisation fait surapprendre les premières expériences.
   references: |
@@ -869,7 +869,7 @@
   minLevel: 6
   texts: |
     Révision où la machine revoit plus souvent les souvenirs qui l'ont le plus surprise.
-    Technique qui fait réviser en premier lieu à un agent les expériences sur lesquelles ses prévisions étaient les plus fausses.
+    Technique qui fait réviser plus souvent à un agent les expériences sur lesquelles ses prévisions étaient les plus fausses.
     Échantillonnage de la mémoire de transitions avec une probabilité croissante en l'erreur de différence temporelle absolue. Des poids d'importance compensent le biais ainsi introduit.
     Un arbre de sommes assure tirage et mise à jour en temps logarithmique ; la correction n'est complète que pour β = 1. Les priorités vieillissent entre deux tirages, et des récompenses très bruitées monopolisent l'échantillonnage sans rien apprendre à l'agent.
   formalism: |

@@ -261,7 +261,7 @@
   minLevel: 4
   texts: |
     Nombre qui dit à quel point ce qu'on veut entendre dépasse le brouhaha.
-    Comparaison entre la puissance du son utile et celle des parasites : plus elle est élevée, plus l'enregistrement est propre.
+    Mesure qui compare la puissance du son utile à celle des parasites : plus elle est élevée, plus l'enregistrement est propre.
     Quotient de la puissance de la composante utile par celle de la perturbation, exprimé en décibels. Il vaut 0 dB quand les deux puissances sont égales.
     Sa valeur globale est dominée par les passages forts et dépend du traitement des silences, d'où des variantes segmentales ou pondérées en fréquence. À valeur égale, l'intelligibilité varie avec la nature du bruit ; le SI-SDR neutralise le gain pour évaluer la séparation.
   formalism: |
@@ -691,7 +691,7 @@
   texts: |
     Programme qui a appris à réduire un son en une courte suite de numéros, puis à le refaire.
     Système de compression appris, qui transforme un son en une suite de codes très compacte et sait le reconstituer à partir d'eux.
-    Auto-encodeur de forme d'onde à goulot quantifié, entraîné avec des pertes spectrales et antagonistes. Ses codes discrets servent à la transmission à bas débit et de jetons aux modèles génératifs.
+    Auto-encodeur de forme d'onde à goulot quantifié, entraîné avec des pertes spectrales et antagonistes. Ses codes discrets permettent une transmission à bas débit et servent de jetons aux modèles génératifs.
     SoundStream et EnCodec offrent plusieurs débits en variant le nombre de quantificateurs résiduels. Le décodeur resynthétise des détails plausibles plutôt qu'exacts et se dégrade hors de son domaine ; la meilleure reconstruction ne donne pas forcément les jetons les plus faciles à prédire.
   formalism: |
     débit = r × Q × log₂ K bits/s

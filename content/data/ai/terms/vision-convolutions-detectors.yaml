@@ -87,7 +87,7 @@
   minLevel: 5
   texts: |
     Façon de rétrécir une grille en ne gardant que le plus grand nombre de chaque petit carré.
-    Réduction d'une image de réponses qui conserve seulement la plus forte valeur de chaque bloc, signe qu'un motif y a été trouvé.
+    Réduction d'une grille de résultats qui conserve seulement la plus forte valeur de chaque bloc, signe qu'un motif y a été trouvé.
     Sous-échantillonnage qui retient l'activation la plus élevée de chaque fenêtre, canal par canal. Avec des fenêtres 2×2 et un pas de deux, il divise par quatre le nombre de valeurs.
     Le gradient ne remonte que vers la position gagnante de chaque fenêtre. L'opération commute avec toute activation croissante, dont ReLU ; mémoriser les indices retenus permet à un décodeur, comme celui de SegNet, de replacer les valeurs lors du suréchantillonnage.
   formalism: |
@@ -170,8 +170,8 @@
     Application d'une même transformation linéaire au vecteur de canaux de chaque position. Elle équivaut à une couche dense partagée entre les pixels et laisse le champ récepteur inchangé.
     Elle se calcule comme un unique produit matriciel, de coût H × W × C × C′. Elle forme les goulots d'Inception et de ResNet, adapte la dimension des raccourcis résiduels et concentre l'essentiel des opérations des réseaux à convolutions séparables.
   formalism: |
-    y(i, j) = W x(i, j) + b
-    W : matrice C′ × C (canaux de sortie, d'entrée)
+    y(i, j) = K x(i, j) + b
+    K : matrice C′ × C (canaux de sortie, d'entrée)
   references: |
     Lin et al. | Network In Network | 2014
   related: [convolution séparable en profondeur, canal, Inception]

@@ -591,7 +591,7 @@
     Schéma qui relie par des flèches les choses d'une photo : le chat est sur le canapé.
     Description d'une image sous forme de réseau, dont les points sont les objets et les flèches leurs relations.
     Représentation structurée dont les nœuds sont des objets localisés, munis d'attributs, et les arcs des relations. Elle équivaut à un ensemble de triplets sujet, prédicat, objet.
-    Le nombre de paires candidates est quadratique et les annotations, comme celles de Visual Genome, sont incomplètes, d'où une évaluation en rappel. Quelques prédicats dominent tant qu'un simple modèle de fréquences est compétitif ; le rappel moyen par prédicat corrige ce biais.
+    Le nombre de paires candidates est quadratique et les annotations, comme celles de Visual Genome, sont incomplètes, d'où une évaluation en rappel. Quelques prédicats dominent au point qu'un simple modèle de fréquences est compétitif ; le rappel moyen par prédicat corrige ce biais.
   references: |
     Johnson et al. | Image Retrieval using Scene Graphs | 2015
   related: [graphe de connaissances, détection d'objets, ancrage visuel]
