@@ -10,6 +10,7 @@ import { useFormatters } from "../../hooks/formatters";
 import { EntryLoader } from "../entry/EntryLoader";
 import { AppText } from "../ui/AppText";
 import { GradientCard } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
 import { FeedCardBody } from "./FeedCardBody";
 import { VerdictButtons } from "./VerdictButtons";
 
@@ -35,6 +36,7 @@ export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): 
         <AppText variant="label" color="textMuted" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {t(`levels.names.${level}`)}
         </AppText>
+        <IconButton icon="next" color="accent" label={t("discover.advance")} onPress={onAdvance} />
       </View>
       <EntryLoader
         entryId={entryId}
@@ -42,7 +44,7 @@ export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): 
       >
         {(entry) => (
           <>
-            <FeedCardBody entry={entry} level={level} onAdvance={onAdvance} />
+            <FeedCardBody entry={entry} level={level} />
             <VerdictButtons
               entry={entry}
               level={level}
@@ -58,7 +60,7 @@ export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 0, paddingBottom: SPACING.lg },
-  labels: { flexDirection: "row", gap: SPACING.md, marginBottom: SPACING.lg },
+  card: { flex: 1, gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  labels: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   kind: { flex: 1 },
 });
