@@ -24,6 +24,12 @@ module.exports = {
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isRelease,
+      },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -9,9 +9,10 @@ import { TEST_PACK_DIRECTORY } from "../../dev/paths";
 import { checkReleaseInputs } from "../checkReleaseInputs";
 
 const BASE_PACK_FILE = getPackFile(TEST_PACK_DIRECTORY, "french");
+const temporaryDirectory = createTemporaryDirectory();
 
 function createFullPackFile() {
-  const file = path.join(createTemporaryDirectory(), "french.db");
+  const file = path.join(temporaryDirectory, "french.db");
   copyFileSync(BASE_PACK_FILE, file);
   new Database(file)
     .exec("UPDATE metadata SET details = json_set(details, '$.dataset', 'full')")
