@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +5,7 @@ import { ProfileGrid } from "../components/profiles/ProfileGrid";
 import { Footnote } from "../components/ui/Footnote";
 import { Screen, ScreenContent } from "../components/ui/Screen";
 import { ScreenTitle } from "../components/ui/ScreenTitle";
+import { pushRoute } from "../hooks/navigation";
 import { useEnterProfile } from "../hooks/profiles";
 
 export default function ProfilesScreen(): ReactNode {
@@ -15,7 +15,7 @@ export default function ProfilesScreen(): ReactNode {
     <Screen>
       <ScreenContent>
         <ScreenTitle text={t("profiles.pick")} />
-        <ProfileGrid onSelect={enterProfile} onAdd={() => router.push("/new-profile")} />
+        <ProfileGrid onSelect={enterProfile} onAdd={() => pushRoute("/new-profile")} />
         <Footnote>{t("profiles.pickNote")}</Footnote>
       </ScreenContent>
     </Screen>

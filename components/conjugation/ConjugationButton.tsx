@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { pushRoute } from "../../hooks/navigation";
 import type { EntrySectionProps } from "../entry/entryProps";
 import { Button } from "../ui/Button";
 
@@ -13,9 +13,7 @@ export function ConjugationButton({ entry, form }: EntrySectionProps): ReactNode
         variant="secondary"
         icon="table"
         label={t("grammar.conjugation")}
-        onPress={() =>
-          router.push({ pathname: "/conjugation", params: { entryId: entry.id, form } })
-        }
+        onPress={() => pushRoute({ pathname: "/conjugation", params: { entryId: entry.id, form } })}
       />
     )
   );

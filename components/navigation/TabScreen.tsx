@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/layout";
 import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useProfile } from "../../contexts/profile";
+import { pushRoute } from "../../hooks/navigation";
 import { useStreak } from "../../hooks/progress";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
@@ -52,7 +53,7 @@ export function TabScreen({
         <StreakButton />
         <Touchable
           aria-label={t("profiles.switchLabel", { name })}
-          onPress={() => router.push("/profiles")}
+          onPress={() => pushRoute("/profiles")}
           style={styles.control}
         >
           <Avatar name={name} />
@@ -60,7 +61,7 @@ export function TabScreen({
         <IconButton
           icon="settings"
           label={t("settings.title")}
-          onPress={() => router.push("/settings")}
+          onPress={() => pushRoute("/settings")}
         />
       </View>
       {children}

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Pack } from "../../database/pack/pack";
 import { useLanguage } from "../../hooks/formatters";
+import { pushRoute } from "../../hooks/navigation";
 import { useClearRecentSearches, useOpenSearchResult, useRecentSearches } from "../../hooks/search";
 import { EntryRow } from "../entry/EntryRow";
 import { Footnote } from "../ui/Footnote";
@@ -46,7 +46,7 @@ function BrowsableLists({ pack }: { pack: Pack }): ReactNode {
             key={id}
             title={title[language]}
             subtitle={t("lists.entryCount", { count })}
-            onPress={() => router.push({ pathname: "/list", params: { dictId, listId: id } })}
+            onPress={() => pushRoute({ pathname: "/list", params: { dictId, listId: id } })}
           />
         ))}
       </RowGroup>

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProfileSelection } from "../../contexts/profile";
+import { pushRoute } from "../../hooks/navigation";
 import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Row";
@@ -23,15 +23,13 @@ export function ProfileSettings(): ReactNode {
               .filter(Boolean)
               .join(" · ")}
             leading={<Avatar name={name} />}
-            onPress={() =>
-              router.push({ pathname: "/settings/profile", params: { profileId: id } })
-            }
+            onPress={() => pushRoute({ pathname: "/settings/profile", params: { profileId: id } })}
           />
         ))}
         <Row
           title={t("profiles.add")}
           leading={<Icon name="add" color="accent" size={32} />}
-          onPress={() => router.push("/new-profile")}
+          onPress={() => pushRoute("/new-profile")}
         />
       </RowGroup>
     </ScreenSection>

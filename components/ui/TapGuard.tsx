@@ -2,8 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useHasElapsed } from "../../hooks/elapsed";
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from "../../hooks/navigation";
 
 /** Keeps the second tap of a double tap from reaching controls that the first one made appear. */
 export function TapGuard({ children }: PropsWithChildren): ReactNode {

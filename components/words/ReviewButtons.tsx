@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { WordFilter } from "../../database/user/wordLists";
+import { pushRoute } from "../../hooks/navigation";
 import { useWordCount } from "../../hooks/wordLists";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -23,14 +23,14 @@ export function ReviewButtons({ filter }: { filter: WordFilter }): ReactNode {
             variant={dueCount > 0 ? "secondary" : "primary"}
             label={t("review.practice")}
             isCompact
-            onPress={() => router.push({ pathname: "/practice", params: filter })}
+            onPress={() => pushRoute({ pathname: "/practice", params: filter })}
           />
         )}
         {dueCount > 0 && (
           <Button
             label={t("review.start", { count: dueCount })}
             isCompact
-            onPress={() => router.push({ pathname: "/review", params: { dictId: filter.dictId } })}
+            onPress={() => pushRoute({ pathname: "/review", params: { dictId: filter.dictId } })}
           />
         )}
       </ButtonRow>

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,6 +14,7 @@ import { ScreenTitle } from "../../../components/ui/ScreenTitle";
 import { ScreenSection } from "../../../components/ui/Section";
 import { useProfile } from "../../../contexts/profile";
 import { DICT_IDS } from "../../../domain/dictionary";
+import { pushRoute } from "../../../hooks/navigation";
 import { useInstalledPacks } from "../../../hooks/packData";
 import { useUpdateProfile } from "../../../hooks/profiles";
 
@@ -35,7 +35,7 @@ export default function SettingsScreen(): ReactNode {
               totalCount: DICT_IDS.length,
             })}
             leading={<Icon name="dictionaries" color="accent" />}
-            onPress={() => router.push("/settings/dictionaries")}
+            onPress={() => pushRoute("/settings/dictionaries")}
           />
         </RowGroup>
         <ScreenSection title={t("levels.title")}>
@@ -53,7 +53,7 @@ export default function SettingsScreen(): ReactNode {
             title={t("about.title")}
             subtitle={t("about.note")}
             leading={<Icon name="info" color="accent" />}
-            onPress={() => router.push("/settings/about")}
+            onPress={() => pushRoute("/settings/about")}
           />
         </RowGroup>
       </ScreenContent>
