@@ -7,7 +7,7 @@
     Façon de donner une note à un programme, pour savoir s'il travaille bien.
     Règle de calcul qui résume par un nombre la qualité des réponses d'un modèle, afin de le comparer à d'autres ou de suivre ses progrès.
     Fonction qui quantifie un aspect de la performance d'un système, généralement en confrontant ses prédictions à des références. Contrairement à la perte optimisée par gradient, elle n'a pas à être différentiable et doit refléter l'usage visé.
-    Calculée sur un échantillon, elle n'est qu'une estimation, dont la moyenne peut masquer des échecs sur certains groupes. Celles qui ne se décomposent pas par exemple, comme le score F1, ne se moyennent pas lot par lot. Optimisée trop longtemps, elle se dissocie de l'objectif qu'elle représente.
+    Calculée sur un échantillon, elle n'est qu'une estimation, dont la moyenne peut masquer des échecs sur certains groupes. Celles qui ne sont pas une moyenne de scores individuels, comme le score F1, ne se moyennent pas lot par lot. Optimisée trop longtemps, elle se dissocie de l'objectif qu'elle représente.
   related: [fonction de perte, exactitude, banc d'essai, validité de construit]
 - headword: vérité terrain
   english: ground truth
@@ -61,8 +61,8 @@
   texts: |
     Alerte justifiée : l'alarme sonne et il y a bien un feu.
     Cas où un test annonce la présence de ce qu'il cherche et a raison, comme un malade reconnu malade.
-    Exemple de la classe recherchée que le classifieur attribue correctement à cette classe. Leur nombre figure au numérateur de la précision et du rappel, qui ne diffèrent que par leur dénominateur.
-    Leur nombre ne peut que croître quand le seuil baisse, et devient maximal pour un classifieur qui accepte tout. En détection d'objets, il dépend d'une règle d'appariement : recouvrement suffisant, bonne classe et une seule prédiction créditée par objet, les doublons comptant comme fausses alertes.
+    Exemple de la classe recherchée que le classifieur attribue correctement à cette classe. Le nombre de ces cas figure au numérateur de la précision et du rappel, qui ne diffèrent que par leur dénominateur.
+    Le nombre de ces cas ne peut que croître quand le seuil baisse, et devient maximal pour un classifieur qui accepte tout. En détection d'objets, il dépend d'une règle d'appariement : recouvrement suffisant, bonne classe et une seule prédiction créditée par objet, les doublons comptant comme fausses alertes.
   formalism: |
     VP = ∑ᵢ 1[ŷᵢ = 1 et yᵢ = 1]
   related: [faux positif, vrai négatif, rappel, matrice de confusion]
@@ -74,7 +74,7 @@
   texts: |
     Silence justifié : l'alarme ne sonne pas et il n'y a pas de feu.
     Cas où un test conclut à l'absence de ce qu'il cherche et a raison, comme une personne saine déclarée saine.
-    Exemple extérieur à la classe recherchée, que le classifieur rejette correctement. Leur nombre entre dans la spécificité et dans l'exactitude, mais ni dans la précision, ni dans le rappel, ni dans le score F1.
+    Exemple extérieur à la classe recherchée, que le classifieur rejette correctement. Le nombre de ces cas entre dans la spécificité et dans l'exactitude, mais ni dans la précision, ni dans le rappel, ni dans le score F1.
     Lorsque la classe cible est rare, ces cas dominent l'exactitude, et ajouter des exemples faciles à rejeter améliore la courbe ROC sans changer le modèle. En détection d'objets ou en extraction d'entités, leur ensemble n'a pas de définition naturelle, d'où des mesures qui les ignorent.
   formalism: |
     VN = ∑ᵢ 1[ŷᵢ = 0 et yᵢ = 0]
@@ -1251,3 +1251,18 @@
   references: |
     Hendrycks et Gimpel | A Baseline for Detecting Misclassified and Out-of-Distribution Examples in Neural Networks | 2017
   related: [classification avec rejet, incertitude épistémique, détection d'anomalies, score de confiance]
+- headword: exactitude top-k
+  english: top-k accuracy
+  domain: evaluation
+  minLevel: 5
+  texts: |
+    Note où la machine propose plusieurs noms pour une photo, et gagne si le bon est dans sa liste.
+    Part des exemples dont la vraie catégorie figure parmi les premières propositions d'un modèle, par exemple les cinq qu'il juge les plus probables.
+    Proportion d'exemples dont la classe correcte appartient aux k classes de plus haut score. Elle tolère les confusions entre catégories voisines et les images à plusieurs objets, d'où l'usage de k = 5 sur ImageNet.
+    Croissante avec k, elle vaut k/K pour un classement aléatoire de K classes et ignore l'ordre au sein des classes retenues. La règle optimale choisit les k plus fortes probabilités a posteriori. La taille de la liste est fixe, alors que la prédiction conforme l'adapte à l'entrée.
+  formalism: |
+    top-k = (1/n) ∑ᵢ 1[yᵢ ∈ Tₖ(xᵢ)]
+    Tₖ(x) : les k classes de plus haut score
+  references: |
+    Russakovsky et al. | ImageNet Large Scale Visual Recognition Challenge | 2015
+  related: [exactitude, précision à k, pass@k, ImageNet]

@@ -102,7 +102,7 @@
     Pilotage qui change ses propres réglages en route, par exemple quand un robot soulève une charge plus lourde.
     Méthode de pilotage qui ajuste ses réglages pendant le fonctionnement, à mesure qu'elle découvre les caractéristiques de la machine ou qu'elles changent.
     Technique où les paramètres du correcteur sont mis à jour en ligne pour compenser un procédé inconnu ou lentement variable. Elle est directe si elle ajuste les gains, indirecte si elle identifie d'abord le modèle.
-    L'erreur de suivi peut tendre vers zéro sans que les paramètres convergent vers leurs vraies valeurs, ce qui exige une excitation persistante. Bruit et dynamiques négligées peuvent faire dériver les estimations jusqu'à l'instabilité ; projection, zone morte ou terme de fuite les contiennent.
+    L'erreur de suivi peut tendre vers zéro sans que les paramètres convergent vers leurs vraies valeurs ; garantir cette convergence demande une excitation persistante. Bruit et dynamiques négligées peuvent faire dériver les estimations jusqu'à l'instabilité ; projection, zone morte ou terme de fuite les contiennent.
   formalism: |
     règle du MIT : dθ/dt = −γ e ∂e/∂θ
     θ : réglages ; e : écart au modèle visé
@@ -620,7 +620,7 @@
     Réseau de lignes droites tendues entre les coins des obstacles, pour trouver le trajet le plus court.
     Réseau qui relie le départ, l'arrivée et les coins des obstacles chaque fois qu'un segment peut les joindre sans rien traverser.
     Structure reliant deux à deux les sommets d'obstacles polygonaux, le départ et le but, lorsque leur segment ne traverse aucun obstacle. Dans le plan, elle contient un plus court chemin euclidien pour un robot ponctuel.
-    Il compte jusqu'à un nombre quadratique d'arêtes, dont seules les bitangentes sont utiles. Les chemins rasent les obstacles, qu'il faut dilater pour tenir compte du gabarit. En dimension trois, l'optimum passe par l'intérieur des arêtes des polyèdres, et le problème devient NP-difficile.
+    Il compte jusqu'à un nombre quadratique d'arêtes, dont seules les bitangentes sont utiles. Les chemins rasent les obstacles, qu'il faut dilater pour tenir compte du gabarit. En dimension trois, l'optimum peut passer par l'intérieur des arêtes des polyèdres, et le problème devient NP-difficile.
   formalism: |
     construction naïve : O(n³)
     par balayage angulaire : O(n² log n)

@@ -903,7 +903,8 @@
     La plus petite valeur singulière ou l'indice de manipulabilité de Yoshikawa en mesure la proximité. Par dualité, les efforts dans la direction perdue sont repris par la structure, sans couple moteur. Propre au mécanisme, elle ne disparaît pas en changeant de représentation de l'orientation.
   formalism: |
     ẋ = J(q) q̇
-    manipulabilité : w = √det(J Jᵀ), nulle ici
+    manipulabilité : w = √det(J Jᵀ)
+    w = 0 dans une configuration singulière
   references: |
     Yoshikawa | Manipulability of Robotic Mechanisms | 1985
   related: [cinématique inverse, redondance cinématique, espace de travail]

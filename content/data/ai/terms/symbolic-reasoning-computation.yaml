@@ -169,7 +169,7 @@
   english: case-based reasoning
   domain: symbolic
   acronym: RàPC
-  aliases: [CBR, raisonnement par cas]
+  aliases: [CBR]
   minLevel: 5
   texts: |
     Façon de résoudre un problème en retrouvant un ancien problème presque pareil et en adaptant sa solution.
@@ -451,7 +451,7 @@
     Fait qu'une machine puisse toujours finir par répondre oui ou non, sans erreur, à un genre de question.
     Propriété d'une famille de questions pour laquelle il existe un algorithme donnant toujours la bonne réponse, oui ou non, en un temps fini.
     Propriété d'un problème pour lequel un algorithme termine sur toute instance en indiquant si elle est positive. Une procédure de semi-décision n'est tenue de terminer que sur les instances positives.
-    Un langage est décidable si et seulement si lui et son complémentaire sont récursivement énumérables. L'arithmétique de Presburger l'est, à un coût au moins doublement exponentiel ; la validité au premier ordre et l'arithmétique de Peano ne le sont pas.
+    Un langage est décidable si et seulement si lui et son complémentaire sont récursivement énumérables. L'arithmétique de Presburger est décidable, à un coût au moins doublement exponentiel ; la validité au premier ordre et l'arithmétique de Peano ne le sont pas.
   related: [problème de l'arrêt, complétude, complexité algorithmique]
 - headword: complexité algorithmique
   english: computational complexity
