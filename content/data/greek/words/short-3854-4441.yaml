@@ -113,7 +113,7 @@
 - headword: γλαυκῶπις
   rank: 4298
   partOfSpeech: adjective
-  principalParts: γλαυκώπιδος (génitif)
+  principalParts: γλαυκώπιδος
   senses:
     - aux yeux brillants, aux yeux pers (épithète d'Athéna)
 - headword: ἀνακράζω

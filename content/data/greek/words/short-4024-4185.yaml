@@ -373,7 +373,7 @@
 - headword: ἄπαις
   rank: 4122
   partOfSpeech: adjective
-  principalParts: ἄπαιδος (génitif)
+  principalParts: ἄπαιδος
   senses:
     - sans enfant
 - headword: δῆθεν

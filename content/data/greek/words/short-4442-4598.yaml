@@ -21,7 +21,7 @@
 - headword: δαΐφρων
   rank: 4446
   partOfSpeech: adjective
-  principalParts: δαΐφρονος (génitif)
+  principalParts: δαΐφρονος
   senses:
     - vaillant
     - sage, avisé

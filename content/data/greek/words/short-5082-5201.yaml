@@ -14,7 +14,7 @@
 - headword: πολύμητις
   rank: 5084
   partOfSpeech: adjective
-  principalParts: πολυμήτιος (génitif)
+  principalParts: πολυμήτιος
   senses:
     - très rusé, ingénieux
 - headword: χάλκειος

@@ -202,7 +202,7 @@
 - headword: ἀγήνωρ
   rank: 6279
   partOfSpeech: adjective
-  principalParts: ἀγήνορος (génitif)
+  principalParts: ἀγήνορος
   senses:
     - vaillant
     - fier, arrogant

@@ -118,7 +118,7 @@
 - headword: αἴθων
   rank: 7047
   partOfSpeech: adjective
-  principalParts: αἴθωνος (génitif)
+  principalParts: αἴθωνος
   senses:
     - ardent, étincelant
     - fauve

@@ -376,7 +376,7 @@
 - headword: ἀπείρων
   rank: 7372
   partOfSpeech: adjective
-  principalParts: ἀπείρονος (génitif)
+  principalParts: ἀπείρονος
   senses:
     - sans limites, immense
 - headword: ὑπένερθε

@@ -481,7 +481,7 @@
 - headword: ἄναλκις
   rank: 7537
   partOfSpeech: adjective
-  principalParts: ἀνάλκιδος (génitif)
+  principalParts: ἀνάλκιδος
   senses:
     - sans force, lâche
 - headword: ῥιζόω

@@ -308,7 +308,7 @@
 - headword: ἀποφράς
   rank: 7627
   partOfSpeech: adjective
-  principalParts: ἀποφράδος (génitif)
+  principalParts: ἀποφράδος
   senses:
     - néfaste (en parlant d'un jour)
 - headword: διαύγιον

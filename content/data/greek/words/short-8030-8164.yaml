@@ -8,7 +8,7 @@
 - headword: γαμψῶνυξ
   rank: 8032
   partOfSpeech: adjective
-  principalParts: γαμψώνυχος (génitif)
+  principalParts: γαμψώνυχος
   senses:
     - aux serres recourbées
 - headword: ἀπατηλός
@@ -258,7 +258,7 @@
 - headword: ῥαχίτης
   rank: 8086
   partOfSpeech: adjective
-  principalParts: ῥαχίτου (génitif)
+  principalParts: ῥαχίτου
   senses:
     - de l'épine dorsale
   descendants: [rachitique]
@@ -408,7 +408,7 @@
 - headword: ἐϋκνήμις
   rank: 8121
   partOfSpeech: adjective
-  principalParts: ἐϋκνήμιδος (génitif)
+  principalParts: ἐϋκνήμιδος
   senses:
     - aux belles jambières
 - headword: ὀλολύζω

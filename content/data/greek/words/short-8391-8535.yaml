@@ -243,7 +243,7 @@
 - headword: ἀμφώδων
   rank: 8448
   partOfSpeech: adjective
-  principalParts: ἀμφώδοντος (génitif)
+  principalParts: ἀμφώδοντος
   senses:
     - qui a des incisives aux deux mâchoires
 - headword: ἀποτομή
@@ -596,7 +596,7 @@
 - headword: σποράς
   rank: 8535
   partOfSpeech: adjective
-  principalParts: σποράδος (génitif)
+  principalParts: σποράδος
   senses:
     - dispersé, épars
   descendants: [sporadique, Sporades]
