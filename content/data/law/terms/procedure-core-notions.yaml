@@ -77,7 +77,7 @@
   plain: Magistrat qui décide si une personne soupçonnée doit attendre son procès en prison.
   licence: Magistrat du siège qui ordonne ou prolonge l'incarcération avant jugement et autorise les actes d'enquête les plus intrusifs. Il statue aussi sur les demandes de mise en liberté.
   master: Magistrat du siège créé par la loi du 15 juin 2000 pour séparer l'instruction du pouvoir d'incarcérer. Devenu le contrôleur des actes coercitifs des enquêtes du parquet, il intervient ponctuellement, sans diriger les investigations, et ne peut participer au jugement des affaires pénales dont il a connu.
-  articles: [cpp 137-1]
+  articles: [cpp 137-3]
   contrasts: [juge d'instruction]
   related: [détention provisoire, juge]
 - headword: assignation
