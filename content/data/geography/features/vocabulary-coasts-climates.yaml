@@ -684,3 +684,24 @@
   child: Quand des champs ou des bois sont remplacés par du béton.
   text: Transformation de sols naturels ou agricoles en surfaces bâties, revêtues ou aménagées. Elle réduit les terres cultivables et la biodiversité, et accroît le ruissellement.
   related: [étalement urbain, ruissellement]
+- headword: barrage
+  domain: vocabulary
+  kind: nom masculin
+  level: 2
+  child: Grand mur qui retient l'eau d'une rivière.
+  text: Ouvrage construit en travers d'un cours d'eau pour produire de l'électricité, irriguer ou limiter les crues. Sa retenue noie des terres et piège les sédiments.
+  related: [irrigation, énergie renouvelable]
+- headword: cycle de l'eau
+  domain: vocabulary
+  kind: nom masculin
+  level: 2
+  child: Voyage sans fin des gouttes, de la mer aux nuages, puis aux rivières.
+  text: Circulation permanente entre océans, atmosphère et continents, entretenue par l'énergie solaire. Elle enchaîne évaporation, condensation, précipitations, ruissellement et infiltration dans le sol.
+  related: [précipitations, ruissellement]
+- headword: ruissellement
+  domain: vocabulary
+  kind: nom masculin
+  level: 4
+  child: Eau de pluie qui coule sur le sol sans y entrer.
+  text: Écoulement en surface des eaux de pluie ou de fonte qui ne s'infiltrent pas. Aggravé par le bitume et les sols nus, il provoque érosion et inondations.
+  related: [érosion, artificialisation]
