@@ -443,6 +443,7 @@
   court: courCassation
   formation: troisième chambre civile
   date: 2002-03-20
+  docket: "00-16.015"
   domain: property
   minLevel: 4
   plain: Une clôture ne peut pas déborder chez le voisin, même d'un demi-centimètre.

@@ -31,6 +31,7 @@
   otherNames: [Handelsgesellschaft]
   court: cjeu
   date: 1970-12-17
+  docket: 11/70
   domain: european
   plain: Une règle européenne ne se juge pas d'après la Constitution d'un pays, mais le juge européen protège lui-même les libertés.
   principle: La validité d'un acte communautaire ne dépend pas des constitutions nationales, mais des droits fondamentaux protégés comme principes généraux du droit.
@@ -284,6 +285,7 @@
   otherNames: [Mazurek]
   court: echr
   date: 2000-02-01
+  docket: 34406/97
   domain: family
   minLevel: 4
   plain: Un enfant né d'une infidélité doit hériter autant que ses frères et sœurs.

@@ -453,7 +453,7 @@
   domain: administrative
   minLevel: 5
   plain: Nom familier du départ d'un haut fonctionnaire vers un poste dans une entreprise privée.
-  licence: Passage d'un agent public dans le secteur privé, soumis à un contrôle déontologique. Rejoindre moins de trois ans après une entreprise qu'il a contrôlée constitue un délit.
+  licence: Passage d'un agent public dans le secteur privé, soumis à un contrôle déontologique. L'agent commet un délit s'il rejoint une entreprise moins de trois ans après l'avoir contrôlée.
   articles: [pen 432-13]
   related: [conflit d'intérêts, Haute Autorité pour la transparence de la vie publique]
 - headword: commission administrative paritaire

@@ -80,7 +80,7 @@
   minLevel: 4
   plain: Moment où une entreprise n'a plus assez d'argent disponible pour régler les dettes arrivées à échéance.
   licence: État du débiteur dont l'actif disponible ne permet plus de faire face au passif exigible. Il doit être déclaré dans les quarante-cinq jours, sauf demande de conciliation.
-  master: Crise de trésorerie, distincte de l'insolvabilité, appréciée en tenant compte des réserves de crédit et des moratoires. Elle sépare la sauvegarde du redressement ; sa date, qui peut être reportée de dix-huit mois avant le jugement, ouvre la période suspecte.
+  master: Crise de trésorerie, distincte de l'insolvabilité, appréciée en tenant compte des réserves de crédit et des moratoires. Elle sépare la sauvegarde du redressement ; sa date, qui peut être reportée jusqu'à dix-huit mois avant le jugement, ouvre la période suspecte.
   articles: [com L631-1, com L631-4]
   related: [redressement judiciaire, liquidation judiciaire]
 - headword: redressement judiciaire

@@ -10,7 +10,7 @@
   domain: criminal
   minLevel: 1
   plain: Acte interdit parmi les plus graves de tous, puni de très longues années de prison.
-  licence: Infraction de la catégorie la plus grave, punie de la réclusion ou de la détention, de quinze ans à la perpétuité.
+  licence: Infraction de la catégorie la plus grave, punie de la réclusion ou de la détention, dont le maximum va de quinze ans à la perpétuité.
   master: Infraction toujours intentionnelle, dont la tentative est toujours punissable et l'instruction obligatoire. Il relève de la cour d'assises ou de la cour criminelle départementale ; l'action publique se prescrit en principe par vingt ans, et jamais pour les crimes contre l'humanité.
   articles: [pen 111-1, pen 131-1]
   contrasts: [délit, contravention]

@@ -73,7 +73,7 @@
   minLevel: 4
   plain: Garantie qui permet à un prêteur de faire vendre la maison de l'emprunteur s'il n'est pas remboursé.
   licence: Sûreté réelle qui affecte un immeuble au paiement d'une dette, sans déposséder son propriétaire. Elle confère un droit de préférence et un droit de suite.
-  master: Droit réel accessoire et indivisible, d'origine légale, judiciaire ou conventionnelle, qui exige en ce dernier cas un acte notarié. Son rang dépend de son inscription ; elle se réalise par saisie, attribution judiciaire ou pacte commissoire, ces deux voies étant fermées sur la résidence principale.
+  master: Droit réel accessoire et indivisible, d'origine légale, judiciaire ou conventionnelle, qui exige en ce dernier cas un acte notarié. Son rang dépend de son inscription ; elle se réalise par saisie, attribution judiciaire ou pacte commissoire, ces deux dernières voies étant fermées sur la résidence principale.
   articles: [civ 2385]
   related: [immeuble, créancier, droit réel]
 - headword: prescription acquisitive

@@ -239,7 +239,7 @@
   domain: constitutional
   minLevel: 3
   plain: Décision du président de la République qui met fin au mandat de tous les députés et provoque de nouvelles élections.
-  licence: Acte par lequel l'exécutif met fin avant terme au mandat d'une assemblée. En France, les élections ont lieu vingt à quarante jours après, et aucune autre n'est possible dans l'année qui les suit.
+  licence: Acte par lequel l'exécutif met fin avant terme au mandat d'une assemblée. En France, les élections ont lieu vingt à quarante jours après, et la chambre élue ne peut être renvoyée pendant un an.
   master: Renvoi anticipé des députés devant les électeurs, pouvoir présidentiel dispensé de contreseing et soumis à de simples consultations. Contrepoids classique de la censure (1962), elle a aussi servi à dénouer une crise (1968), à accorder les majorités (1981, 1988) ou à tenter un pari électoral (1997, 2024).
   otherSenses: [{ domain: business, text: "Fin d'une société ou d'une association, qui ouvre en principe sa liquidation." }, { domain: family, text: "Fin du mariage pour l'avenir, par le décès d'un époux ou par le divorce." }]
   articles: [const 12]

@@ -341,7 +341,7 @@
   domain: procedure
   minLevel: 6
   plain: Procédure actuelle qui permet de juger aux assises un accusé absent, quitte à le rejuger s'il est retrouvé.
-  licence: Procédure de jugement de l'accusé absent sans excuse valable, instituée en 2004 et ouverte à son avocat. Son arrestation avant la prescription de la peine entraîne en principe un nouveau procès.
+  licence: Procédure de jugement de l'accusé absent sans excuse valable, instituée en 2004 et ouverte à son avocat. L'arrestation du condamné avant la prescription de la peine entraîne en principe un nouveau procès.
   articles: [cpp 379-2, cpp 379-4]
   related: [contumace]
 - headword: contumace

@@ -116,7 +116,7 @@
   domain: tax
   minLevel: 5
   plain: Lettre par laquelle le fisc annonce qu'il compte augmenter un impôt et explique pourquoi.
-  licence: Acte motivé informant le contribuable des rehaussements envisagés et interrompant le délai de reprise. Il dispose de trente jours, prorogeables d'autant, pour répondre.
+  licence: Acte motivé informant le contribuable des rehaussements envisagés et interrompant le délai de reprise. Son destinataire dispose de trente jours, prorogeables d'autant, pour répondre.
   articles: [lpf L57]
   variants: [notification de redressement]
   related: [contrôle fiscal]
