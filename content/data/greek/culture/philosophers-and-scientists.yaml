@@ -356,3 +356,10 @@
   child: Le médecin d'Alexandrie qui mesurait le pouls avec une horloge à eau.
   text: Médecin de Chalcédoine, pionnier de la dissection humaine à Alexandrie au IIIe siècle av. J.-C. Il étudia le cerveau, les nerfs et le pouls.
   related: [Alexandrie]
+- headword: Théophraste
+  originalName: Θεόφραστος
+  category: author
+  minLevel: 5
+  child: L'élève d'Aristote qui étudia les plantes.
+  text: Philosophe né à Lesbos, successeur d'Aristote au Lycée et auteur des Caractères. Ses traités sur les plantes ont fondé la botanique.
+  related: [Lesbos, Aristote, Lycée, Caractères]
