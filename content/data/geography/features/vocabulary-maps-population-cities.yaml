@@ -520,3 +520,97 @@
   text: Espace peu densément peuplé, où dominent cultures, prairies et forêts. Dans les pays riches, les agriculteurs n'y sont plus qu'une minorité des habitants.
   related: [village, agriculture]
   otherNames: [espace rural]
+- headword: nord
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Direction que montre l'aiguille de la boussole, en haut sur les cartes.
+  text: Point cardinal situé dans la direction du pôle arctique, qu'indique à peu près l'étoile Polaire. Avec une majuscule, le mot désigne aussi l'ensemble des pays développés.
+  related: [point cardinal, sud]
+  otherNames: [septentrion]
+- headword: sud
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Côté où se trouve le soleil à midi, quand on est en France.
+  text: Point cardinal situé dans la direction du pôle antarctique. Avec une majuscule, souvent au pluriel, le mot désigne les pays en développement, quelle que soit leur latitude.
+  related: [point cardinal, nord]
+- headword: est
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Côté du ciel où le soleil se lève.
+  text: Point cardinal situé à droite quand on regarde le nord, et vers lequel tourne la Terre. Le soleil ne s'y lève précisément qu'aux équinoxes.
+  related: [point cardinal, ouest]
+  otherNames: [orient, levant]
+- headword: ouest
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Côté du ciel où le soleil se couche.
+  text: Point cardinal situé à gauche quand on fait face au nord. Aux latitudes tempérées, c'est de là que viennent les vents dominants et la plupart des perturbations.
+  related: [point cardinal, est]
+  otherNames: [occident, couchant]
+- headword: rose des vents
+  domain: vocabulary
+  kind: nom féminin
+  level: 2
+  child: Étoile dessinée sur une carte pour montrer les directions.
+  text: Figure en étoile indiquant les points cardinaux et les directions intermédiaires. Présente sur les cartes marines dès le XIVe siècle, elle peut compter trente-deux branches.
+  related: [point cardinal, boussole]
+- headword: horizon
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Ligne, au loin, où le ciel semble toucher la terre ou la mer.
+  text: Limite circulaire de la vue, due à la courbure de la Terre. Elle se trouve à près de cinq kilomètres pour un adulte debout au bord de l'eau, et recule avec l'altitude.
+  related: [paysage]
+- headword: antipode
+  domain: vocabulary
+  kind: nom masculin
+  level: 3
+  child: Endroit situé exactement de l'autre côté de la Terre.
+  text: Point du globe diamétralement opposé à un autre. Celui de la France métropolitaine se trouve dans l'océan Pacifique, à l'est de la Nouvelle-Zélande.
+  related: [hémisphère, Nouvelle-Zélande]
+- headword: superficie
+  domain: vocabulary
+  kind: nom féminin
+  level: 2
+  child: Place qu'occupe un champ, un lac ou un pays.
+  text: Mesure de l'étendue d'un territoire, exprimée en hectares ou en kilomètres carrés. La Russie possède la plus grande de tous les États, le Vatican la plus petite.
+  related: [densité de population]
+- headword: toponyme
+  domain: vocabulary
+  kind: nom masculin
+  level: 4
+  child: Nom d'un lieu, comme celui de ta ville ou d'une rivière.
+  text: Nom propre attribué à un lieu. Souvent très ancien, il renseigne sur les langues parlées autrefois, sur les paysages disparus ou sur les pouvoirs qui l'ont imposé.
+  related: [carte]
+- headword: cadastre
+  domain: vocabulary
+  kind: nom masculin
+  level: 4
+  child: Grand plan qui montre tous les terrains d'un village ou d'une ville.
+  text: Ensemble des plans et des registres qui recensent les parcelles d'une commune et leurs propriétaires, pour calculer l'impôt foncier. Napoléon l'a généralisé en France à partir de 1807.
+  related: [plan, commune]
+- headword: télédétection
+  domain: vocabulary
+  kind: nom féminin
+  level: 5
+  child: Observer la Terre de très haut, grâce aux images des satellites.
+  text: Ensemble des techniques d'observation à distance de la surface terrestre, par des capteurs embarqués sur avion ou satellite. Elle permet de suivre cultures, forêts, villes et glaces.
+  related: [système d'information géographique]
+- headword: pays
+  domain: vocabulary
+  kind: nom masculin
+  level: 1
+  child: Grand morceau de la Terre qui a son nom, son drapeau et ses habitants.
+  text: Territoire d'un État ou d'une nation. En France, le mot désigne aussi une petite région unie par ses paysages et son histoire, comme le Vexin ou le Trégor.
+  related: [État, frontière]
+- headword: population
+  domain: vocabulary
+  kind: nom féminin
+  level: 2
+  child: Tous les gens qui habitent au même endroit.
+  text: Ensemble des habitants d'un territoire, dont l'effectif varie avec les naissances, les décès et les migrations. Celle du monde a dépassé huit milliards de personnes en 2022.
+  related: [démographie, recensement]
