@@ -10,8 +10,11 @@ export type ContentFilter = {
   /** The sense is sexual or insulting, and not only slang or pejorative. */
   isCrudeSense: (sense: ImportedSense) => boolean;
 
-  /** The main sense of the word stays visible whatever the signals say: « vagin », « nazi ». */
-  isAllowedWord: (headword: string) => boolean;
+  /**
+   * `headword` is allowlisted (« vagin », « nazi ») and `mainSense` has no vulgar label and no
+   * blocklisted word. The first sense of an allowlisted word can be a crude homograph: « tutu ».
+   */
+  isAllowedSense: (headword: string, mainSense: ImportedSense) => boolean;
   /** The word is hidden even where one of its senses is harmless. */
   isRestrictedWord: (headword: string, mainSection: Section) => boolean;
 };
@@ -36,6 +39,10 @@ const INTIMATE_GLOSS = new RegExp(
   `(?:^|[,;:)] )(?:(?:le|la|les|un|une|petits?|gros|grand) |l’)*(?:${INTIMATE_TERMS})\\b`,
   "i"
 );
+
+/** An unlabelled slur is defined by its target alone: « Homme homosexuel. » */
+const SLUR_GLOSS =
+  /^(?:homme |femme |jeune |être )?(?:homosexuel(?:le)?|lesbienne|con)(?:[.,]| ;)/i;
 
 export function hasIntimateTerm(text: string): boolean {
   return INTIMATE_TERM.test(text);
@@ -73,19 +80,33 @@ export function createContentFilter(getWordList: WordListGetter): ContentFilter 
     ...getWordList("restrictedKeywords"),
   ]);
 
-  function isCrudeText(text: string): boolean {
+  const blockedWordPattern = createKeywordPattern([...blockedWords]);
+
+  function matchesPattern(pattern: RegExp, text: string): boolean {
     // The pattern reads a hyphen as a word boundary, which would flag « cul-de-sac ».
     const lowercaseText = text.toLowerCase();
     return (
-      keywordPattern.test(lowercaseText) &&
-      keywordPattern.test(
+      pattern.test(lowercaseText) &&
+      pattern.test(
         lowercaseText.replace(COMPOUND_WORD, (word) => (allowedWords.has(word) ? "" : word))
       )
     );
   }
 
+  function isCrudeText(text: string): boolean {
+    return matchesPattern(keywordPattern, text);
+  }
+
+  function isAllowedSense(headword: string, { text, labels }: ImportedSense): boolean {
+    return (
+      allowedWords.has(headword) &&
+      !labels.some((label) => label.toLowerCase() === "vulgaire") &&
+      !matchesPattern(blockedWordPattern, text)
+    );
+  }
+
   function isCrudeSense({ text, labels }: ImportedSense): boolean {
-    if (hasLabel(labels, CRUDE_LABEL) || isCrudeText(text)) {
+    if (hasLabel(labels, CRUDE_LABEL) || isCrudeText(text) || SLUR_GLOSS.test(text)) {
       return true;
     }
     return (
@@ -115,6 +136,6 @@ export function createContentFilter(getWordList: WordListGetter): ContentFilter 
     isCrudeSense,
 
     isRestrictedWord,
-    isAllowedWord: (headword) => allowedWords.has(headword),
+    isAllowedSense,
   };
 }

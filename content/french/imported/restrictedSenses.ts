@@ -27,7 +27,7 @@ export function findRestrictedSenses(
       const hasSignal = crudeFlags[index] || hasRestrictedLabel(sense.labels);
       if (sense === mainSense) {
         const isObscure = findFrequency(headword) === undefined && hasIntimateTerm(sense.text);
-        return (hasSignal || isObscure) && !filter.isAllowedWord(headword);
+        return (hasSignal || isObscure) && !filter.isAllowedSense(headword, sense);
       }
       return (
         hasSignal ||
