@@ -552,3 +552,164 @@
   countries: [Grèce]
   formerNames: [Morée]
   related: [isthme]
+- headword: île d'Aix
+  domain: islands
+  kind: île
+  level: 4
+  child: Toute petite île en forme de croissant, voisine du fort Boyard.
+  text: Île fortifiée de la Charente-Maritime, qui défendait l'accès à l'arsenal de Rochefort. Napoléon y passa ses derniers jours sur le sol français, en juillet 1815.
+  countries: [France]
+  related: [île d'Oléron]
+- headword: île de Batz
+  domain: islands
+  kind: île
+  level: 4
+  child: Petite île bretonne, où poussent des pommes de terre et des palmiers.
+  text: Île du nord du Finistère, face à Roscoff. La douceur de son climat favorise les légumes primeurs, traditionnellement fertilisés au goémon, et un jardin de plantes exotiques.
+  area: 3
+  countries: [France]
+- headword: Molène
+  domain: islands
+  kind: île
+  level: 5
+  child: Minuscule île bretonne, entourée de phoques et de dauphins.
+  text: Île basse de la mer d'Iroise, entre Le Conquet et Ouessant. L'archipel dont elle est le centre possède de très vastes champs d'algues, récoltées par les goémoniers.
+  countries: [France]
+  related: [Ouessant]
+- headword: archipel des Glénan
+  domain: islands
+  kind: archipel
+  level: 4
+  child: Îlots bretons au sable blanc, où l'on apprend à faire de la voile.
+  text: Groupe d'îlots du sud du Finistère, au large de Concarneau, disposés autour d'eaux claires et peu profondes. Une célèbre école de voile y est née en 1947.
+  countries: [France]
+- headword: îles du Frioul
+  domain: islands
+  kind: archipel
+  level: 4
+  child: Îles de roche blanche, juste en face de Marseille.
+  text: Archipel calcaire et aride de la rade de Marseille, ancien lieu de quarantaine. Il comprend l'îlot du château d'If, rendu célèbre par Le Comte de Monte-Cristo.
+  countries: [France]
+  related: [Marseille]
+- headword: îles Lavezzi
+  domain: islands
+  kind: archipel
+  level: 5
+  child: Îlots faits de gros rochers ronds, tout au sud de la Corse.
+  text: Archipel granitique des bouches de Bonifacio, classé réserve naturelle. La frégate La Sémillante s'y brisa en 1855, sans laisser aucun survivant.
+  countries: [France]
+  related: [Corse]
+- headword: île Saint-Louis
+  domain: islands
+  kind: île fluviale
+  level: 4
+  child: Petite île de Paris, où l'on se promène en mangeant des glaces.
+  text: Île de la Seine, juste en amont de Notre-Dame. Formée par la réunion de deux îlots et lotie au XVIIe siècle, elle est bordée d'hôtels particuliers.
+  countries: [France]
+  related: [Paris, île de la Cité]
+- headword: îles Scilly
+  domain: islands
+  kind: archipel
+  level: 5
+  child: Petites îles anglaises, où les fleurs s'ouvrent dès l'hiver.
+  text: Archipel granitique au large de la pointe des Cornouailles, longtemps redouté pour ses naufrages. Son climat très doux permet la culture précoce des narcisses.
+  area: 16
+  countries: [Royaume-Uni]
+  otherNames: [Sorlingues]
+- headword: Ischia
+  domain: islands
+  kind: île
+  level: 5
+  child: Île d'Italie où l'on se baigne dans des sources chaudes.
+  text: La plus grande île du golfe de Naples, d'origine volcanique. Colonisée par les Grecs dès le VIIIe siècle avant notre ère, elle vit aujourd'hui du thermalisme.
+  area: 46
+  countries: [Italie]
+  related: [Naples]
+- headword: Murano
+  domain: islands
+  kind: île
+  level: 4
+  child: Île près de Venise, où l'on souffle le verre pour faire des vases.
+  text: Groupe d'îlots de la lagune vénitienne, reliés par des ponts. Les fours des verriers y furent regroupés en 1291, afin de protéger la cité des incendies.
+  countries: [Italie]
+  related: [Venise]
+- headword: îles Ioniennes
+  domain: islands
+  kind: archipel
+  level: 5
+  child: Îles grecques très vertes, du côté de l'Italie.
+  text: Archipel de l'ouest de la Grèce, comprenant Corfou, Céphalonie, Zante et Ithaque. Longtemps vénitien, puis sous protectorat britannique, il a rejoint le royaume hellénique en 1864.
+  countries: [Grèce]
+  related: [Corfou, Ithaque]
+- headword: Samos
+  domain: islands
+  kind: île
+  level: 5
+  child: Île grecque couverte de vignes, où est né le savant Pythagore.
+  text: Île de la mer Égée, à moins de deux kilomètres de la Turquie. Puissance maritime sous le tyran Polycrate, elle conserve un sanctuaire d'Héra et produit un muscat réputé.
+  area: 477
+  countries: [Grèce]
+- headword: Milos
+  domain: islands
+  kind: île
+  level: 5
+  child: Île grecque où l'on a trouvé une célèbre statue sans bras.
+  text: Île volcanique des Cyclades, qui exportait son obsidienne dès la préhistoire. Un paysan y découvrit en 1820 la Vénus aujourd'hui exposée au Louvre.
+  countries: [Grèce]
+  otherNames: [Milo]
+  related: [Cyclades]
+- headword: La Palma
+  domain: islands
+  kind: île
+  level: 5
+  child: Île des Canaries, d'où de grands télescopes regardent les étoiles.
+  text: Île escarpée et boisée du nord-ouest des Canaries, productrice de bananes. Elle porte un grand observatoire astronomique ; une éruption y a détruit de nombreuses maisons en 2021.
+  area: 708
+  countries: [Canaries, Espagne]
+- headword: São Miguel
+  domain: islands
+  kind: île
+  level: 5
+  child: Île très verte, avec des lacs au fond de ses volcans.
+  text: La plus vaste et la plus peuplée des Açores, autour de Ponta Delgada. Entre caldeiras et sources chaudes, on y produit du lait, du thé et des ananas.
+  area: 745
+  countries: [Açores, Portugal]
+- headword: Hvar
+  domain: islands
+  kind: île
+  level: 5
+  child: Île de Croatie, très ensoleillée et parfumée de lavande.
+  text: Île allongée de la côte dalmate, ancienne escale de la flotte vénitienne. Sa plaine de Stari Grad conserve le découpage des champs tracé par des colons grecs.
+  area: 300
+  countries: [Croatie]
+- headword: Saaremaa
+  domain: islands
+  kind: île
+  level: 6
+  child: Île d'Estonie, où une météorite a creusé un petit lac rond.
+  text: La plus grande île estonienne, plateau calcaire bas qui ferme le golfe de Riga. Zone militaire d'accès restreint à l'époque soviétique, elle a gardé forêts et landes à genévriers.
+  area: 2670
+  countries: [Estonie]
+- headword: Öland
+  domain: islands
+  kind: île
+  level: 6
+  child: Longue île de Suède, couverte de moulins à vent.
+  text: Île étroite de la Baltique, reliée à Kalmar par un pont. Sa partie sud, plateau calcaire à la végétation rase, forme un paysage agricole inscrit au patrimoine mondial.
+  area: 1340
+  countries: [Suède]
+- headword: terre François-Joseph
+  domain: islands
+  kind: archipel
+  level: 6
+  child: Îles couvertes de glace, tout près du pôle Nord, où vivent des morses.
+  text: Archipel russe de près de deux cents îles, le plus septentrional de l'Eurasie. Une expédition austro-hongroise lui donna en 1873 le nom de son empereur.
+  area: 16100
+  countries: [Russie]
+- headword: péninsule Italienne
+  domain: islands
+  kind: péninsule
+  level: 3
+  child: Longue terre en forme de botte, au milieu de la Méditerranée.
+  text: Avancée d'environ mille kilomètres au sud de la plaine du Pô, entre les mers Tyrrhénienne et Adriatique. Parcourue par les Apennins, elle est exposée aux séismes et aux éruptions.
+  countries: [Italie, Saint-Marin, Vatican]
