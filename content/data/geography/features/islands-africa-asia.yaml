@@ -405,3 +405,83 @@
   area: 32
   countries: [Inde]
   otherNames: [Lakshadweep]
+- headword: Robben Island
+  domain: islands
+  kind: île
+  level: 4
+  child: Petite île d'Afrique du Sud, où Nelson Mandela fut longtemps prisonnier.
+  text: Île basse située au large du Cap. Le régime de l'apartheid y enferma ses opposants, dont Nelson Mandela pendant dix-huit ans ; la prison est devenue un musée.
+  area: 5
+  countries: [Afrique du Sud]
+  related: [Le Cap]
+- headword: Pemba
+  domain: islands
+  kind: île
+  level: 5
+  child: Île d'Afrique très verte, où l'on récolte les clous de girofle.
+  text: Deuxième grande île de l'archipel de Zanzibar, au large de la Tanzanie. Vallonnée et fertile, elle fut couverte de girofliers au XIXe siècle, sous les sultans d'origine omanaise.
+  area: 990
+  countries: [Zanzibar, Tanzanie]
+- headword: Lamu
+  domain: islands
+  kind: île
+  level: 5
+  child: Île du Kenya, où l'on se déplace à dos d'âne dans les ruelles.
+  text: Île de la côte nord kényane, bordée de mangroves. Sa vieille ville en pierre de corail est l'une des cités swahilies les mieux conservées d'Afrique de l'Est.
+  countries: [Kenya]
+- headword: Praslin
+  domain: islands
+  kind: île
+  level: 5
+  child: Île où un palmier donne la plus grosse graine du monde.
+  text: Deuxième île granitique des Seychelles. Sa vallée de Mai, inscrite au patrimoine mondial, protège une forêt de cocotiers de mer, palmiers propres à l'archipel.
+  area: 38
+  countries: [Seychelles]
+  related: [Mahé]
+- headword: île Sainte-Marie
+  domain: islands
+  kind: île
+  level: 5
+  child: Île de Madagascar, avec un cimetière de pirates et des baleines tout près.
+  text: Île étroite de la côte orientale malgache, repaire de forbans vers 1700. Les baleines à bosse viennent se reproduire dans ses eaux pendant l'hiver austral.
+  countries: [Madagascar]
+  otherNames: [Nosy Boraha]
+- headword: îles Kerkennah
+  domain: islands
+  kind: archipel
+  level: 5
+  child: Îles de Tunisie toutes plates, où l'on pêche des poulpes.
+  text: Archipel très bas au large de Sfax, menacé par la montée de la mer. Ses habitants installent sur les hauts-fonds des pêcheries fixes en palmes, les charfias.
+  countries: [Tunisie]
+- headword: Palm Jumeirah
+  domain: islands
+  kind: île artificielle
+  level: 3
+  child: Île fabriquée par les hommes, en forme de palmier géant.
+  text: Ensemble de terres gagnées sur le golfe Persique à partir de 2001, à Dubaï. Fait de sable dragué et d'enrochements, il porte villas et hôtels de luxe.
+  countries: [Émirats arabes unis]
+  related: [Dubaï]
+- headword: Qeshm
+  domain: islands
+  kind: île
+  level: 6
+  child: Longue île d'Iran, aux rochers sculptés par le vent et la pluie.
+  text: La plus grande île du golfe Persique, le long de la côte iranienne du détroit d'Ormuz. Aride et bordée de mangroves, elle accueille une zone franche.
+  area: 1490
+  countries: [Iran]
+  related: [golfe Persique]
+- headword: Phu Quoc
+  domain: islands
+  kind: île
+  level: 5
+  child: Île du Vietnam, où l'on cultive du poivre près des plages.
+  text: La plus grande île vietnamienne, dans le golfe de Thaïlande, près des côtes cambodgiennes. Réputée pour sa sauce de poisson, le nuoc-mâm, elle connaît un essor touristique rapide.
+  countries: [Vietnam]
+- headword: Iwo Jima
+  domain: islands
+  kind: île
+  level: 5
+  child: Petite île du Japon au sable noir, née d'un volcan.
+  text: Île volcanique du Pacifique, à environ 1 200 kilomètres au sud de Tokyo. Conquise par les Américains en 1945 au prix de combats acharnés, elle fut rendue au Japon en 1968.
+  countries: [Japon]
+  otherNames: [Iwo To]
