@@ -42,6 +42,7 @@
   child: Un joyeux habitant des bois, avec une queue et des oreilles pointues.
   text: Génie des bois, à queue et à oreilles d'animal, du cortège de Dionysos. D'abord proche du cheval, il reçut plus tard des traits de bouc.
   related: [Dionysos]
+  words: [σάτυρος]
 - headword: Silène
   originalName: Σειληνός
   category: creature
@@ -63,6 +64,7 @@
   child: Le nom de toute jeune déesse de la nature.
   text: Nom général des divinités féminines qui peuplent la nature. Elles habitent les eaux, les bois et les monts, et accompagnent souvent Artémis.
   related: [naïade, dryade, Artémis]
+  words: [νύμφη]
 - headword: naïade
   originalName: Ναϊάς
   category: creature
@@ -77,6 +79,7 @@
   child: Une jeune déesse qui vit dans les arbres.
   text: Nymphe des arbres et des forêts. Son nom vient de celui du chêne.
   related: [nymphe]
+  words: [δρῦς]
 - headword: Chimère
   originalName: Χίμαιρα
   category: creature
@@ -278,6 +281,7 @@
   minLevel: 2
   child: Un animal à corps de lion, à tête et ailes d'aigle.
   text: Animal à corps de lion, à tête et à ailes d'aigle. Il passait pour garder l'or des pays du Nord.
+  words: [γρύψ]
 - headword: sanglier de Calydon
   originalName: Καλυδώνιος κάπρος
   category: creature
@@ -314,7 +318,7 @@
   child: Un cheval à queue de poisson, qui tire le char de Poséidon.
   text: Cheval marin à queue de poisson. Il tire le char de Poséidon et sert de monture aux Néréides.
   related: [Poséidon, Néréides]
-  words: [ἵππος]
+  words: [ἱππόκαμπος, ἵππος]
 - headword: dragon de Colchide
   originalName: δράκων
   category: creature
@@ -322,6 +326,7 @@
   child: Le serpent qui gardait la Toison d'or sans jamais dormir.
   text: Serpent toujours éveillé qui gardait la Toison d'or. Médée l'endormit pour aider Jason.
   related: [Médée, Jason]
+  words: [δράκων]
 - headword: Argos chien d'Ulysse
   originalName: Ἄργος
   category: creature
@@ -437,6 +442,7 @@
   child: La terrible maladie qui tua Périclès.
   text: Épidémie qui éclata en 430 av. J.-C. et emporta Périclès. Thucydide, qui en réchappa, l'a décrite ; sa nature reste discutée.
   related: [Périclès, Thucydide]
+  words: [λοιμός]
 - headword: expédition de Sicile
   originalName: ὁ ἐς Σικελίαν πλοῦς
   category: event
@@ -508,6 +514,7 @@
   child: Le départ de nombreux habitants pour fonder des villes au-delà des mers.
   text: Mouvement de fondation de cités autour de la Méditerranée et de la mer Noire, du VIIIe au VIe siècle av. J.-C. Syracuse, Cyrène et Massalia en sont nées.
   related: [Syracuse, Cyrène, Massalia]
+  words: [ἀποικία]
 - headword: époque hellénistique
   originalName: ἑλληνιστικοὶ χρόνοι
   category: event
