@@ -13,6 +13,7 @@
   child: Le grand terrain, avec pistes et jardins, où les Grecs s'entraînent.
   text: Vaste établissement public, doté de pistes, où l'on s'exerçait nu. C'était aussi un lieu de conversation et d'enseignement.
   related: [palestre]
+  words: [γυμνάσιον, γυμνός]
 - headword: palestre
   originalName: παλαίστρα
   category: dailyLife
@@ -20,6 +21,7 @@
   child: La cour de sable où les garçons apprennent la lutte.
   text: École de lutte, formée d'une cour sablée entourée de colonnades. Les garçons s'y exerçaient sous la direction du pédotribe.
   related: [gymnase]
+  words: [παλαίστρα]
 - headword: stade
   originalName: στάδιον
   category: dailyLife
@@ -34,7 +36,7 @@
   minLevel: 2
   child: Le terrain où ont lieu les courses de chevaux et de chars.
   text: Terrain réservé aux courses de chevaux et de chars. La victoire revenait au propriétaire de l'attelage, non au cocher.
-  words: [ἵππος]
+  words: [ἱππόδρομος, ἵππος, δρόμος]
 - headword: théâtre
   originalName: θέατρον
   category: dailyLife
@@ -50,6 +52,7 @@
   child: La piste ronde où le chœur danse, au pied des gradins.
   text: Aire souvent circulaire où évolue le chœur, au pied des gradins. Son nom vient du verbe « danser ».
   related: [théâtre, chœur]
+  words: [ὀρχήστρα]
 - headword: skènè
   originalName: σκηνή
   category: dailyLife
@@ -80,6 +83,7 @@
   child: Le chef du groupe qui chante et danse au théâtre.
   text: Chef du chœur, au théâtre. Il dialogue avec les acteurs au nom de tout le groupe.
   related: [chœur, théâtre]
+  words: [κορυφαῖος, κορυφή]
 - headword: aède
   originalName: ἀοιδός
   category: dailyLife
@@ -87,6 +91,7 @@
   child: Le poète qui invente et chante les exploits des héros en musique.
   text: Poète qui compose et chante des récits épiques en s'accompagnant de la phorminx. L'Odyssée en montre deux à l'œuvre, Phémios et Démodocos.
   related: [rhapsode, Odyssée, Démodocos]
+  words: [ἀοιδός]
 - headword: rhapsode
   originalName: ῥαψῳδός
   category: dailyLife
@@ -94,6 +99,7 @@
   child: L'artiste qui va de ville en ville réciter les poèmes d'Homère.
   text: Récitant itinérant qui déclame les épopées, un bâton à la main. Des concours l'opposaient à ses rivaux, notamment aux Panathénées.
   related: [aède, Panathénées, Homère]
+  words: [ῥαψῳδός]
 - headword: lyre
   originalName: λύρα
   category: dailyLife
@@ -101,6 +107,7 @@
   child: Le petit instrument à cordes fait d'une carapace de tortue.
   text: Instrument à cordes dont la caisse est une carapace de tortue. Hermès l'aurait inventé, puis offert à Apollon.
   related: [cithare, Hermès, Apollon]
+  words: [λύρα]
 - headword: cithare
   originalName: κιθάρα
   category: dailyLife
@@ -108,6 +115,7 @@
   child: Le grand instrument à cordes, en bois, des musiciens de métier.
   text: Instrument à cordes à grande caisse de bois, propre aux musiciens professionnels. On en jouait debout, avec un plectre.
   related: [lyre, Apollon]
+  words: [κιθάρα]
 - headword: aulos
   originalName: αὐλός
   category: dailyLife
@@ -115,6 +123,7 @@
   child: L'instrument à deux tuyaux dans lesquels on souffle en même temps.
   text: Instrument à vent muni d'anches, formé le plus souvent de deux tuyaux. Plus proche du hautbois que de la flûte, il accompagnait banquets, sacrifices et chœurs.
   related: [Marsyas]
+  words: [αὐλός]
 - headword: syrinx
   originalName: σῦριγξ
   category: dailyLife
@@ -123,6 +132,7 @@
   text: Flûte des bergers, faite de roseaux assemblés à la cire. Elle porte le nom d'une nymphe changée en roseaux pour échapper à Pan.
   otherNames: [flûte de Pan]
   related: [nymphe, Pan]
+  words: [σῦριγξ]
 - headword: chiton
   originalName: χιτών
   category: dailyLife
@@ -138,6 +148,7 @@
   child: La robe de laine des femmes, attachée aux épaules par des épingles.
   text: Robe féminine faite d'un rectangle de laine agrafé aux épaules. On en offrait une à Athéna lors des Panathénées.
   related: [Athéna, Panathénées]
+  words: [πέπλος]
 - headword: himation
   originalName: ἱμάτιον
   category: dailyLife
@@ -153,6 +164,7 @@
   child: La cape courte des cavaliers et des soldats.
   text: Manteau court agrafé sur l'épaule. C'est le vêtement des cavaliers, des éphèbes et des voyageurs.
   related: [pétase]
+  words: [χλαμύς]
 - headword: pétase
   originalName: πέτασος
   category: dailyLife
@@ -160,6 +172,7 @@
   child: Le chapeau à large bord des voyageurs.
   text: Chapeau à large bord, porté par les voyageurs. Celui d'Hermès est parfois ailé.
   related: [Hermès]
+  words: [πέτασος]
 - headword: gynécée
   originalName: γυναικωνῖτις
   category: dailyLife
@@ -167,7 +180,7 @@
   child: La partie de la maison où vivent les femmes et les petits enfants.
   text: Partie de la maison réservée aux femmes. Elles y filaient, tissaient et élevaient les jeunes enfants.
   related: [andrôn]
-  words: [γυνή]
+  words: [γυναικωνῖτις, γυνή]
 - headword: andrôn
   originalName: ἀνδρών
   category: dailyLife
@@ -175,7 +188,7 @@
   child: La salle où le maître de maison reçoit ses amis à dîner.
   text: Pièce de la maison où les hommes se réunissent pour banqueter. Des lits y sont rangés le long des murs.
   related: [symposion, gynécée]
-  words: [ἀνήρ]
+  words: [ἀνδρών, ἀνήρ]
 - headword: oikos
   originalName: οἶκος
   category: dailyLife
@@ -198,6 +211,7 @@
   minLevel: 1
   child: Le vase à deux poignées qui sert à transporter l'huile ou le vin.
   text: Vase à deux anses verticales, servant à transporter et à conserver le vin ou l'huile. Son nom signifie « que l'on porte des deux côtés ».
+  words: [ἀμφορεύς]
 - headword: cratère
   originalName: κρατήρ
   category: dailyLife
@@ -205,13 +219,14 @@
   child: Le grand vase où l'on mélange le vin et l'eau.
   text: Grand vase à large ouverture, où l'on mêle le vin et l'eau. Boire le vin pur passait pour une habitude barbare.
   related: [symposion, cratère de Vix]
+  words: [κρατήρ]
 - headword: hydrie
   originalName: ὑδρία
   category: dailyLife
   minLevel: 4
   child: Le vase à trois poignées pour aller chercher l'eau à la fontaine.
   text: Vase à eau muni de trois anses. Deux servent à le soulever, la troisième à verser.
-  words: [ὕδωρ]
+  words: [ὑδρία, ὕδωρ]
 - headword: kylix
   originalName: κύλιξ
   category: dailyLife
@@ -219,6 +234,7 @@
   child: La coupe large et plate dans laquelle on boit au banquet.
   text: Coupe à boire large et peu profonde, à pied et à deux anses horizontales. Son médaillon peint apparaissait à mesure qu'on la vidait.
   related: [symposion]
+  words: [κύλιξ]
 - headword: lécythe
   originalName: λήκυθος
   category: dailyLife
@@ -226,6 +242,7 @@
   child: Le flacon d'huile parfumée que l'on dépose sur les tombes.
   text: Flacon élancé, à col étroit, destiné à l'huile parfumée. À Athènes, les modèles à fond blanc étaient offerts aux morts.
   related: [Athènes]
+  words: [λήκυθος]
 - headword: pithos
   originalName: πίθος
   category: dailyLife
@@ -233,6 +250,7 @@
   child: L'énorme jarre où l'on garde les provisions.
   text: Très grande jarre à provisions, souvent à demi enterrée. La « boîte » de Pandore et le « tonneau » de Diogène de Sinope étaient de telles jarres.
   related: [Pandore, Diogène de Sinope]
+  words: [πίθος]
 - headword: figures noires
   originalName: μελανόμορφος ῥυθμός
   category: dailyLife
@@ -254,6 +272,7 @@
   child: La principale pièce d'argent des Grecs, qui vaut six oboles.
   text: Unité monétaire d'argent valant six oboles. À Athènes, à la fin du Ve siècle av. J.-C., c'était le salaire quotidien d'un ouvrier qualifié.
   related: [obole, talent, Athènes]
+  words: [δραχμή]
 - headword: obole
   originalName: ὀβολός
   category: dailyLife
@@ -261,6 +280,7 @@
   child: La petite pièce que les morts donnent au passeur Charon.
   text: Petite monnaie valant le sixième d'une drachme. On en plaçait parfois une dans la bouche des morts pour payer Charon.
   related: [drachme, Charon]
+  words: [ὀβολός]
 - headword: talent
   originalName: τάλαντον
   category: dailyLife
@@ -277,6 +297,7 @@
   text: Navire de guerre à trois rangs de rameurs, armé d'un éperon de bronze. Mû par cent soixante-dix hommes, il fit la puissance d'Athènes.
   otherNames: [trirème]
   related: [bataille de Salamine, triérarchie, Athènes]
+  words: [τριήρης]
 - headword: clepsydre
   originalName: κλεψύδρα
   category: dailyLife
@@ -284,14 +305,14 @@
   child: L'horloge qui mesure le temps avec de l'eau qui coule.
   text: Horloge à eau, faite d'un vase percé. Elle limitait le temps de parole dans les tribunaux d'Athènes.
   related: [Héliée, Athènes]
-  words: [ὕδωρ]
+  words: [κλεψύδρα, ὕδωρ]
 - headword: pédagogue
   originalName: παιδαγωγός
   category: dailyLife
   minLevel: 3
   child: L'esclave qui accompagne un enfant à l'école.
   text: Esclave chargé de conduire l'enfant chez ses maîtres. Il surveillait sa conduite et lui apprenait les bonnes manières.
-  words: [παῖς, ἄγω]
+  words: [παιδαγωγός, παῖς, ἄγω]
 - headword: papyrus
   originalName: πάπυρος
   category: dailyLife
@@ -299,7 +320,7 @@
   child: La feuille pour écrire, fabriquée avec une plante d'Égypte.
   text: Support d'écriture tiré de la tige d'une plante du Nil. Les feuilles, collées bout à bout, formaient des rouleaux.
   related: [bibliothèque d'Alexandrie]
-  words: [βιβλίον]
+  words: [πάπυρος, βιβλίον]
 - headword: linéaire B
   originalName: Γραμμικὴ Βʹ
   category: dailyLife
@@ -322,6 +343,7 @@
   child: Le sport de combat où presque tous les coups sont permis.
   text: Sport de combat mêlant prises de lutte et coups de toute sorte. Il était seulement interdit de mordre et de s'en prendre aux yeux.
   related: [pugilat, Jeux olympiques]
+  words: [παγκράτιον]
 - headword: pugilat
   originalName: πυγμή
   category: dailyLife
@@ -329,6 +351,7 @@
   child: La boxe des Grecs, avec des lanières de cuir autour des mains.
   text: Combat aux poings, les mains entourées de lanières de cuir. Il durait, sans reprises, jusqu'à l'abandon ou la mise hors de combat.
   related: [pancrace, Jeux olympiques]
+  words: [πυγμή]
 - headword: osselets
   originalName: ἀστράγαλοι
   category: dailyLife
@@ -378,6 +401,7 @@
   child: Une plaque carrée, souvent sculptée d'une scène, au-dessus des colonnes d'un temple.
   text: Panneau presque carré de la frise dorique, souvent orné d'une scène sculptée. Le Parthénon en comptait quatre-vingt-douze.
   related: [triglyphe, ordre dorique, Parthénon]
+  words: [μετόπη]
 - headword: kouros
   originalName: κοῦρος
   category: dailyLife
@@ -402,6 +426,7 @@
   text: Galerie couverte, ouverte d'un côté par une colonnade. On s'y abritait pour commercer ou discuter ; le stoïcisme lui doit son nom.
   otherNames: [stoa]
   related: [agora, stoïcisme]
+  words: [στοά]
 - headword: caducée
   originalName: κηρύκειον
   category: dailyLife
@@ -409,6 +434,7 @@
   child: Le bâton d'Hermès, entouré de deux serpents.
   text: Baguette d'Hermès et des hérauts, où s'enlacent deux serpents. On la confond souvent avec le bâton d'Asclépios, qui n'en porte qu'un.
   related: [Hermès, Asclépios]
+  words: [κῆρυξ]
 - headword: égide
   originalName: αἰγίς
   category: dailyLife
@@ -416,6 +442,7 @@
   child: La peau de chèvre magique qui protège Zeus et Athéna.
   text: Peau de chèvre qui sert d'arme protectrice à Zeus et à Athéna. Bordée de serpents, elle porte la tête de Méduse.
   related: [Zeus, Athéna, Méduse]
+  words: [αἰγίς]
 - headword: thyrse
   originalName: θύρσος
   category: dailyLife
@@ -423,6 +450,7 @@
   child: Le bâton de Dionysos, orné de lierre et d'une pomme de pin.
   text: Bâton orné de lierre ou d'une pomme de pin, attribut de Dionysos. Les ménades le brandissent en dansant.
   related: [Dionysos]
+  words: [θύρσος]
 - headword: ambroisie
   originalName: ἀμβροσία
   category: dailyLife
@@ -430,6 +458,7 @@
   child: La nourriture des dieux, qui empêche de mourir.
   text: Nourriture des dieux, qui entretient leur immortalité. Elle accompagne le nectar, leur boisson.
   related: [Olympe]
+  words: [ἀμβροσία]
 - headword: sarisse
   originalName: σάρισα
   category: dailyLife
@@ -445,6 +474,7 @@
   child: La plaque de bronze qui protège la jambe du soldat.
   text: Jambière de bronze qui couvre le tibia, du genou à la cheville. Elle fait partie de l'équipement de l'hoplite.
   related: [hoplite]
+  words: [κνημίς]
 - headword: œnochoé
   originalName: οἰνοχόη
   category: dailyLife
@@ -452,7 +482,7 @@
   child: La cruche qui sert à verser le vin.
   text: Cruche à une anse, servant à verser le vin dans les coupes. Son embouchure est souvent en forme de trèfle.
   related: [symposion]
-  words: [οἶνος]
+  words: [οἰνοχόη, οἶνος]
 - headword: canthare
   originalName: κάνθαρος
   category: dailyLife
@@ -474,6 +504,7 @@
   child: Le chaudron de bronze à trois pattes, offert aux dieux ou aux vainqueurs.
   text: Support de bronze à trois montants, portant un chaudron. Prix de concours et offrande prestigieuse, il servait aussi de siège à la Pythie.
   related: [Pythie]
+  words: [τρίπους]
 - headword: cottabe
   originalName: κότταβος
   category: dailyLife
@@ -481,12 +512,14 @@
   child: Le jeu où l'on lance ses dernières gouttes de vin sur une cible.
   text: Jeu de banquet consistant à projeter le fond de sa coupe sur une cible. Il passait pour venir de Sicile.
   related: [symposion, kylix]
+  words: [κότταβος]
 - headword: naos
   originalName: ναός
   category: dailyLife
   minLevel: 4
   child: La salle du temple où se trouve la statue du dieu.
   text: Salle centrale du temple, qui abrite la statue du dieu. Les sacrifices se faisaient dehors, sur l'autel.
+  words: [ναός]
 - headword: tholos
   originalName: θόλος
   category: dailyLife
@@ -494,6 +527,7 @@
   child: Un bâtiment tout rond, souvent entouré de colonnes.
   text: Édifice de plan circulaire, comme ceux de Delphes et d'Épidaure. Celui de l'agora d'Athènes abritait les repas des prytanes.
   related: [Delphes, Épidaure, agora, Athènes]
+  words: [θόλος]
 - headword: triglyphe
   originalName: τρίγλυφος
   category: dailyLife
@@ -501,6 +535,7 @@
   child: Le bloc rayé de haut en bas qui revient régulièrement au-dessus des colonnes.
   text: Élément de la frise dorique, creusé de rainures verticales. Il alterne avec la métope.
   related: [ordre dorique, métope]
+  words: [τρίγλυφος]
 - headword: statère
   originalName: στατήρ
   category: dailyLife
@@ -508,6 +543,7 @@
   child: Une grosse pièce qui, en or, vaut vingt drachmes.
   text: Pièce de référence de nombreux monnayages, en or, en électrum ou en argent. En or, elle valait environ vingt drachmes.
   related: [drachme]
+  words: [στατήρ]
 - headword: parabase
   originalName: παράβασις
   category: dailyLife
@@ -529,4 +565,4 @@
   minLevel: 4
   child: Une façon d'écrire en changeant de sens à chaque ligne.
   text: Manière d'écrire alternativement de gauche à droite et de droite à gauche. Son nom évoque le bœuf qui tourne au bout du sillon.
-  words: [βοῦς]
+  words: [βουστροφηδόν, βοῦς, στρέφω]
