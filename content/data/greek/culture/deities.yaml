@@ -5,6 +5,7 @@
   child: La déesse qui veille sur le feu de la maison.
   text: Déesse du foyer, fille aînée de Cronos et de Rhéa. Les Romains l'identifient à Vesta.
   related: [Cronos, Rhéa]
+  words: [ἑστία]
 - headword: Perséphone
   originalName: Περσεφόνη
   category: deity
@@ -192,6 +193,7 @@
   child: La déesse de la jeunesse, qui sert à boire aux dieux.
   text: Déesse de la jeunesse, qui verse le nectar aux dieux. Fille de Zeus et d'Héra, elle épouse Héraclès devenu immortel.
   related: [Zeus, Héra, Héraclès]
+  words: [ἥβη]
 - headword: Hécate
   originalName: Ἑκάτη
   category: deity
@@ -212,6 +214,7 @@
   child: La déesse des lois divines, conseillère de Zeus.
   text: Déesse de la loi divine et de l'ordre établi, conseillère de Zeus. Elle est la mère des Heures.
   related: [Zeus, Heures]
+  words: [θέμις]
 - headword: Métis
   originalName: Μῆτις
   category: deity
@@ -219,6 +222,7 @@
   child: La déesse de la ruse, que Zeus avala.
   text: Déesse de l'intelligence rusée, première épouse de Zeus. Il l'avala alors qu'elle était enceinte d'Athéna.
   related: [Zeus, Athéna]
+  words: [μῆτις]
 - headword: Mnémosyne
   originalName: Μνημοσύνη
   category: deity
@@ -320,6 +324,7 @@
   child: "Le dieu des rêves : quand on dort, on est dans ses bras."
   text: Dieu des songes, qui prend forme humaine pour apparaître aux dormeurs. Ce fils du Sommeil est connu par le poète latin Ovide.
   related: [Hypnos]
+  words: [μορφή]
 - headword: Nyx
   originalName: Νύξ
   category: deity
@@ -342,6 +347,7 @@
   child: La déesse de la dispute, qui lança une pomme d'or.
   text: Déesse de la discorde. Aux noces de Thétis et de Pélée, elle jeta la pomme qui provoqua le jugement de Pâris.
   related: [Thétis, Pélée, jugement de Pâris]
+  words: [ἔρις]
 - headword: Tyché
   originalName: Τύχη
   category: deity
@@ -394,6 +400,7 @@
   child: Le dieu du vent du sud, qui apporte la pluie.
   text: Dieu du vent du sud, chaud et humide. Fils d'Éos, il est le frère de Borée et de Zéphyr.
   related: [Éos, Borée, Zéphyr]
+  words: [νότος]
 - headword: Calliope
   originalName: Καλλιόπη
   category: deity
@@ -423,6 +430,7 @@
   child: La Muse de la musique, qui joue de la flûte.
   text: Muse de la musique, qui a pour attribut l'aulos. Son nom signifie « la charmante ».
   related: [Muses, aulos]
+  words: [τέρπω]
 - headword: Melpomène
   originalName: Μελπομένη
   category: deity
@@ -467,6 +475,7 @@
   child: La nymphe qui garda Ulysse sept ans sur son île.
   text: Nymphe de l'île d'Ogygie, qui retint Ulysse sept ans. Elle lui offrit en vain l'immortalité et le laissa partir sur l'ordre de Zeus.
   related: [Ulysse, Zeus, nymphe]
+  words: [καλύπτω]
 - headword: Circé
   originalName: Κίρκη
   category: deity
@@ -534,6 +543,7 @@
   child: La fille d'Arès et d'Aphrodite, qui reçut un collier porte-malheur.
   text: Fille d'Arès et d'Aphrodite, épouse de Cadmos. Le collier reçu à ses noces fit le malheur de ses possesseurs.
   related: [Arès, Aphrodite, Cadmos]
+  words: [ἁρμονία]
 - headword: Achéloos
   originalName: Ἀχελῷος
   category: deity
@@ -577,6 +587,7 @@
   child: La déesse qui trouble l'esprit et fait commettre des folies.
   text: Déesse de l'égarement, qui pousse à la faute et à la ruine. Zeus, trompé par elle, la précipita de l'Olympe.
   related: [Zeus, Olympe]
+  words: [ἄτη]
 - headword: Panacée
   originalName: Πανάκεια
   category: deity
@@ -612,6 +623,7 @@
   child: Le tout premier dieu de la mer, né de la Terre.
   text: Dieu primordial qui personnifie le flot marin. Né de Gaïa seule, il est le père de Nérée et de Phorcys.
   related: [Gaïa, Nérée, Phorcys]
+  words: [πόντος]
 - headword: Phorcys
   originalName: Φόρκυς
   category: deity
