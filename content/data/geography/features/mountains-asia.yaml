@@ -466,7 +466,6 @@
   level: 5
   child: Volcan d'Indonésie dont l'éruption a privé l'Europe d'un été.
   text: Sur l'île de Sumbawa, il produisit en 1815 la plus grande éruption des temps modernes. Le refroidissement qui suivit ruina les récoltes de 1816.
-  elevation: 2850
   countries: [Indonésie]
   related: [Krakatoa]
 - headword: Merapi
