@@ -544,3 +544,57 @@
   child: Ville de Croatie, construite à l'intérieur du palais d'un empereur romain.
   text: Deuxième ville croate et principal port de la Dalmatie. Son centre occupe le palais que l'empereur Dioclétien se fit bâtir vers l'an 300.
   countries: [Croatie]
+- headword: Düsseldorf
+  domain: cities
+  kind: ville
+  level: 4
+  child: Ville d'Allemagne, où faire la roue est une tradition des enfants.
+  text: Capitale de la Rhénanie-du-Nord-Westphalie, sur le Rhin. Longtemps centre de commandement des industries de la Ruhr, elle vit des services, des foires et de la mode.
+  countries: [Allemagne]
+  related: [Rhin]
+- headword: Bonn
+  domain: cities
+  kind: ville
+  level: 4
+  child: Ville d'Allemagne au bord du Rhin, où est né le musicien Beethoven.
+  text: Ville rhénane, capitale de l'Allemagne de l'Ouest de 1949 à 1990. Elle a conservé plusieurs ministères et accueille des organismes des Nations unies.
+  countries: [Allemagne]
+  related: [Berlin]
+- headword: Namur
+  domain: cities
+  kind: ville
+  level: 4
+  child: Ville de Belgique, où l'on se bat pour rire sur des échasses.
+  text: Capitale de la Wallonie, au confluent de la Sambre et de la Meuse. Sa vaste citadelle, souvent assiégée, fut prise par Louis XIV en 1692.
+  countries: [Belgique]
+  demonyms: [Namurois, Namuroise]
+- headword: Funchal
+  domain: cities
+  kind: ville
+  level: 4
+  child: Ville fleurie, où l'on descend les rues dans des traîneaux en osier.
+  text: Capitale de Madère, en amphithéâtre sur la côte sud de l'île. Enrichie par le sucre puis par le vin, cette escale atlantique vit aujourd'hui du tourisme.
+  countries: [Madère, Portugal]
+- headword: Las Palmas
+  domain: cities
+  kind: ville
+  level: 4
+  child: Grande ville des Canaries, où l'on se baigne même en hiver.
+  text: Ville la plus peuplée des Canaries, qui partage le rôle de capitale avec Santa Cruz de Tenerife. Fondée en 1478, elle est une grande escale de ravitaillement dans l'Atlantique.
+  countries: [Canaries, Espagne]
+  related: [Grande Canarie]
+- headword: Tórshavn
+  domain: cities
+  kind: ville
+  level: 5
+  child: Petite capitale, où de l'herbe pousse sur le toit des maisons.
+  text: Capitale des îles Féroé, sur l'île de Streymoy. Ce port de pêche, qui porte le nom du dieu Thor, accueillait déjà une assemblée au temps des Vikings.
+  countries: [Îles Féroé]
+- headword: Cetinje
+  domain: cities
+  kind: ville
+  level: 6
+  child: Petite ville de montagne, où vivait autrefois le roi du Monténégro.
+  text: Capitale historique du Monténégro, fondée au XVe siècle au pied du mont Lovćen. Elle garde le monastère de ses princes-évêques et la résidence officielle du président.
+  countries: [Monténégro]
+  related: [Podgorica]
