@@ -13,7 +13,7 @@
   child: La façon de gouverner où c'est le peuple qui décide en votant.
   text: Régime où le pouvoir appartient à l'ensemble des citoyens. À Athènes, après Clisthène, ils l'exerçaient directement ; femmes, étrangers et esclaves en étaient exclus.
   related: [Ecclésia, Athènes, Clisthène]
-  words: [δῆμος, κράτος]
+  words: [δημοκρατία, δῆμος, κράτος]
 - headword: oligarchie
   originalName: ὀλιγαρχία
   category: institution
@@ -21,7 +21,7 @@
   child: La façon de gouverner où seuls quelques riches décident.
   text: Régime où le pouvoir est réservé à un petit nombre, en général les plus riches. Athènes le subit en 411 et en 404 av. J.-C.
   related: [Trente Tyrans, Athènes]
-  words: [ὀλίγος]
+  words: [ὀλιγαρχία, ὀλίγος]
 - headword: tyrannie
   originalName: τυραννίς
   category: institution
@@ -29,7 +29,7 @@
   child: Le pouvoir d'un homme seul, qui s'est imposé par la force ou la ruse.
   text: Régime d'un homme qui s'est emparé du pouvoir hors des lois, souvent avec l'appui du peuple. Fréquent aux VIIe et VIe siècles av. J.-C., il n'était pas toujours cruel.
   related: [Pisistrate, Polycrate]
-  words: [τύραννος]
+  words: [τυραννίς, τύραννος]
 - headword: aristocratie
   originalName: ἀριστοκρατία
   category: institution
@@ -37,6 +37,7 @@
   child: La façon de gouverner où commandent les familles nobles.
   text: Régime où gouvernent les « meilleurs », c'est-à-dire en pratique les familles nobles. Il domina la plupart des cités à l'époque archaïque.
   related: [Eupatrides]
+  words: [ἀριστοκρατία]
 - headword: citoyen
   originalName: πολίτης
   category: institution
@@ -52,6 +53,7 @@
   child: Un étranger libre qui habite à Athènes sans pouvoir y voter.
   text: Étranger libre domicilié dans une cité, sans droits politiques. À Athènes, il payait une taxe spéciale et servait dans l'armée.
   related: [citoyen, Lysias, Athènes]
+  words: [μέτοικος]
 - headword: hilote
   originalName: εἵλως
   category: institution
@@ -121,6 +123,7 @@
   child: L'un des cinquante conseillers qui veillent sur Athènes à tour de rôle.
   text: L'un des cinquante membres de la Boulè qui en assuraient la permanence un dixième de l'année. Leur président était tiré au sort chaque jour.
   related: [tholos, Boulè, Athènes]
+  words: [πρύτανις]
 - headword: ostracisme
   originalName: ὀστρακισμός
   category: institution
@@ -128,6 +131,7 @@
   child: Le vote qui chasse un homme d'Athènes pour dix ans.
   text: Vote par lequel les Athéniens éloignaient pour dix ans un citoyen jugé dangereux. On inscrivait son nom sur un tesson ; il conservait ses biens.
   related: [Aristide, Thémistocle, Athènes]
+  words: [ὀστρακισμός]
 - headword: dème
   originalName: δῆμος
   category: institution
@@ -143,6 +147,7 @@
   child: Un groupe de familles qui disent avoir le même ancêtre.
   text: Groupement de familles se réclamant d'un ancêtre commun. À Athènes, le père y présentait ses fils lors de la fête des Apatouries.
   related: [Athènes]
+  words: [φρατρία]
 - headword: liturgie
   originalName: λειτουργία
   category: institution
@@ -150,6 +155,7 @@
   child: Le nom de tout service qu'un riche doit payer pour sa ville.
   text: Nom général des services publics que les plus riches finançaient de leur fortune. Les principaux étaient, à Athènes, la chorégie et la triérarchie.
   related: [Athènes, chorégie, triérarchie]
+  words: [λειτουργία]
 - headword: chorégie
   originalName: χορηγία
   category: institution
@@ -188,6 +194,7 @@
   child: L'un des cinq surveillants de Sparte, qui contrôlent même les rois.
   text: L'un des cinq magistrats élus chaque année à Sparte. Ils veillaient au respect des lois et contrôlaient les rois eux-mêmes.
   related: [gérousia, Sparte]
+  words: [ἔφορος]
 - headword: gérousia
   originalName: γερουσία
   category: institution
@@ -195,7 +202,7 @@
   child: Le conseil des anciens, à Sparte.
   text: Conseil de Sparte, formé des deux rois et de vingt-huit anciens. Ceux-ci, âgés d'au moins soixante ans, étaient élus à vie.
   related: [éphore, Sparte]
-  words: [γέρων]
+  words: [γερουσία, γέρων]
 - headword: agôgè
   originalName: ἀγωγή
   category: institution
@@ -203,6 +210,7 @@
   child: L'éducation très dure des garçons de Sparte.
   text: Éducation collective imposée aux garçons de Sparte dès sept ans. Elle enseignait l'endurance, l'obéissance et le combat.
   related: [Lycurgue, cryptie, Sparte]
+  words: [ἀγωγή]
 - headword: cryptie
   originalName: κρυπτεία
   category: institution
@@ -210,7 +218,7 @@
   child: L'épreuve où un jeune Spartiate doit vivre caché dans la campagne.
   text: Épreuve où de jeunes Spartiates vivaient cachés dans la campagne. Selon Plutarque, ils y tuaient de nuit des hilotes.
   related: [hilote, agôgè, Plutarque]
-  words: [κρύπτω]
+  words: [κρυπτεία, κρύπτω]
 - headword: syssities
   originalName: συσσίτια
   category: institution
@@ -255,6 +263,7 @@
   child: Un homme qui accuse les autres pour gagner de l'argent.
   text: Accusateur qui multipliait les procès pour s'enrichir ou faire chanter ses victimes. Il profitait du droit de tout citoyen d'Athènes à engager des poursuites.
   related: [Athènes]
+  words: [συκοφάντης]
 - headword: logographe
   originalName: λογογράφος
   category: institution
@@ -262,7 +271,7 @@
   child: Un écrivain payé pour préparer ce qu'un autre dira aux juges.
   text: Rédacteur de plaidoyers que ses clients prononçaient eux-mêmes. Lysias et Démosthène exercèrent ce métier. Le mot désigne aussi les premiers chroniqueurs.
   related: [Lysias, Démosthène]
-  words: [λόγος, γράφω]
+  words: [λογογράφος, λόγος, γράφω]
 - headword: proxène
   originalName: πρόξενος
   category: institution
@@ -270,7 +279,7 @@
   child: Un homme chargé d'aider, chez lui, les visiteurs d'une autre ville.
   text: Citoyen chargé par une cité étrangère de protéger chez lui ses ressortissants. Ce titre d'honneur était souvent héréditaire.
   related: [hospitalité]
-  words: [ξένος]
+  words: [πρόξενος, ξένος]
 - headword: Jeux olympiques
   originalName: Ὀλύμπια
   category: institution
@@ -335,7 +344,7 @@
   child: La réponse d'un dieu à celui qui vient lui poser une question.
   text: Réponse, souvent ambiguë, d'un dieu à qui le consulte. Le mot français désigne aussi le sanctuaire où elle est rendue, comme Delphes ou Dodone.
   related: [Pythie, Delphes, Dodone]
-  words: [χρησμός]
+  words: [χρησμός, μαντεῖον]
 - headword: Pythie
   originalName: Πυθία
   category: institution
@@ -350,13 +359,14 @@
   child: Un très grand sacrifice, où l'on offre cent bœufs aux dieux.
   text: Sacrifice solennel, en principe de cent bœufs. Dès Homère, le mot s'applique à toute offrande de nombreuses bêtes.
   related: [Homère]
-  words: [ἑκατόν, βοῦς]
+  words: [ἑκατόμβη, ἑκατόν, βοῦς]
 - headword: libation
   originalName: σπονδή
   category: institution
   minLevel: 3
   child: Le geste de verser un peu de vin ou de lait pour un dieu.
   text: Offrande d'un liquide, vin, lait ou miel, versé pour un dieu ou un mort. Comme elle scellait les traités, son nom grec signifie au pluriel « trêve ».
+  words: [σπονδή]
 - headword: hoplite
   originalName: ὁπλίτης
   category: institution
@@ -364,7 +374,7 @@
   child: Le soldat grec à pied, avec sa lance et son grand bouclier rond.
   text: Fantassin lourd, armé d'une lance et d'un grand bouclier rond. Ce citoyen payait en général lui-même son équipement.
   related: [phalange, cnémide]
-  words: [ὅπλον]
+  words: [ὁπλίτης, ὅπλον]
 - headword: phalange
   originalName: φάλαγξ
   category: institution
@@ -372,6 +382,7 @@
   child: Un mur de soldats qui avancent en rangs serrés.
   text: Formation de fantassins en rangs serrés, souvent sur huit hommes de profondeur. Les Macédoniens l'approfondirent et l'armèrent de la sarisse.
   related: [hoplite, sarisse]
+  words: [φάλαγξ]
 - headword: Bataillon sacré
   originalName: ἱερὸς λόχος
   category: institution
@@ -407,6 +418,7 @@
   child: Un professeur voyageur, payé pour apprendre aux jeunes à convaincre.
   text: Maître itinérant qui enseignait contre salaire l'art de parler et d'argumenter. Platon lui reproche de préférer la persuasion à la vérité.
   related: [Protagoras, Gorgias, Platon]
+  words: [σοφιστής]
 - headword: tragédie
   originalName: τραγῳδία
   category: institution
@@ -414,6 +426,7 @@
   child: Une pièce de théâtre qui raconte les malheurs d'un héros.
   text: Genre théâtral qui montre des héros aux prises avec le malheur et les dieux. Né à Athènes au VIe siècle av. J.-C., il fut illustré par Eschyle, Sophocle et Euripide.
   related: [chœur, Athènes, Eschyle, Sophocle, Euripide]
+  words: [τραγῳδία]
 - headword: comédie
   originalName: κωμῳδία
   category: institution
@@ -421,6 +434,7 @@
   child: Une pièce de théâtre qui fait rire en se moquant des gens.
   text: Genre théâtral qui fait rire de la vie politique ou des mœurs. Satirique chez Aristophane, il se tourne vers l'intrigue familiale avec Ménandre.
   related: [parabase, Aristophane, Ménandre, théâtre]
+  words: [κωμῳδία]
 - headword: drame satyrique
   originalName: σατυρικὸν δρᾶμα
   category: institution
@@ -443,7 +457,7 @@
   child: Le devoir sacré de bien accueillir un voyageur.
   text: Devoir sacré d'accueillir l'étranger, placé sous la protection de Zeus. Scellé par des cadeaux, ce lien se transmettait aux descendants.
   related: [proxène, Zeus]
-  words: [ξένος]
+  words: [ξενία, ξένος]
 - headword: hybris
   originalName: ὕβρις
   category: institution
@@ -474,6 +488,7 @@
   child: Un groupe d'Athéniens installés sur des terres conquises, qui restent athéniens.
   text: Colonie dont les membres recevaient un lot de terre tout en restant citoyens d'Athènes. Elle servait à surveiller les alliés.
   related: [ligue de Délos, Athènes]
+  words: [κλῆρος]
 - headword: isonomie
   originalName: ἰσονομία
   category: institution
@@ -481,7 +496,7 @@
   child: L'idée que la loi donne les mêmes droits à tous les citoyens.
   text: Égalité des citoyens devant la loi et dans le partage des droits politiques. Ce mot d'ordre est associé aux réformes de Clisthène.
   related: [démocratie, Clisthène]
-  words: [ἴσος, νόμος]
+  words: [ἰσονομία, ἴσος, νόμος]
 - headword: atimie
   originalName: ἀτιμία
   category: institution
@@ -489,7 +504,7 @@
   child: La punition qui enlève à un citoyen ses droits.
   text: Privation totale ou partielle des droits civiques. Elle frappait notamment les déserteurs et les débiteurs de l'État.
   related: [citoyen]
-  words: [τιμή]
+  words: [ἀτιμία, τιμή]
 - headword: docimasie
   originalName: δοκιμασία
   category: institution
@@ -497,6 +512,7 @@
   child: L'examen que passe un Athénien avant de devenir magistrat.
   text: Examen que subissait un magistrat athénien avant d'entrer en charge. On vérifiait sa naissance et sa conduite, non sa compétence.
   related: [Boulè]
+  words: [δοκιμασία]
 - headword: eisphora
   originalName: εἰσφορά
   category: institution
@@ -504,6 +520,7 @@
   child: L'impôt spécial que les riches Athéniens paient en temps de guerre.
   text: Impôt exceptionnel sur la fortune, levé à Athènes pour financer la guerre. Thucydide en mentionne la levée en 428 av. J.-C.
   related: [liturgie, Athènes, Thucydide]
+  words: [εἰσφορά]
 - headword: Eupatrides
   originalName: Εὐπατρίδαι
   category: institution
@@ -518,6 +535,7 @@
   child: Un citoyen de la classe la plus pauvre d'Athènes.
   text: Citoyen de la dernière des quatre classes définies par Solon. Vivant souvent d'un salaire, il servait comme rameur dans la flotte.
   related: [trière, Solon, Athènes]
+  words: [θής]
 - headword: polémarque
   originalName: πολέμαρχος
   category: institution
@@ -525,7 +543,7 @@
   child: Le magistrat d'Athènes qui dirigeait l'armée avant de s'occuper des étrangers.
   text: Magistrat athénien qui commandait à l'origine l'armée. Supplanté par les stratèges, il instruisit ensuite les procès des métèques.
   related: [archonte, Athènes]
-  words: [πόλεμος]
+  words: [πολέμαρχος, πόλεμος]
 - headword: Anthestéries
   originalName: Ἀνθεστήρια
   category: institution
@@ -555,6 +573,7 @@
   child: Le soulagement que l'on ressent après avoir tremblé et pleuré au théâtre.
   text: Purification des émotions que la tragédie opère par la pitié et la crainte. Aristote la mentionne dans la Poétique, sans l'expliquer.
   related: [tragédie, Aristote, Poétique, théâtre]
+  words: [κάθαρσις]
 - headword: maïeutique
   originalName: μαιευτική
   category: institution
@@ -562,6 +581,7 @@
   child: L'art de Socrate, qui aide à trouver ses idées en posant des questions.
   text: Art d'accoucher les esprits par des questions. Socrate, fils d'une sage-femme, le décrit dans le Théétète.
   related: [Socrate, Théétète]
+  words: [μαιευτική]
 - headword: dithyrambe
   originalName: διθύραμβος
   category: institution
@@ -569,6 +589,7 @@
   child: Un chant dansé en cercle en l'honneur de Dionysos.
   text: Chant choral en l'honneur de Dionysos, exécuté à Athènes par cinquante choristes. Aristote y voit l'origine de la tragédie.
   related: [Dionysos, Athènes, Aristote, tragédie]
+  words: [διθύραμβος]
 - headword: péan
   originalName: παιάν
   category: institution
@@ -576,3 +597,4 @@
   child: Un chant pour Apollon, que les soldats entonnent avant le combat.
   text: Chant de supplication ou de victoire, adressé surtout à Apollon. On l'entonnait avant le combat et dans les banquets.
   related: [Apollon]
+  words: [παιάν]
