@@ -320,7 +320,7 @@
   domain: islands
   kind: péninsule
   level: 3
-  child: Terre d'Ukraine presque entourée par la mer Noire, prise par la Russie.
+  child: Terre presque entourée par la mer Noire, avec des plages au pied des montagnes.
   text: Péninsule de la mer Noire, internationalement reconnue comme ukrainienne. La Russie l'administre depuis son annexion de 2014, rejetée par l'Ukraine et par l'Assemblée générale des Nations unies.
   area: 27000
   countries: [Ukraine, Russie]
