@@ -19,6 +19,7 @@
   child: Le vieux devin aveugle de Thèbes.
   text: Devin aveugle de Thèbes, qui révèle à Œdipe ses crimes. Ulysse va consulter son ombre au pays des morts.
   related: [Thèbes, Œdipe, Ulysse]
+  words: [μάντις]
 - headword: Ariane
   originalName: Ἀριάδνη
   category: hero
@@ -299,6 +300,7 @@
   child: La nymphe changée en laurier pour échapper à Apollon.
   text: Nymphe changée en laurier pour échapper à Apollon. Le dieu fit de cet arbre son emblème.
   related: [Apollon, nymphe]
+  words: [δάφνη]
 - headword: Arachné
   originalName: Ἀράχνη
   category: hero
