@@ -38,7 +38,6 @@
   level: 2
   child: Capitale de l'Autriche, où l'on danse la valse dans des palais.
   text: Capitale autrichienne, sur le Danube. Ancienne résidence des Habsbourg et foyer de la musique classique, elle abrite un siège des Nations unies.
-  population: 2000000
   countries: [Autriche]
   related: [Danube]
   demonyms: [Viennois, Viennoise]
@@ -107,7 +106,6 @@
   level: 3
   child: Capitale de la Roumanie, où se dresse un palais gigantesque.
   text: Capitale roumaine, dans la plaine de Valachie. Ceaușescu fit raser une partie de son centre pour élever l'actuel palais du Parlement.
-  population: 1800000
   countries: [Roumanie]
 - headword: Budapest
   domain: cities
@@ -115,7 +113,6 @@
   level: 3
   child: Capitale de la Hongrie, où l'on se baigne dans des sources chaudes.
   text: Capitale hongroise et grande ville thermale, née en 1873 de la réunion de Buda, Óbuda et Pest, sur les deux rives du Danube.
-  population: 1800000
   countries: [Hongrie]
   related: [Danube]
 - headword: Prague
@@ -196,7 +193,6 @@
   level: 4
   child: Capitale de l'Albanie, aux immeubles peints de couleurs vives.
   text: Capitale albanaise depuis 1920, au pied du mont Dajti. L'exode rural l'a fait grandir très vite après la chute du communisme.
-  population: 520000
   countries: [Albanie]
 - headword: Sofia
   domain: cities
@@ -237,7 +233,6 @@
   level: 3
   child: Capitale de la Lettonie, dont les clochers portent des coqs.
   text: Capitale lettone, près de l'embouchure de la Daugava. Fondée en 1201, cette ancienne cité de la Hanse est riche en immeubles Art nouveau.
-  population: 620000
   countries: [Lettonie]
 - headword: Tallinn
   domain: cities
@@ -331,7 +326,6 @@
   level: 3
   child: Capitale de la Libye, avec un château rouge près de la mer.
   text: Capitale libyenne et port méditerranéen d'origine phénicienne, dans le nord-ouest du pays. Une grande ville du Liban porte le même nom.
-  population: 1200000
   countries: [Libye]
 - headword: Khartoum
   domain: cities
@@ -704,7 +698,6 @@
   level: 4
   child: Capitale de l'île Maurice, serrée entre mer et montagnes.
   text: Capitale mauricienne, aménagée à partir de 1735 par le gouverneur français Mahé de La Bourdonnais. Elle concentre le trafic portuaire et la finance.
-  population: 150000
   countries: [Maurice]
 - headword: Moroni
   domain: cities
