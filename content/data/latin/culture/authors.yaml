@@ -388,7 +388,7 @@
   category: author
   minLevel: 7
   child: Il a résumé la grande histoire du monde écrite par un Gaulois.
-  text: Abréviateur des Histoires philippiques, histoire universelle centrée sur la Macédoine. On ne sait presque rien de sa vie.
+  text: Abréviateur de Trogue-Pompée, auteur d'une histoire universelle centrée sur la Macédoine. On ne sait presque rien de sa vie.
 
 - headword: Eutrope
   originalName: Eutropius
