@@ -5,6 +5,7 @@
   child: La colline sacrée d'Athènes, couverte de temples.
   text: Rocher fortifié qui domine Athènes et porte ses principaux temples. Ravagé par les Perses en 480 av. J.-C., il fut rebâti sous Périclès.
   related: [Parthénon, Érechthéion, Propylées, Athènes, Périclès]
+  words: [ἀκρόπολις]
 - headword: Érechthéion
   originalName: Ἐρέχθειον
   category: monument
@@ -179,6 +180,7 @@
   child: Le vase de bronze géant trouvé dans la tombe d'une princesse celte.
   text: Vase grec en bronze haut de 1,64 mètre, découvert en Bourgogne en 1953. Fabriqué vers 530 av. J.-C., il reposait dans la tombe d'une princesse celte.
   related: [cratère]
+  words: [κρατήρ]
 - headword: disque de Phaistos
   originalName: δίσκος τῆς Φαιστοῦ
   category: monument
@@ -279,6 +281,7 @@
   child: La pièce où Aristophane se moque de Socrate.
   text: Comédie d'Aristophane qui caricature Socrate en maître de raisonnements trompeurs. Dans cette pièce de 423 av. J.-C., Strepsiade veut apprendre à ne pas payer ses dettes.
   related: [Aristophane, Socrate]
+  words: [νεφέλη]
 - headword: Les Guêpes
   originalName: Σφῆκες
   category: work
@@ -410,6 +413,7 @@
   child: Le grand livre d'Hérodote sur les Grecs, les Perses et bien d'autres peuples.
   text: Ouvrage d'Hérodote en neuf livres sur les guerres médiques et leurs origines. Il décrit au passage l'Égypte, la Perse et le pays des Scythes.
   related: [Hérodote, guerres médiques, Scythes]
+  words: [ἱστορία]
 - headword: Anabase
   originalName: Κύρου ἀνάβασις
   category: work
@@ -446,6 +450,7 @@
   child: Le discours où Démosthène montre qu'il a mérité sa récompense.
   text: Plaidoyer de 330 av. J.-C. où Démosthène justifie toute sa politique face à Eschine. Il y défend Ctésiphon, qui avait proposé de l'honorer.
   related: [Démosthène, Eschine]
+  words: [στέφανος]
 - headword: Vies parallèles
   originalName: Βίοι παράλληλοι
   category: work
@@ -504,6 +509,7 @@
   child: La promesse que font les médecins avant de commencer leur métier.
   text: Texte par lequel le médecin jure de ne pas nuire aux malades et de garder leurs secrets. Les futurs médecins en prononcent encore une version modernisée.
   related: [Hippocrate]
+  words: [ὅρκος]
 - headword: Lettre à Ménécée
   originalName: Ἐπιστολὴ πρὸς Μενοικέα
   category: work
