@@ -23,7 +23,7 @@
   related: [Hannibal, Scipion l'Africain, Carthage]
 
 - headword: siège d'Alésia
-  originalName: Alesia
+  originalName: obsidio Alesiae
   category: event
   minLevel: 2
   child: César encercle Vercingétorix, qui finit par se rendre.
@@ -31,7 +31,7 @@
   related: [Vercingétorix, Jules César]
 
 - headword: siège de Gergovie
-  originalName: Gergovia
+  originalName: oppugnatio Gergoviae
   category: event
   minLevel: 2
   child: Vercingétorix repousse César devant une ville d'Auvergne.
@@ -47,7 +47,7 @@
   related: [Brutus, Jules César, Cassius, Sénat]
 
 - headword: bataille d'Actium
-  originalName: Actium
+  originalName: pugna Actiaca
   category: event
   minLevel: 3
   child: Le combat sur mer perdu par Antoine et Cléopâtre.
@@ -63,7 +63,7 @@
   related: [guerres puniques, Hannibal]
 
 - headword: bataille de Zama
-  originalName: Zama
+  originalName: pugna ad Zamam
   category: event
   minLevel: 4
   child: Scipion bat enfin Hannibal, en Afrique.
@@ -87,7 +87,7 @@
   related: [Victoire, Jules César, Pompée, Égypte]
 
 - headword: bataille de Philippes
-  originalName: Philippi
+  originalName: proelium Philippense
   category: event
   minLevel: 5
   child: Antoine et Octave battent les assassins de César.
@@ -95,7 +95,7 @@
   related: [Brutus, Victoire, Marc Antoine, Auguste]
 
 - headword: bataille de Carrhes
-  originalName: Carrhae
+  originalName: pugna ad Carrhas
   category: event
   minLevel: 5
   child: Des archers à cheval écrasent l'armée de Crassus.
@@ -111,7 +111,7 @@
   related: [Arminius, Varus, Germanie, Rhin]
 
 - headword: bataille du pont Milvius
-  originalName: pons Milvius
+  originalName: pugna ad pontem Milvium
   category: event
   minLevel: 5
   child: Constantin bat son rival, qui se noie dans le Tibre.
@@ -119,7 +119,7 @@
   related: [Victoire, Constantin, Maxence]
 
 - headword: bataille d'Andrinople
-  originalName: Hadrianopolis
+  originalName: pugna ad Hadrianopolim
   category: event
   minLevel: 6
   child: Les Goths écrasent l'armée de l'empereur Valens.
@@ -127,7 +127,7 @@
   related: [Wisigoths, Ammien Marcellin]
 
 - headword: bataille des champs Catalauniques
-  originalName: campi Catalaunici
+  originalName: pugna in campis Catalaunicis
   category: event
   minLevel: 4
   child: Les Romains et leurs alliés arrêtent Attila en Champagne.
