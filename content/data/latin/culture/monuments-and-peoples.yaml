@@ -271,7 +271,7 @@
   related: [Auguste, Livie, Parthes]
 
 - headword: pilier des Nautes
-  originalName: nautae Parisiaci
+  originalName: pila nautarum (latin moderne)
   category: monument
   minLevel: 5
   child: Les pierres sculptées offertes à Jupiter par les bateliers de Paris.
