@@ -427,7 +427,6 @@
   minLevel: 7
   child: Il imagine des savants qui parlent de Virgile pendant une fête.
   text: Érudit du Ve siècle, auteur d'un Commentaire au Songe de Scipion. Ses Saturnales mettent en scène un banquet de lettrés.
-  related: [Saturnales]
 
 - headword: Végèce
   originalName: Vegetius
@@ -491,7 +490,7 @@
   minLevel: 7
   child: Un sénateur qui défendit les anciens dieux devant un empereur chrétien.
   text: Orateur païen qui réclame en 384 le retour de l'autel de la Victoire au Sénat. Il se heurte à saint Ambroise.
-  related: [Victoire, Sénat, saint Ambroise]
+  related: [Sénat, saint Ambroise]
 
 - headword: Sidoine Apollinaire
   originalName: Sidonius Apollinaris
