@@ -62,6 +62,7 @@
   child: Le pays montagneux du roi Pyrrhus.
   text: Région montagneuse du nord-ouest de la Grèce, royaume de Pyrrhus. Son nom signifie « le continent ».
   related: [Dodone, Pyrrhus]
+  words: [ἤπειρος]
 - headword: Ionie
   originalName: Ἰωνία
   category: place
@@ -99,6 +100,7 @@
   text: Nom antique de la mer Noire, qui signifie « mer hospitalière ». Ses rives, bordées de colonies, fournissaient du blé à Athènes.
   otherNames: [mer Noire]
   related: [Athènes]
+  words: [πόντος]
 - headword: Bosphore
   originalName: Βόσπορος
   category: place
@@ -204,6 +206,7 @@
   child: Le « fleuve de la douleur », que les morts traversent en barque.
   text: Fleuve des Enfers, dont les Grecs rapprochaient le nom du mot « douleur ». Charon le fait franchir aux morts ; un fleuve d'Épire s'appelle de même.
   related: [Enfers, Charon, Épire]
+  words: [ἄχος]
 - headword: Léthé
   originalName: Λήθη
   category: place
@@ -211,6 +214,7 @@
   child: Le fleuve du pays des morts dont l'eau fait tout oublier.
   text: Fleuve ou source des Enfers, dont l'eau procure l'oubli. Les âmes y boivent pour perdre le souvenir de leur vie passée.
   related: [Enfers]
+  words: [λήθη]
 - headword: Tartare
   originalName: Τάρταρος
   category: place
