@@ -89,7 +89,7 @@
   kind: rivière
   level: 5
   child: Rivière d'Afrique dont le sable cache des diamants.
-  text: Né en Angola, le principal affluent de rive gauche du Congo coupe de rapides une région diamantifère, puis devient navigable en aval d'Ilebo.
+  text: Né en Angola, le principal affluent de rive gauche du Congo traverse par des rapides une région diamantifère, puis devient navigable en aval d'Ilebo.
   length: 2150
   countries: [Angola, République démocratique du Congo]
   related: [Congo#fleuve]
