@@ -52,7 +52,7 @@
   minLevel: 3
   child: Le combat sur mer perdu par Antoine et Cléopâtre.
   text: Victoire navale d'Octave sur Marc Antoine et Cléopâtre, en 31 av. J.-C. Remportée par Agrippa sur la côte grecque, elle décide de la fin des guerres civiles.
-  related: [Victoire, Auguste, Marc Antoine, Cléopâtre]
+  related: [Auguste, Marc Antoine, Cléopâtre, Agrippa]
 
 - headword: bataille de Cannes
   originalName: pugna Cannensis
@@ -68,7 +68,7 @@
   minLevel: 4
   child: Scipion bat enfin Hannibal, en Afrique.
   text: Victoire de Scipion l'Africain sur Hannibal, en 202 av. J.-C. Elle met fin à la deuxième guerre punique.
-  related: [guerres puniques, Victoire, Scipion l'Africain, Hannibal]
+  related: [guerres puniques, Scipion l'Africain, Hannibal]
 
 - headword: bataille du lac Trasimène
   originalName: pugna ad Trasumennum
@@ -84,7 +84,7 @@
   minLevel: 4
   child: César bat son grand rival Pompée, en Grèce.
   text: Victoire décisive de César sur Pompée, en Thessalie, en 48 av. J.-C. Le vaincu s'enfuit en Égypte, où il est assassiné.
-  related: [Victoire, Jules César, Pompée, Égypte]
+  related: [Jules César, Pompée, Égypte]
 
 - headword: bataille de Philippes
   originalName: proelium Philippense
@@ -92,7 +92,7 @@
   minLevel: 5
   child: Antoine et Octave battent les assassins de César.
   text: Victoire de Marc Antoine et d'Octave sur Brutus et Cassius, en 42 av. J.-C. Livrée en Macédoine, elle ruine la cause républicaine.
-  related: [Brutus, Victoire, Marc Antoine, Auguste]
+  related: [Brutus, Marc Antoine, Auguste, Cassius]
 
 - headword: bataille de Carrhes
   originalName: pugna ad Carrhas
@@ -116,7 +116,7 @@
   minLevel: 5
   child: Constantin bat son rival, qui se noie dans le Tibre.
   text: Victoire de Constantin sur Maxence aux portes de Rome, en 312. Les auteurs chrétiens la disent annoncée par un signe divin.
-  related: [Victoire, Constantin, Maxence]
+  related: [Constantin, Maxence]
 
 - headword: bataille d'Andrinople
   originalName: pugna ad Hadrianopolim
