@@ -175,6 +175,7 @@
   child: Le devin qui accompagne l'armée grecque à Troie.
   text: Devin de l'armée grecque pendant la guerre de Troie. Il réclama le sacrifice d'Iphigénie, puis la restitution de Chryséis.
   related: [guerre de Troie, Iphigénie, Chryséis, Troie]
+  words: [μάντις]
 - headword: Briséis
   originalName: Βρισηΐς
   category: hero
