@@ -500,7 +500,7 @@
   literalMeaning: grand ouvrage
   child: L'œuvre la plus importante d'un artiste.
   text: Œuvre maîtresse d'un auteur. Chez les alchimistes, la recherche de la pierre philosophale.
-  words: [magnus, opus#2]
+  words: [magnus, opus]
 
 - headword: id est
   minLevel: 4
@@ -528,7 +528,7 @@
   literalMeaning: dans l'ouvrage cité
   child: Dans le livre dont on a déjà parlé.
   text: Renvoie, dans une note, à un ouvrage déjà mentionné. S'abrège en op. cit.
-  words: [opus#2]
+  words: [opus]
 
 - headword: per capita
   minLevel: 5
@@ -690,7 +690,7 @@
   literalMeaning: ne voulant pas, voulant
   child: Qu'on le veuille ou non.
   text: Bon gré, mal gré.
-  words: [nolo, volo#2]
+  words: [nolo, volo]
 
 - headword: cum grano salis
   minLevel: 5
@@ -720,7 +720,7 @@
   literalMeaning: Dieu le voulant
   child: Si tout se passe bien.
   text: Si Dieu le veut ; accompagne l'annonce d'un projet dont on ne maîtrise pas l'issue.
-  words: [deus, volo#2]
+  words: [deus, volo]
 
 - headword: aqua simplex
   minLevel: 4
