@@ -1299,7 +1299,7 @@
   morphology: { variants: [οὐκέτ’] }
   child: "Plus maintenant : c'est fini."
   senses:
-    - ne... plus
+    - ne… plus
   etymology: Soudure de οὐκ et de ἔτι, « encore ».
   etymons: [οὐ, ἔτι]
   related: [μηκέτι, οὔπω]

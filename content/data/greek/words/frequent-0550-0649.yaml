@@ -826,7 +826,7 @@
         text: ἐπεὶ δ’ ὅσον τριάκοντα στάδια προεληλύθεσαν, ἀπαντᾷ Σεύθης.
         author: Xénophon
         passage: Anabase, 7.3.7
-        translation: Quand ils eurent avancé d'environ trente stades, Seuthès vient à leur rencontre.
+        translation: Quand ils eurent avancé d'environ trente stades, Seuthès vint à leur rencontre.
     - piste, course du stade
   etymology: Origine discutée ; la forme argienne est σπάδιον.
   descendants: [stade]

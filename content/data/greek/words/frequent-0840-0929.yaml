@@ -912,10 +912,10 @@
   senses:
     - text: léger, agile
       quotation:
-        text: κούφως φέρειν χρὴ θνητὸν ὄντα συμφοράς.
+        text: κούφα σοι χθὼν ἐπάνωθε πέσοι, γύναι.
         author: Euripide
-        passage: Médée, 1018
-        translation: Quand on est mortel, il faut porter les malheurs d'un cœur léger.
+        passage: Alceste, 462a
+        translation: Puisse la terre retomber légère sur toi, femme !
     - vain, frivole
   etymology: Origine inconnue.
   related: [βαρύς]

@@ -435,7 +435,7 @@
         text: ἐπεὶ δ’ ὅσον τριάκοντα στάδια προεληλύθεσαν, ἀπαντᾷ Σεύθης.
         author: Xénophon
         passage: Anabase, 7.3.7
-        translation: Quand ils eurent avancé d'environ trente stades, Seuthès vient à leur rencontre.
+        translation: Quand ils eurent avancé d'environ trente stades, Seuthès vint à leur rencontre.
     - affronter
   etymology: De ἀπό et ἀντάω, de la famille de ἀντί, « en face ».
   etymons: [ἀπό, ἀντάω]

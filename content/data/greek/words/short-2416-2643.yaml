@@ -284,11 +284,12 @@
   senses:
     - accomplir, achever
     - cultiver
-- headword: ἄμαξα
+- headword: ἅμαξα
   rank: 2521
   partOfSpeech: noun
   gender: feminine
   principalParts: ἁμάξης
+  morphology: { corpusLemma: ἄμαξα }
   senses:
     - chariot
     - Grande Ourse
@@ -559,7 +560,7 @@
 - headword: ἑῷος
   rank: 2619
   partOfSpeech: adjective
-  principalParts: ἑῴη, ἑῷον
+  principalParts: ἑῴα, ἑῷον
   senses:
     - matinal
     - oriental

@@ -1193,7 +1193,7 @@
         text: Video meliora proboque, deteriora sequor.
         author: Ovide
         passage: Métamorphoses, 7.20
-        translation: Je vois le meilleur parti et je l'approuve, mais je suis le pire.
+        translation: Je vois le meilleur parti et je l'approuve, mais c'est le pire que je prends.
     - text: sembler, paraître
       labels: [au passif]
     - remarquer, comprendre

@@ -8,10 +8,10 @@
     - second, deuxième
     - text: autrui, un autre
       quotation:
-        text: Itaque nullum est animal altero doctius.
+        text: Alteri vivas oportet, si vis tibi vivere.
         author: Sénèque
-        passage: Lettres à Lucilius, 121.23
-        translation: Aussi aucun animal n'est-il plus instruit qu'un autre.
+        passage: Lettres à Lucilius, 48.2
+        translation: Il faut que tu vives pour autrui, si tu veux vivre pour toi.
   etymology: Du radical de alius, avec le suffixe -ter qui oppose deux termes.
   etymons: [alius]
   descendants: [autre, alterner, altruiste, altérer]

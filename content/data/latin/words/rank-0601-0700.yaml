@@ -271,10 +271,10 @@
   senses:
     - text: pudeur, réserve
       quotation:
-        text: Verum est aviditas dives et pauper pudor.
-        author: Phèdre
-        passage: Fables, 2.1.12
-        translation: Toute pudeur n'a pas quitté ce noble cœur.
+        text: Non omnis animo cessit ingenuo pudor.
+        author: Sénèque
+        passage: Phèdre, 250
+        translation: Toute pudeur n'a pas quitté mon noble cœur.
     - sentiment de l'honneur
     - honte, déshonneur
   etymology: De la famille de pudet, « avoir honte ».
@@ -950,10 +950,10 @@
     - composer, rédiger
     - text: régler, apaiser
       quotation:
-        text: Nulla placida est quies, nisi qua ratio conposuit.
-        author: Sénèque
-        passage: Lettres à Lucilius, 56.6
-        translation: Il n'est de repos paisible que celui que la raison a réglé.
+        text: Non nostrum inter vos tantas componere lites.
+        author: Virgile
+        passage: Bucoliques, 3.108
+        translation: Il ne m'appartient pas de régler entre vous un si grand différend.
     - comparer, mettre aux prises
   etymology: De cum, « ensemble », et pono, « poser ».
   etymons: [cum#1, pono]

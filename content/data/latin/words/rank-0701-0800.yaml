@@ -295,7 +295,7 @@
         text: Deinde, ubi res postulabat, insidias tendit.
         author: Salluste
         passage: Guerre de Jugurtha, 35
-        translation: Puis, quand la situation le demandait, il tend des pièges.
+        translation: Puis, quand la situation le demandait, il tendit un piège.
     - se diriger vers, tendre à
     - camper, dresser sa tente
   etymology: De la racine indo-européenne « étendre », celle du grec τείνω.

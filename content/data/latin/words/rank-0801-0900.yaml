@@ -266,7 +266,7 @@
         text: Dum volat, arserunt agitati fortius ignes.
         author: Ovide
         passage: Métamorphoses, 6.708
-        translation: Tandis qu'il vole, les feux agités brûlèrent plus fort.
+        translation: Tandis qu'il volait, les feux agités brûlèrent plus fort.
     - poursuivre, tourmenter
     - méditer, discuter
     - passer (le temps), vivre

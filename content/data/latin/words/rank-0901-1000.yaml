@@ -462,7 +462,7 @@
         text: Dum volat, arserunt agitati fortius ignes.
         author: Ovide
         passage: Métamorphoses, 6.708
-        translation: Tandis qu'il vole, les feux agités brûlèrent plus fort.
+        translation: Tandis qu'il volait, les feux agités brûlèrent plus fort.
     - briller, étinceler
     - brûler de désir, être passionné
   etymology: De la famille de aridus, « sec ».
@@ -940,10 +940,10 @@
   senses:
     - text: os
       quotation:
-        text: Os devoratum fauce cum haereret lupi.
-        author: Phèdre
-        passage: Fables, 1.8.4
-        translation: Comme un os qu'il avait avalé restait pris dans la gorge d'un loup.
+        text: Exoriare aliquis nostris ex ossibus ultor.
+        author: Virgile
+        passage: Énéide, 4.625
+        translation: Lève-toi de mes os, qui que tu sois, mon vengeur.
     - text: ossements, restes
       labels: [au pluriel]
     - text: moelle, fond de l'être
