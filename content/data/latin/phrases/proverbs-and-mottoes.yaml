@@ -12,7 +12,7 @@
   child: Pour ne pas être attaqué, montre que tu sais te défendre.
   text: Maxime de la dissuasion, selon laquelle la force décourage l'agresseur.
   origin: Formé d'après une phrase de Végèce.
-  words: [volo#2, pax, paro, bellum]
+  words: [volo, pax, paro, bellum]
 
 - headword: verba volant, scripta manent
   minLevel: 2
@@ -417,7 +417,7 @@
   child: Je préfère dire ce qui est vrai, même contre un ami.
   text: Aucune autorité, si respectée soit-elle, ne doit l'emporter sur la vérité.
   origin: D'après un passage de l'Éthique à Nicomaque d'Aristote.
-  words: [amicus#2, magis, veritas]
+  words: [amicus, magis, veritas]
 
 - headword: sutor, ne ultra crepidam
   minLevel: 5
@@ -583,7 +583,7 @@
   literalMeaning: la fin couronne l'œuvre
   child: C'est en terminant un travail qu'on le réussit.
   text: Une entreprise ne se juge qu'une fois achevée.
-  words: [finis, corono, opus#2]
+  words: [finis, corono, opus]
 
 - headword: ex ungue leonem
   minLevel: 5
@@ -659,7 +659,7 @@
   child: Pour avoir des amis, commence par en être un.
   text: L'affection s'obtient en la donnant.
   origin: Maxime d'Hécaton citée par Sénèque (Lettres à Lucilius, 9.6).
-  words: [si, volo#2, amo]
+  words: [si, volo, amo]
 
 - headword: docendo discimus
   minLevel: 4
