@@ -31,7 +31,7 @@ export const ICONS = {
   info: { sf: "info.circle", md: "info" },
   levels: { sf: "stairs", md: "stairs" },
   lock: { sf: "lock", md: "lock" },
-  next: { sf: "arrow.down.circle", md: "arrow_circle_down" },
+  next: { sf: "chevron.down", md: "keyboard_double_arrow_down" },
   remove: { sf: "minus", md: "remove" },
   retry: { sf: "arrow.clockwise", md: "refresh" },
   star: { sf: "star", md: "star" },

@@ -99,6 +99,9 @@ export function OptionLabel({ option }: { option: SelectorOption<unknown> }): Re
 const useStyles = createStyleHook((colors) => ({
   anchor: { height: 0, overflow: "hidden" },
   menu: {
+    // On a tablet, the library aligns the list with its button, even past the edge of the screen.
+    left: 0,
+    alignSelf: "center",
     backgroundColor: colors.surface,
     borderColor: colors.separator,
     borderRadius: RADIUS.card,
