@@ -26,7 +26,8 @@ const CATEGORY_NAMES = {
 };
 
 const cultureSchema = explanationSchema.extend({
-  originalName: z.string().trim().min(1),
+  /** The attested ancient name. Omitted when the subject has none. */
+  originalName: z.string().trim().min(1).optional(),
   category: createKeySchema(CATEGORY_NAMES),
   otherNames: z.array(headwordSchema).default([]),
   related: z.array(headwordSchema).default([]),
@@ -65,6 +66,7 @@ export function createCultureEntry(dictId: ClassicalDictId, record: CultureRecor
     extras: { originalName: record.originalName },
     hasCompleteCard: true,
     aliases: [record.originalName, ...record.otherNames]
+      .filter((name) => name !== undefined)
       .filter((name) => name !== record.headword)
       .map((text) => ({ kind: "otherName", text })),
   };
