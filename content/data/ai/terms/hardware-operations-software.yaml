@@ -181,7 +181,7 @@
     Capacité d'un service à continuer de bien marcher quand il passe de dix utilisateurs à des millions.
     Aptitude d'un système à absorber toujours plus de données ou de demandes lorsqu'on lui ajoute des machines ou de la puissance.
     Propriété d'un système dont la capacité croît avec les ressources allouées, sans dégradation excessive. La croissance est verticale si l'on renforce une machine, horizontale si l'on en ajoute.
-    La contention fait plafonner le débit, et le coût de cohérence peut même le faire décroître. Une bonne courbe d'accélération ne prouve pas l'efficacité : un système réparti peut seulement paralléliser ses propres surcoûts et rester plus lent qu'un programme séquentiel soigné.
+    La contention fait plafonner le débit, et le coût de cohérence peut même le faire décroître. Une bonne courbe d'accélération ne prouve pas l'efficacité : un système réparti peut ne faire que paralléliser ses propres surcoûts et rester plus lent qu'un programme séquentiel soigné.
   references: |
     McSherry et al. | Scalability! But at what COST? | 2015
   related: [loi d'Amdahl, calcul parallèle, débit]
@@ -486,7 +486,7 @@
     Outil de Nvidia qui remanie un programme ayant fini d'apprendre, pour qu'il réponde plus vite.
     Logiciel de Nvidia qui convertit un modèle déjà entraîné en une version accélérée, taillée pour une carte graphique précise.
     Optimiseur et moteur d'inférence de Nvidia, qui compile un réseau entraîné en un plan d'exécution pour GPU. Il fusionne les couches, abaisse la précision et sélectionne les noyaux les plus rapides.
-    Les noyaux étant choisis par chronométrage, le moteur produit dépend par défaut de l'architecture du GPU et de la version de la bibliothèque. Les formes variables demandent des profils d'optimisation, et les opérateurs absents des extensions ; toute réduction de précision impose de réévaluer le modèle.
+    Les noyaux étant choisis par chronométrage, le moteur produit dépend par défaut de l'architecture du GPU et de la version de la bibliothèque. Les formes variables demandent des profils d'optimisation, et un opérateur absent exige une extension ; toute réduction de précision impose de réévaluer le modèle.
   related: [ONNX, cuDNN, CUDA, serveur d'inférence]
 - headword: GGUF
   english: GGUF

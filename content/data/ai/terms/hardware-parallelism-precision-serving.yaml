@@ -4,7 +4,7 @@
   minLevel: 4
   texts: |
     Façon d'aller plus vite en partageant un gros travail entre plusieurs puces qui avancent en même temps.
-    Technique qui découpe un problème quelconque en morceaux traités simultanément par plusieurs processeurs, afin de raccourcir la durée totale.
+    Technique qui découpe un problème en morceaux traités simultanément par plusieurs processeurs, afin de raccourcir la durée totale.
     Exécution simultanée de plusieurs parties d'un programme sur des unités distinctes, en mémoire partagée ou distribuée. Le gain est limité par les dépendances entre tâches, les communications et le déséquilibre de charge.
     Un algorithme se caractérise par son travail total W et sa profondeur D, longueur du chemin critique. Hors communications, un ordonnancement glouton sur p processeurs termine en au plus W/p + D ; le rapport W/D borne l'accélération, quel que soit le matériel ajouté.
   formalism: |

@@ -258,8 +258,8 @@
   texts: |
     Accident ou piratage au cours duquel des renseignements sur des gens sont volés, perdus ou dévoilés.
     Incident de sécurité qui entraîne la perte, la modification ou la divulgation d'informations personnelles, par erreur ou par malveillance.
-    Atteinte à la sécurité entraînant, de manière accidentelle ou illicite, la destruction, la perte, l'altération ou la divulgation d'informations personnelles, ou un accès non autorisé à celles-ci.
-    L'article 33 du RGPD, dans sa rédaction de 2016, impose de la notifier à l'autorité si possible sous 72 heures, sauf risque improbable ; les personnes sont averties en cas de risque élevé. Toutes doivent être documentées, et l'extraction d'informations mémorisées par un modèle peut en constituer une.
+    Incident de sécurité qui compromet la confidentialité, l'intégrité ou la disponibilité d'informations personnelles. Au sens du RGPD, un courriel mal adressé peut en être un, tout comme une attaque par rançongiciel.
+    L'article 33 du RGPD, dans sa rédaction de 2016, impose de la notifier à l'autorité si possible sous 72 heures, sauf risque improbable ; les personnes sont averties en cas de risque élevé. Chaque violation doit être documentée, et l'extraction d'informations mémorisées par un modèle peut en constituer une.
   related: [incident grave, cybersécurité, CNIL, extraction de données d'entraînement]
 - headword: transfert international de données
   english: international data transfer
@@ -445,7 +445,7 @@
     Permission, donnée par la loi européenne, de copier des œuvres pour les faire analyser par un ordinateur.
     Règle européenne qui autorise, sous conditions, à copier des œuvres protégées pour les analyser automatiquement, sans demander l'accord des auteurs.
     Dérogation au droit de reproduction permettant l'analyse automatisée de contenus licitement accessibles. Les articles 3 et 4 de la directive (UE) 2019/790 l'ouvrent respectivement à la recherche et à tout utilisateur.
-    Les titulaires ne peuvent écarter la première, réservée aux organismes de recherche et aux institutions du patrimoine, mais peuvent s'opposer à la seconde. Soumise au test en trois étapes, elle ne couvre pas la communication au public ; son étendue face à l'entraînement génératif et à la mémorisation fait l'objet de contentieux.
+    Les titulaires ne peuvent écarter l'exception scientifique, réservée aux organismes de recherche et aux institutions du patrimoine, mais peuvent s'opposer à l'exception générale. Soumise au test en trois étapes, elle ne couvre pas la communication au public ; son étendue face à l'entraînement génératif et à la mémorisation fait l'objet de contentieux.
   related: [réserve de droits, fair use, droit d'auteur]
 - headword: réserve de droits
   english: rights reservation
@@ -565,7 +565,7 @@
   texts: |
     Étiquette par laquelle un créateur dit d'avance : « Vous pouvez partager mon œuvre, à ces conditions. »
     Autorisation toute prête qu'un auteur attache à son œuvre pour en permettre le partage, à condition notamment de citer son nom.
-    Contrat type par lequel un titulaire autorise d'avance la réutilisation d'une œuvre. Six variantes combinent l'attribution avec le partage à l'identique, l'interdiction de l'usage commercial ou celle des modifications.
+    Contrat type par lequel un titulaire autorise d'avance la réutilisation d'une œuvre. Ses six variantes exigent l'attribution, à laquelle peuvent s'ajouter le partage à l'identique, l'interdiction de l'usage commercial ou celle des modifications.
     Irrévocables, ces licences ne s'imposent que pour les actes soumis à autorisation : un entraînement couvert par une exception légale échappe à leurs conditions. Elles ne règlent ni l'image ni les données des tiers, et la qualification d'un modèle comme adaptation est incertaine ; CC0 est une renonciation distincte.
   related: [droit d'auteur, logiciel libre, données ouvertes]
 - headword: protocole d'exclusion des robots

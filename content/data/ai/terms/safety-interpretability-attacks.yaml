@@ -148,7 +148,7 @@
     Image coloriée qui montre les points d'une photo ayant le plus compté pour le programme.
     Visualisation qui met en évidence les pixels dont une petite modification changerait le plus la réponse d'un modèle.
     Image attribuant à chaque pixel une importance pour une prédiction, dans sa forme de base l'amplitude du gradient du score par rapport à l'entrée. Une seule rétropropagation suffit à l'obtenir.
-    Le gradient brut est bruité et s'annule dans les zones de saturation. Certaines variantes restent presque inchangées quand on rend les poids aléatoires et se comportent en détecteurs de contours ; même fidèle, elle indique où le modèle est sensible, non ce qu'il y reconnaît.
+    Le gradient brut est bruité et s'annule dans les zones de saturation. Certaines variantes restent presque inchangées quand on rend les poids aléatoires et se comportent en détecteurs de contours ; même fidèle, une carte indique où le modèle est sensible, non ce qu'il y reconnaît.
   formalism: |
     Mᵢ = |∂S(x) / ∂xᵢ|
     S : score de la classe ; xᵢ : pixel
@@ -726,7 +726,7 @@
   minLevel: 6
   texts: |
     Ruse qui pousse un programme à réciter des textes qu'il a lus, parfois secrets.
-    Attaque qui amène un modèle à recracher mot pour mot des documents appris, comme des adresses ou des pages de livres.
+    Attaque qui amène un modèle à restituer mot pour mot des documents appris, comme des adresses ou des pages de livres.
     Récupération d'exemples littéraux du corpus d'un modèle génératif par simple interrogation. À la différence de l'inférence d'appartenance, l'adversaire ne connaît pas d'avance le contenu recherché.
     Les audits génèrent de nombreux candidats, les classent par vraisemblance relative, puis les confrontent au corpus. Le taux obtenu ne fait que minorer la mémorisation : l'alignement peut la masquer sans l'effacer, et un filtre de copies exactes laisse passer les variantes proches.
   references: |

@@ -7,7 +7,7 @@
     Fait de faire oublier une chose précise à un programme, sans lui faire perdre tout le reste.
     Technique qui retire d'un modèle déjà entraîné l'effet de certaines données, si possible sans tout recommencer.
     Suppression de l'influence d'exemples désignés, de sorte que le modèle se comporte comme s'il avait été entraîné sans eux. Elle est dite exacte ou approchée selon la garantie obtenue.
-    La version exacte peut partitionner les données pour ne réentraîner qu'un sous-modèle ; les garanties approchées supposent le plus souvent une perte convexe. Dans les grands modèles, les heuristiques masquent fréquemment l'information, qu'un léger ajustement fait réapparaître, et comparer les deux versions peut trahir ce qui fut retiré.
+    La version exacte peut partitionner les données pour ne réentraîner qu'un sous-modèle ; les garanties approchées supposent le plus souvent une perte convexe. Dans les grands modèles, les heuristiques masquent fréquemment l'information, qu'un léger ajustement fait réapparaître, et comparer le modèle avant et après peut trahir ce qui fut retiré.
   formalism: |
     loi de U(A(D), D, F) ≈ loi de A(D ∖ F)
     A : entraînement ; U : retrait
