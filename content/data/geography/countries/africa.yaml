@@ -12,7 +12,7 @@
   flag: Une étoile verte à cinq branches entrelacées, sur fond rouge.
   flagHistory: Le rouge est la couleur de la dynastie alaouite. L'étoile verte y est ajoutée en 1915.
   formerNames: [Empire chérifien]
-  dispute: Le Maroc administre la plus grande partie du Sahara occidental, que revendique le Front Polisario et que l'ONU classe comme territoire non autonome. Il revendique Ceuta, Melilla et des îlots administrés par l'Espagne.
+  dispute: Le Maroc administre la plus grande partie du Sahara occidental, que revendique le Front Polisario et que l'ONU classe comme territoire non autonome. Le royaume revendique Ceuta, Melilla et des îlots administrés par l'Espagne.
 - name: l'Algérie
   code: DZ
   level: 1
@@ -57,7 +57,7 @@
   flag: Trois bandes horizontales, rouge, blanche et noire, avec un aigle doré.
   flagHistory: Ses couleurs sont celles de la révolution de 1952. L'aigle de Saladin y figure sous sa forme actuelle depuis 1984.
   formerNames: [République arabe unie (1958-1971)]
-  dispute: L'Égypte administre le triangle de Halaïb, sur la mer Rouge, que revendique le Soudan. Aucun des deux États ne revendique la zone voisine de Bir Tawil.
+  dispute: Au bord de la mer Rouge, l'Égypte administre le triangle de Halaïb, que revendique le Soudan. Aucun des deux États ne revendique la zone voisine de Bir Tawil.
 - name: la Libye
   code: LY
   level: 3
@@ -84,7 +84,7 @@
   flag: Trois bandes horizontales, rouge, blanche et noire, avec un triangle vert du côté du mât.
   flagHistory: Aux couleurs panarabes, il remplace en 1970 le drapeau bleu, jaune et vert de l'indépendance.
   formerNames: [Soudan anglo-égyptien (1899-1956)]
-  dispute: Le Soudan revendique le triangle de Halaïb, administré par l'Égypte. Il dispute au Soudan du Sud la région d'Abiyé, où l'ONU a déployé une force de paix.
+  dispute: Le Soudan revendique le triangle de Halaïb, administré par l'Égypte. Il dispute au Soudan du Sud la région d'Abiyé, où l'ONU a déployé une force de paix, et à l'Éthiopie les terres d'Al-Fashaga.
 - name: le Soudan du Sud
   code: SS
   level: 4
@@ -710,7 +710,7 @@
   flagHistory: Hissé en 1968. Ses bandes évoquent la lutte pour la liberté, l'océan, la lumière de l'indépendance et les cultures.
   formerNames: [Isle de France (1715-1810)]
   otherNames: [île Maurice]
-  dispute: Maurice revendique l'archipel des Chagos, détaché en 1965 par le Royaume-Uni, avec l'appui de l'Assemblée générale de l'ONU ; un accord de restitution a été signé en 2025. Elle revendique aussi Tromelin, administrée par la France.
+  dispute: Avec l'appui de l'Assemblée générale de l'ONU, Maurice revendique l'archipel des Chagos, que le Royaume-Uni a détaché en 1965 et gardé sous son administration ; un traité de transfert, soumis à ratification, a été signé en 2025. Elle revendique aussi Tromelin, administrée par la France.
 - name: les Comores
   code: KM
   level: 3
@@ -724,7 +724,7 @@
   independence: 1975
   flag: Quatre bandes, jaune, blanche, rouge et bleue, avec un croissant et quatre étoiles dans un triangle vert.
   flagHistory: Adopté en 2001. Ses quatre bandes et ses quatre étoiles figurent les îles de l'archipel, Mayotte comprise.
-  dispute: Les Comores revendiquent Mayotte, administrée par la France conformément aux votes de ses habitants. L'Assemblée générale de l'ONU a soutenu la position comorienne de 1976 à 1994.
+  dispute: Les Comores revendiquent Mayotte, administrée par la France. Elles invoquent le vote de l'archipel entier pour l'indépendance, en 1974 ; la France, les votes contraires des Mahorais. L'Assemblée générale de l'ONU a soutenu la position comorienne de 1976 à 1994.
 - name: les Seychelles
   code: SC
   level: 4
@@ -749,7 +749,7 @@
   demonyms: [Sahraoui, Sahraouie]
   flagHistory: Le territoire n'a pas de drapeau reconnu. Le Maroc y hisse le sien ; la République sahraouie, proclamée en 1976, utilise un drapeau noir, blanc et vert à triangle rouge.
   formerNames: [Sahara espagnol (jusqu'en 1976)]
-  dispute: Le Maroc administre environ les quatre cinquièmes du territoire, dont Laâyoune, et le revendique en entier ; le Front Polisario en réclame l'indépendance. L'ONU le classe comme territoire non autonome. En 2025, le Conseil de sécurité a appelé à négocier, sur la base du plan d'autonomie marocain, une solution acceptée par les parties et permettant l'autodétermination.
+  dispute: Le Maroc administre environ les quatre cinquièmes du territoire, dont Laâyoune, et le revendique en entier ; le Front Polisario, présent dans la partie restante, en réclame l'indépendance. L'ONU le classe comme territoire non autonome. En 2025, le Conseil de sécurité a appelé à négocier, sur la base du plan d'autonomie marocain, une solution acceptée par les parties et permettant l'autodétermination.
 - name: La Réunion
   code: RE
   sovereign: FR
@@ -780,7 +780,7 @@
   demonyms: [Mahorais, Mahoraise]
   wrongDemonyms: [Mayottien, Mayottois, Maori]
   flagHistory: Mayotte n'a pas de drapeau officiel propre. Ses armoiries aux deux hippocampes figurent parfois sur un fond blanc, à côté du drapeau français.
-  dispute: La France administre Mayotte, dont les habitants ont choisi de rester français en 1974 et en 1976. Les Comores la revendiquent, et l'Assemblée générale de l'ONU a soutenu leur position jusqu'en 1994.
+  dispute: La France administre Mayotte, dont les habitants ont choisi de rester français en 1974 et en 1976. Les Comores la revendiquent au nom de l'unité de l'archipel, et l'Assemblée générale de l'ONU a soutenu leur position jusqu'en 1994.
 - name: le Territoire britannique de l'océan Indien
   code: IO
   sovereign: GB
@@ -796,7 +796,7 @@
   flag: Des vagues bleues et blanches, avec l'Union Jack, un palmier et une couronne.
   flagHistory: Accordé en 1990 pour les vingt-cinq ans du territoire, il est d'abord celui de son commissaire.
   otherNames: [Chagos]
-  dispute: Placé sous administration britannique, l'archipel est revendiqué par Maurice. En 2019, la Cour internationale de justice et l'Assemblée générale de l'ONU ont demandé la fin de cette administration. Un traité prévoyant son transfert, sous réserve de ratification, a été signé en 2025.
+  dispute: Placé sous administration britannique, l'archipel est revendiqué par Maurice. En 2019, la Cour internationale de justice, dans un avis consultatif, et l'Assemblée générale de l'ONU ont demandé la fin de cette administration. Un traité prévoyant son transfert, sous réserve de ratification, a été signé en 2025.
 - name: Sainte-Hélène, Ascension et Tristan da Cunha
   code: SH
   sovereign: GB

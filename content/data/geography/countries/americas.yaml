@@ -13,7 +13,7 @@
   flagHistory: Créé en 1777, il garde une bande par colonie fondatrice et gagne une étoile par nouvel État. La cinquantième, celle d'Hawaï, date de 1960.
   formerNames: [Treize Colonies (jusqu'en 1776)]
   otherNames: [USA, États-Unis d'Amérique]
-  dispute: Les États-Unis tiennent la base de Guantánamo en vertu d'un bail que Cuba conteste. Ils revendiquent l'île Machias Seal, administrée par le Canada, avec lequel ils se disputent aussi une zone de la mer de Beaufort.
+  dispute: Les États-Unis tiennent la base de Guantánamo en vertu d'un bail que Cuba conteste. Ils revendiquent l'île Machias Seal, administrée par le Canada, avec lequel ils se disputent aussi une zone de la mer de Beaufort. Ils administrent la Navasse, Wake et Swains, que revendiquent respectivement Haïti, les Îles Marshall et Tokelau.
 - name: le Canada
   code: CA
   level: 1
@@ -87,7 +87,7 @@
   independence: 1818
   flag: Deux bandes horizontales, blanche et rouge, avec une étoile blanche dans un carré bleu.
   flagHistory: Adopté en 1817, pendant la guerre d'indépendance, il est surnommé « l'Étoile solitaire ».
-  dispute: La Bolivie réclame un accès à la mer à travers le littoral conquis par le Chili au XIXe siècle. En 2018, la Cour internationale de justice a jugé que celui-ci n'était pas tenu de négocier.
+  dispute: La Bolivie réclame un accès à la mer à travers le littoral conquis par le Chili au XIXe siècle. En 2018, la Cour internationale de justice a jugé que le Chili n'était pas tenu de négocier. La frontière avec l'Argentine reste à tracer dans le champ de glace Sud de Patagonie.
 - name: le Pérou
   code: PE
   level: 2
@@ -283,7 +283,7 @@
   independence: 1821
   flag: Trois bandes horizontales, bleue, blanche et bleue, avec cinq étoiles bleues.
   flagHistory: Adopté en 1866. Ses étoiles figurent les cinq membres de l'ancienne fédération d'Amérique centrale.
-  dispute: Le Honduras administre l'îlot Conejo, dans le golfe de Fonseca, que revendique le Salvador.
+  dispute: Dans le golfe de Fonseca, le Honduras administre l'îlot Conejo, que revendique le Salvador.
 - name: le Salvador
   code: SV
   level: 4
@@ -312,7 +312,7 @@
   independence: 1821
   flag: Trois bandes horizontales, bleue, blanche et bleue, avec un triangle contenant un arc-en-ciel.
   flagHistory: Adopté en 1908 et précisé en 1971, il montre cinq volcans, pour les anciens États fédérés de la région.
-  dispute: La Cour internationale de justice lui a attribué en 2012 des eaux caraïbes que la Colombie considérait comme siennes, en laissant à celle-ci les îlots disputés.
+  dispute: La Cour internationale de justice a attribué en 2012 au Nicaragua des eaux caraïbes que la Colombie considérait comme siennes, en laissant à celle-ci les îlots disputés.
 - name: le Costa Rica
   code: CR
   level: 3
@@ -352,7 +352,7 @@
   independence: 1902
   flag: Cinq bandes bleues et blanches, avec une étoile blanche dans un triangle rouge.
   flagHistory: Dessiné en 1849 par des exilés à New York, il devient celui de la république en 1902.
-  dispute: Cuba réclame la restitution de la baie de Guantánamo, que les États-Unis occupent en vertu d'un bail de 1903.
+  dispute: Cuba réclame la restitution de la baie de Guantánamo, que les États-Unis administrent en vertu d'un bail de 1903.
 - name: Haïti
   code: HT
   level: 3

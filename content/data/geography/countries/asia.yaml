@@ -13,7 +13,7 @@
   flagHistory: Hissé en 1949, à la fondation de la République populaire. La grande étoile figure le Parti communiste, les petites le peuple uni autour de lui.
   formerNames: [Cathay (nom européen médiéval)]
   otherNames: [République populaire de Chine, empire du Milieu]
-  dispute: La Chine revendique Taïwan, qui se gouverne seul, l'Arunachal Pradesh, administré par l'Inde, et les Senkaku, administrées par le Japon. Elle administre l'Aksai Chin, revendiqué par l'Inde. En 2016, un tribunal arbitral a écarté ses droits historiques en mer de Chine méridionale, décision qu'elle rejette.
+  dispute: La Chine revendique Taïwan, qui a son propre gouvernement, l'Arunachal Pradesh, administré par l'Inde, et les Senkaku, administrées par le Japon. Elle administre l'Aksai Chin, revendiqué par l'Inde, ainsi que les Paracels et une partie des Spratleys, revendiquées notamment par le Vietnam. En 2016, un tribunal arbitral a écarté ses droits historiques en mer de Chine méridionale, décision qu'elle rejette.
 - name: le Japon
   code: JP
   level: 1
@@ -99,7 +99,7 @@
   flagHistory: Drapeau de la république de Chine depuis 1928, il porte le soleil à douze rayons du parti nationaliste.
   formerNames: [Formose]
   otherNames: [République de Chine]
-  dispute: Taïwan a son propre gouvernement ; la République populaire de Chine la revendique comme une province. Depuis 1971, c'est Pékin qui représente la Chine à l'ONU, où Taïwan ne siège pas. Une dizaine d'États la reconnaissent.
+  dispute: Taïwan a son propre gouvernement ; la République populaire de Chine la revendique comme une province. Depuis 1971, c'est Pékin qui représente la Chine à l'ONU, où Taïwan ne siège pas. Une douzaine d'États la reconnaissent.
 - name: Hong Kong
   code: HK
   sovereign: CN
@@ -429,7 +429,7 @@
   independence: 1946
   flag: Trois bandes horizontales, verte, blanche et noire, avec trois étoiles rouges.
   flagHistory: Drapeau de l'indépendance, repris par l'opposition en 2011, il redevient celui de l'État après la chute de Bachar al-Assad, fin 2024.
-  dispute: La Syrie revendique le plateau du Golan, occupé par Israël depuis 1967 et annexé en 1981. Le Conseil de sécurité de l'ONU a déclaré cette annexion nulle.
+  dispute: La Syrie revendique le plateau du Golan, occupé par Israël depuis 1967 et annexé en 1981. Le Conseil de sécurité de l'ONU a déclaré cette annexion nulle. Fin 2024, l'armée israélienne a aussi pris position dans la zone tampon voisine.
 - name: le Liban
   code: LB
   level: 2
@@ -472,7 +472,7 @@
   flag: Trois bandes horizontales, noire, blanche et verte, avec un triangle rouge sans étoile.
   flagHistory: Dérivé du drapeau de la révolte arabe de 1916, il est adopté par l'Organisation de libération de la Palestine en 1964.
   otherNames: [Territoires palestiniens, Cisjordanie, bande de Gaza]
-  dispute: La Palestine revendique la Cisjordanie, Jérusalem-Est et Gaza, pris par Israël en 1967. Israël a annexé Jérusalem-Est, contrôle l'essentiel de la Cisjordanie et parle de territoires disputés. L'ONU les qualifie d'occupés, juge les colonies illégales et soutient une solution à deux États.
+  dispute: La Palestine revendique la Cisjordanie, Jérusalem-Est et Gaza, pris par Israël en 1967. Israël a annexé Jérusalem-Est, contrôle l'essentiel de la Cisjordanie et parle de territoires disputés. L'ONU les qualifie d'occupés, juge les colonies illégales et soutient une solution à deux États. Gaza, passée sous le contrôle du Hamas en 2007, a été en grande partie investie par l'armée israélienne pendant la guerre commencée en 2023.
 - name: la Jordanie
   code: JO
   level: 3
@@ -613,7 +613,7 @@
   demonyms: [Azerbaïdjanais, Azerbaïdjanaise]
   flag: Trois bandes horizontales, bleue, rouge et verte, avec un croissant et une étoile blancs.
   flagHistory: Créé en 1918 et rétabli en 1991, il associe l'héritage turcique, le progrès et l'islam.
-  dispute: Le Haut-Karabakh, reconnu comme azerbaïdjanais par l'ONU, a été tenu par des séparatistes arméniens jusqu'à sa reprise en 2023, suivie de l'exode de sa population. La frontière avec l'Arménie reste en partie à délimiter.
+  dispute: Le Haut-Karabakh, reconnu comme azerbaïdjanais par l'ONU, a été tenu par des séparatistes arméniens jusqu'à sa reprise en 2023, suivie de l'exode de sa population arménienne. La frontière avec l'Arménie reste en partie à délimiter.
 - name: le Nakhitchevan
   code: AZ-NX
   level: 6

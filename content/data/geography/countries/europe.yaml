@@ -11,7 +11,7 @@
   flagHistory: Né de la cocarde révolutionnaire de 1789, il prend son dessin actuel en 1794. Le drapeau blanc le remplace sous la Restauration, jusqu'en 1830.
   formerNames: [Gaule (Antiquité), Francie occidentale (IXe-Xe siècles)]
   otherNames: [République française, Hexagone]
-  dispute: La France administre Mayotte, revendiquée par les Comores, et les îles Éparses, revendiquées par Madagascar ou, pour Tromelin, par Maurice. L'Assemblée générale de l'ONU a appuyé les demandes comorienne et malgache. Le tracé de la frontière au sommet du mont Blanc diffère selon les cartes françaises et italiennes.
+  dispute: La France administre Mayotte, revendiquée par les Comores, et les îles Éparses, revendiquées par Madagascar ou, pour Tromelin, par Maurice. L'Assemblée générale de l'ONU a appuyé les demandes comorienne et malgache. Le tracé de la frontière au sommet du mont Blanc diffère selon les cartes françaises et italiennes. Le Suriname revendique une zone de la Guyane, et le Vanuatu les îlots Matthew et Hunter.
 - name: l'Allemagne
   code: DE
   level: 1
@@ -65,7 +65,7 @@
   flag: Une croix droite et une croix en diagonale, rouges bordées de blanc, sur fond bleu.
   flagHistory: L'Union Jack superpose depuis 1606 les croix de saint Georges, pour l'Angleterre, et de saint André, pour l'Écosse. Celle de saint Patrick, pour l'Irlande, s'y ajoute en 1801.
   otherNames: [UK]
-  dispute: Le Royaume-Uni administre Gibraltar, revendiqué par l'Espagne, et les Malouines, revendiquées par l'Argentine ; l'ONU les classe comme territoires non autonomes. L'archipel des Chagos a fait l'objet d'un accord signé avec Maurice en 2025.
+  dispute: Le Royaume-Uni administre Gibraltar, revendiqué par l'Espagne, et les Malouines, revendiquées par l'Argentine ; l'ONU les classe comme territoires non autonomes. En 2025, il a signé un traité prévoyant le transfert des Chagos à Maurice, qui les revendique avec l'appui de l'Assemblée générale de l'ONU.
 - name: la Belgique
   code: BE
   level: 1
@@ -361,7 +361,7 @@
   independence: 1991
   flag: Trois bandes horizontales, rouge, blanche et bleue, avec un écu en damier rouge et blanc.
   flagHistory: Le tricolore apparaît en 1848. Depuis 1990, il porte le damier traditionnel, couronné de cinq écus de régions historiques.
-  dispute: La Croatie conteste avec la Serbie le tracé de la frontière le long du Danube. Elle rejette l'arbitrage de 2017 qui attribue à la Slovénie l'essentiel de la baie de Piran.
+  dispute: La Croatie s'oppose à la Serbie sur le tracé de la frontière le long du Danube. Elle rejette l'arbitrage de 2017 qui attribue à la Slovénie l'essentiel de la baie de Piran.
 - name: la Serbie
   code: RS
   level: 3
@@ -375,7 +375,7 @@
   flag: Trois bandes horizontales, rouge, bleue et blanche, avec un aigle blanc à deux têtes sous une couronne.
   flagHistory: Ses couleurs sont en usage depuis 1835. Les armoiries, redessinées en 2010, sont celles du royaume de 1882.
   formerNames: [Yougoslavie (dont elle fit partie jusqu'en 2003), Serbie-et-Monténégro (2003-2006)]
-  dispute: La Serbie considère comme sa province le Kosovo, qui s'administre lui-même et a proclamé son indépendance en 2008. L'ONU reste neutre sur ce statut. Le tracé de la frontière du Danube est contesté avec la Croatie.
+  dispute: La Serbie considère comme sa province le Kosovo, qui s'administre lui-même et a proclamé son indépendance en 2008. L'ONU reste neutre sur ce statut. Le tracé de la frontière le long du Danube oppose la Serbie à la Croatie.
 - name: la Bosnie-Herzégovine
   code: BA
   level: 4

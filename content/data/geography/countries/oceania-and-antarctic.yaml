@@ -398,7 +398,7 @@
   flag: Un fond bleu avec le tricolore dans un angle, un monogramme blanc et cinq étoiles.
   flagHistory: Officiel depuis 2007, il entrelace les initiales du territoire.
   otherNames: [TAAF]
-  dispute: Parmi les îles Éparses, administrées par la France, Tromelin est revendiquée par Maurice et les autres par Madagascar, qu'a soutenu l'Assemblée générale de l'ONU en 1979. La revendication française sur la terre Adélie est gelée par le traité sur l'Antarctique.
+  dispute: Parmi les îles Éparses, administrées par la France, Tromelin est revendiquée par Maurice et les autres par Madagascar, dont l'Assemblée générale de l'ONU a soutenu la demande en 1979. La revendication française sur la terre Adélie est gelée par le traité sur l'Antarctique.
 - name: la Géorgie du Sud-et-les îles Sandwich du Sud
   code: GS
   sovereign: GB

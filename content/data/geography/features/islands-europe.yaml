@@ -321,7 +321,7 @@
   kind: péninsule
   level: 3
   child: Terre presque entourée par la mer Noire, avec des plages au pied des montagnes.
-  text: Péninsule de la mer Noire, internationalement reconnue comme ukrainienne. La Russie l'administre depuis son annexion de 2014, rejetée par l'Ukraine et par l'Assemblée générale des Nations unies.
+  text: Péninsule de la mer Noire, internationalement reconnue comme ukrainienne. La Russie l'occupe depuis son annexion de 2014, rejetée par l'Ukraine et par l'Assemblée générale des Nations unies.
   area: 27000
   countries: [Ukraine, Russie]
   related: [mer Noire]

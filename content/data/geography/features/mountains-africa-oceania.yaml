@@ -144,7 +144,7 @@
   level: 4
   child: Grand volcan d'Afrique, dressé au bord de l'océan.
   text: Volcan actif dominant le golfe de Guinée, près de Douala. Son pied occidental est l'un des lieux les plus pluvieux du monde.
-  elevation: 4040
+  elevation: 4045
   countries: [Cameroun]
   related: [golfe de Guinée]
   otherNames: [Fako]

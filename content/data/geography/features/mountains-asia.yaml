@@ -307,7 +307,7 @@
   text: Extrémité sud de l'Anti-Liban, à la frontière syro-libanaise. Ses pentes méridionales, occupées par Israël depuis 1967 avec le Golan, sont revendiquées par la Syrie.
   elevation: 2814
   countries: [Syrie, Liban]
-  related: [Jourdain, Israël, Syrie]
+  related: [Jourdain, Israël, Syrie, Israël]
 - headword: mont Sinaï
   domain: mountains
   kind: sommet
@@ -525,7 +525,7 @@
   level: 6
   child: La plus haute montagne du Vietnam, au-dessus des rizières en escalier.
   text: Sommet du nord-ouest du pays, surnommé le toit de l'Indochine. Un téléphérique le relie depuis 2016 à la station de Sa Pa.
-  elevation: 3145
+  elevation: 3144
   countries: [Vietnam]
   related: [fleuve Rouge]
   otherNames: [Phan Xi Păng]

@@ -467,7 +467,7 @@
   level: 3
   child: Volcan de la Martinique qui a détruit toute une ville autrefois.
   text: Volcan explosif du nord de l'île. Le 8 mai 1902, une nuée ardente anéantit Saint-Pierre et tua environ 28 000 personnes.
-  elevation: 1397
+  elevation: 1395
   countries: [Martinique]
   related: [volcan]
 - headword: Soufrière
@@ -493,7 +493,7 @@
   kind: cirque naturel
   level: 5
   child: Grand creux de montagne, à La Réunion, où aucune route n'arrive.
-  text: Dépression aux remparts abrupts, creusée dans le piton des Neiges. Ancien refuge d'esclaves en fuite, ses hameaux ne s'atteignent qu'à pied ou en hélicoptère.
+  text: Dépression aux remparts abrupts, creusée dans le piton des Neiges. Elle servit de refuge à des esclaves en fuite ; ses hameaux ne s'atteignent qu'à pied ou en hélicoptère.
   countries: [La Réunion]
   related: [piton des Neiges]
 - headword: mont Orohena

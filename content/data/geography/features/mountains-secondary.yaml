@@ -253,7 +253,7 @@
   level: 6
   child: La plus haute montagne de Géorgie, pareille à un mur de glace.
   text: Sommet du Grand Caucase, à la frontière russe. Il domine les villages à tours d'Ouchgouli, en Haute-Svanétie.
-  elevation: 5200
+  elevation: 5193
   countries: [Géorgie, Russie]
   related: [Caucase]
 - headword: mont Nemrod
