@@ -584,7 +584,7 @@
     f : fonction continue sur le compact K
   references: |
     Cybenko | Approximation by Superpositions of a Sigmoidal Function | 1989
-    Hornik et al. | Multilayer Feedforward Networks are Universal Approximators | 1989
+    Hornik et al. | Multilayer Feedforward Networks Are Universal Approximators | 1989
   related: [perceptron multicouche, largeur d'un réseau, erreur d'approximation]
 - headword: point de contrôle
   english: checkpoint

@@ -209,7 +209,7 @@
     précision moyenne = ∑ₖ (Rₖ − Rₖ₋₁) Pₖ
     Pₖ, Rₖ : précision et rappel au seuil k
   references: |
-    Davis et Goadrich | The Relationship between Precision-Recall and ROC Curves | 2006
+    Davis et Goadrich | The Relationship Between Precision-Recall and ROC Curves | 2006
   related: [courbe ROC, précision, rappel, moyenne des précisions moyennes]
 - headword: exactitude équilibrée
   english: balanced accuracy

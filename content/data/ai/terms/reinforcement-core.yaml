@@ -58,7 +58,7 @@
     Gₜ = rₜ₊₁ + γ rₜ₊₂ + γ² rₜ₊₃ + …
     Gₜ : retour cumulé ; γ : facteur d'actualisation
   references: |
-    Ng et al. | Policy Invariance under Reward Transformations: Theory and Application to Reward Shaping | 1999
+    Ng et al. | Policy Invariance Under Reward Transformations: Theory and Application to Reward Shaping | 1999
   related: [retour cumulé, fonction de valeur, détournement de récompense]
 - headword: politique
   english: policy

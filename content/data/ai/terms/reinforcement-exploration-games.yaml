@@ -17,7 +17,7 @@
   minLevel: 7
   texts: |
     Programme qui se fabrique un monde à partir des images d'un jeu, puis s'y entraîne comme en rêve.
-    Famille d'agents de Danijar Hafner et ses collègues, qui apprennent leur stratégie uniquement sur des suites imaginées à partir de résumés d'images.
+    Famille d'agents de Danijar Hafner et de ses collègues, qui apprennent leur stratégie uniquement sur des suites imaginées à partir de résumés d'images.
     Agent qui apprend un modèle du monde récurrent à état latent, puis entraîne un acteur et un critique sur de courtes trajectoires imaginées dans cet espace. Il n'effectue aucune recherche au moment d'agir.
     L'état latent associe une mémoire déterministe et une variable stochastique, gaussienne dans la première version, catégorielle ensuite. La troisième stabilise les échelles pour garder les mêmes hyperparamètres d'un domaine à l'autre, et obtient des diamants dans Minecraft sans démonstrations humaines.
   references: |
@@ -492,7 +492,7 @@
     Problème où l'on goûte plusieurs glaces seulement pour désigner la meilleure, en aussi peu de cuillères que possible.
     Problème où l'on teste des options pour trouver la plus rentable de façon fiable, sans se soucier des gains perdus pendant les essais.
     Problème d'exploration pure qui vise à désigner l'action de plus forte moyenne. On minimise le nombre de tirages à confiance fixée, ou la probabilité d'erreur à budget fixé.
-    La difficulté est gouvernée par la somme des inverses des carrés des écarts. Un algorithme à regret cumulé minimal échantillonne trop peu les concurrents ; Track-and-Stop est asymptotiquement optimal à confiance fixée, et les éliminations successives conviennent au budget fixé.
+    La difficulté est gouvernée par la somme des inverses des carrés des écarts. Un algorithme à regret cumulé minimal échantillonne trop peu les concurrents ; Track-and-Stop est asymptotiquement optimal à confiance fixée, et l'algorithme des rejets successifs convient au budget fixé.
   formalism: |
     tirages nécessaires ≈ H ln(1/δ), à un facteur près
     H = ∑ₐ 1/Δₐ², sur les bras sous-optimaux
@@ -760,7 +760,7 @@
   texts: |
     Code que des machines inventent toutes seules pour se comprendre et réussir ensemble.
     Apparition d'un système de signaux entre des agents qui doivent coopérer, sans que personne ait fixé le sens des messages.
-    Formation d'un protocole d'échange entre agents optimisés pour une tâche commune. On l'étudie dans des jeux de référence, où un émetteur doit faire reconnaître un objet à un récepteur.
+    Formation d'un protocole d'échange entre agents optimisés pour une tâche commune. On l'étudie dans des jeux référentiels, où un émetteur doit faire reconnaître un objet à un récepteur.
     Les messages discrets s'apprennent par gradient de politique ou relaxation de Gumbel-softmax. La réussite n'implique ni compositionnalité ni lisibilité humaine, et une corrélation entre messages et actions ne prouve pas l'écoute : il faut intervenir sur le canal pour le vérifier.
   references: |
     Foerster et al. | Learning to Communicate with Deep Multi-Agent Reinforcement Learning | 2016

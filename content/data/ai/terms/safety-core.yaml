@@ -106,7 +106,7 @@
     Attaque où une donnée non fiable est interprétée par un modèle de langage comme une instruction prioritaire. Elle vise l'application qui l'emploie, alors que le jailbreak vise les refus du modèle lui-même.
     Faute de séparation formelle entre instructions et données, il n'existe pas d'équivalent des requêtes préparées de SQL. Le risque culmine quand un agent réunit contenus non fiables, données privées et canal de sortie ; les défenses solides restreignent ses privilèges et contrôlent les flux hors du modèle.
   references: |
-    Perez et Ribeiro | Ignore Previous Prompt: Attack Techniques for Language Models | 2022
+    Perez et Ribeiro | Ignore Previous Prompt: Attack Techniques For Language Models | 2022
   related: [injection indirecte de prompt, jailbreak, prompt, exemple antagoniste]
 - headword: garde-fou
   english: guardrail

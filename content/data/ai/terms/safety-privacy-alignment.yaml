@@ -249,7 +249,7 @@
     Façon d'éduquer un assistant en lui montrant une bonne et une mauvaise réponse, sans fabriquer de programme juge.
     Méthode qui ajuste un modèle de langage pour rendre les réponses choisies plus probables que les réponses rejetées, sans entraîner de système de notation séparé.
     Méthode d'alignement qui ajuste la politique par une perte logistique sur des paires de réponses, sans modèle de récompense explicite ni échantillonnage en ligne. Une politique de référence figée sert d'ancrage.
-    Elle inverse la solution fermée de l'objectif régularisé par divergence de Kullback-Leibler, la fonction de partition s'annulant dans le modèle de Bradley-Terry. Seule la marge étant optimisée, la probabilité des réponses préférées peut baisser ; des préférences presque déterministes affaiblissent la régularisation.
+    Elle inverse la solution explicite de l'objectif régularisé par divergence de Kullback-Leibler, la fonction de partition se simplifiant dans le modèle de Bradley-Terry. Seule la marge étant optimisée, la probabilité des réponses préférées peut baisser ; des préférences presque déterministes affaiblissent la régularisation.
   formalism: |
     L = −E[log σ(r(x, y₊) − r(x, y₋))]
     r(x, y) = β log(π(y | x) / π₀(y | x))

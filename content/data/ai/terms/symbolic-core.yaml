@@ -236,5 +236,5 @@
   formalism: |
     P(X₁, …, Xₙ) = ∏ᵢ P(Xᵢ | parents(Xᵢ))
   references: |
-    Pearl | Probabilistic Reasoning in Intelligent Systems | 1988
+    Pearl | Probabilistic Reasoning in Intelligent Systems: Networks of Plausible Inference | 1988
   related: [théorème de Bayes, modèle graphique probabiliste, d-séparation, diagramme d'influence]

@@ -315,7 +315,7 @@
   texts: |
     Liste de ce qu'on ne veut pas voir dans le dessin demandé à une machine.
     Texte donné à un générateur d'images pour indiquer les éléments ou les défauts à éviter, comme le flou.
-    Conditionnement qui remplace le texte vide dans le guidage sans classifieur d'un modèle de diffusion. Chaque étape de débruitage est poussée vers la description voulue et à l'opposé de celle-ci.
+    Conditionnement qui remplace le texte vide dans le guidage sans classifieur d'un modèle de diffusion. Chaque étape de débruitage est poussée vers la description voulue et à l'opposé de la description à éviter.
     Il n'exige ni entraînement ni passe supplémentaire par rapport au guidage usuel. Cette répulsion n'est pas une négation logique : elle ne garantit pas l'absence du concept, déplace les attributs corrélés et disparaît lorsque le coefficient de guidage vaut un.
   formalism: |
     ε̂ = ε(x, c⁻) + w (ε(x, c⁺) − ε(x, c⁻))
@@ -387,7 +387,7 @@
     Collection de photos de la vie courante, avec les objets entourés et des phrases qui les décrivent.
     Collection d'images de scènes quotidiennes lancée par Microsoft en 2014, où les objets sont détourés et les photos accompagnées de légendes.
     Jeu de données de scènes complexes annotées en boîtes et en masques pour 80 catégories d'objets, avec points clés humains et cinq légendes par image. Il sert à la détection, à la segmentation et au légendage.
-    Sa mesure principale moyenne la précision sur dix seuils d'intersection sur union, de 0,50 à 0,95, et récompense donc la localisation fine. Le découpage de 2017 compte environ 118 000 images d'entraînement et 5 000 de validation ; les masques polygonaux restent approximatifs.
+    Sa mesure principale agrège la précision moyenne sur dix seuils d'intersection sur union, de 0,50 à 0,95, et récompense donc la localisation fine. Le découpage de 2017 compte environ 118 000 images d'entraînement et 5 000 de validation ; les masques polygonaux restent approximatifs.
   references: |
     Lin et al. | Microsoft COCO: Common Objects in Context | 2014
   related: [Pascal VOC, détection d'objets, segmentation d'instances, légendage d'images]
