@@ -320,7 +320,6 @@
   related: [Poséidon, Néréides]
   words: [ἱππόκαμπος, ἵππος]
 - headword: dragon de Colchide
-  originalName: δράκων
   category: creature
   minLevel: 3
   child: Le serpent qui gardait la Toison d'or sans jamais dormir.
@@ -365,7 +364,6 @@
   text: Série d'épreuves imposées à Héraclès par Eurysthée. Elles le mènent du lion de Némée jusqu'aux Enfers, d'où il ramène Cerbère.
   related: [Héraclès, Eurysthée, lion de Némée, Enfers, Cerbère]
 - headword: quête de la Toison d'or
-  originalName: χρυσόμαλλον δέρας
   category: event
   minLevel: 2
   child: Le voyage de Jason pour rapporter la peau d'un bélier merveilleux.
@@ -422,7 +420,6 @@
   text: Victoire terrestre des Grecs sur Mardonios, en Béotie, en 479 av. J.-C. Remportée par Pausanias le Régent, elle mit fin à l'invasion perse.
   related: [Mardonios, Béotie, Pausanias le Régent]
 - headword: révolte de l'Ionie
-  originalName: Ἰωνικὴ ἐπανάστασις
   category: event
   minLevel: 5
   child: Le soulèvement des villes grecques d'Asie contre le roi perse.
@@ -436,7 +433,6 @@
   text: Conflit qui opposa Athènes à Sparte de 431 à 404 av. J.-C. Raconté en grande partie par Thucydide, il s'acheva par la défaite athénienne.
   related: [Athènes, Sparte, Thucydide]
 - headword: peste d'Athènes
-  originalName: λοιμός
   category: event
   minLevel: 4
   child: La terrible maladie qui tua Périclès.
@@ -444,14 +440,12 @@
   related: [Périclès, Thucydide]
   words: [λοιμός]
 - headword: expédition de Sicile
-  originalName: ὁ ἐς Σικελίαν πλοῦς
   category: event
   minLevel: 4
   child: L'attaque ratée des Athéniens contre Syracuse.
   text: Campagne désastreuse d'Athènes contre Syracuse, de 415 à 413 av. J.-C. Voulue par Alcibiade, elle coûta la vie à Nicias.
   related: [Athènes, Syracuse, Alcibiade, Nicias]
 - headword: bataille d'Aigos Potamos
-  originalName: Αἰγὸς ποταμοί
   category: event
   minLevel: 5
   child: Le combat où le Spartiate Lysandre prit presque tous les bateaux athéniens.
@@ -465,7 +459,6 @@
   text: Victoire navale d'Athènes en 406 av. J.-C., suivie du procès des stratèges. Six furent exécutés pour n'avoir pas recueilli les naufragés, malgré l'opposition de Socrate.
   related: [Athènes, Socrate]
 - headword: retraite des Dix-Mille
-  originalName: οἱ Μύριοι
   category: event
   minLevel: 4
   child: Le long retour à pied de soldats grecs perdus dans l'Empire perse.
@@ -493,7 +486,6 @@
   text: Victoire d'Alexandre le Grand sur Darius III en Cilicie, en 333 av. J.-C. Le vaincu s'enfuit en abandonnant sa famille.
   related: [Alexandre le Grand, Darius III]
 - headword: bataille de Gaugamèles
-  originalName: ἡ ἐν Γαυγαμήλοις μάχη
   category: event
   minLevel: 4
   child: La dernière grande victoire d'Alexandre sur le roi Darius.
@@ -501,14 +493,12 @@
   otherNames: [bataille d'Arbèles]
   related: [Alexandre le Grand, Darius III, Babylone, Persépolis]
 - headword: nœud gordien
-  originalName: Γόρδιος δεσμός
   category: event
   minLevel: 3
   child: Le lien impossible à défaire, qu'Alexandre trancha d'un coup d'épée.
   text: Lien inextricable qu'Alexandre le Grand aurait tranché en Phrygie, en 333 av. J.-C. Un oracle promettait l'Asie à qui le déferait.
   related: [Alexandre le Grand, Phrygie, oracle]
 - headword: colonisation grecque
-  originalName: ἀποικία
   category: event
   minLevel: 3
   child: Le départ de nombreux habitants pour fonder des villes au-delà des mers.
@@ -516,14 +506,12 @@
   related: [Syracuse, Cyrène, Massalia]
   words: [ἀποικία]
 - headword: époque hellénistique
-  originalName: ἑλληνιστικοὶ χρόνοι
   category: event
   minLevel: 4
   child: Le temps des grands royaumes grecs, après la mort d'Alexandre.
   text: Période qui va de la mort d'Alexandre le Grand à celle de Cléopâtre, de 323 à 30 av. J.-C. Le grec se répand alors dans tout l'Orient. L'appellation est moderne.
   related: [Alexandre le Grand, Cléopâtre]
 - headword: siècles obscurs
-  originalName: σκοτεινοὶ αἰῶνες
   category: event
   minLevel: 5
   child: Le temps mal connu où les Grecs avaient oublié l'écriture.
@@ -544,14 +532,12 @@
   text: Première victoire d'Alexandre le Grand sur les Perses, en 334 av. J.-C. Remportée sur les satrapes au passage d'un fleuve, elle lui ouvrit l'Asie Mineure.
   related: [Alexandre le Grand]
 - headword: bataille de l'Hydaspe
-  originalName: ἡ ἐπὶ τῷ Ὑδάσπῃ μάχη
   category: event
   minLevel: 5
   child: Le combat d'Alexandre contre les éléphants d'un roi indien.
   text: Victoire d'Alexandre le Grand sur Poros et ses éléphants, en 326 av. J.-C. Elle fut livrée au bord d'une rivière du Pendjab.
   related: [Alexandre le Grand, Poros]
 - headword: bataille de Pydna
-  originalName: ἡ περὶ Πύδναν μάχη
   category: event
   minLevel: 6
   child: La victoire des Romains sur le dernier roi de Macédoine.

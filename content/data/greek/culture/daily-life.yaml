@@ -252,14 +252,12 @@
   related: [Pandore, Diogène de Sinope]
   words: [πίθος]
 - headword: figures noires
-  originalName: μελανόμορφος ῥυθμός
   category: dailyLife
   minLevel: 3
   child: Le décor de vase où les personnages sont sombres sur un fond orangé.
   text: Technique de céramique où des silhouettes sombres, aux détails incisés, se détachent sur l'argile. Elle naquit à Corinthe vers 700 av. J.-C. L'appellation est moderne.
   related: [Exékias, figures rouges, Corinthe]
 - headword: figures rouges
-  originalName: ἐρυθρόμορφος ῥυθμός
   category: dailyLife
   minLevel: 3
   child: Le décor de vase où les personnages sont orangés sur un fond sombre.
@@ -322,7 +320,6 @@
   related: [bibliothèque d'Alexandrie]
   words: [πάπυρος, βιβλίον]
 - headword: linéaire B
-  originalName: Γραμμικὴ Βʹ
   category: dailyLife
   minLevel: 4
   child: La plus vieille écriture du grec, tracée sur des tablettes d'argile.
@@ -359,21 +356,18 @@
   child: Le jeu où l'on lance et rattrape de petits os de mouton.
   text: Jeu d'adresse ou de hasard utilisant de petits os de la patte du mouton. Leurs quatre faces avaient chacune une valeur.
 - headword: ordre dorique
-  originalName: δωρικὸς ῥυθμός
   category: dailyLife
   minLevel: 3
   child: Le style de colonne le plus simple, comme autour du Parthénon.
   text: Style d'architecture aux colonnes sans base et au chapiteau sans ornement. Sa frise fait alterner triglyphes et métopes, comme au Parthénon.
   related: [ordre ionique, ordre corinthien, triglyphe, métope, Parthénon]
 - headword: ordre ionique
-  originalName: ἰωνικὸς ῥυθμός
   category: dailyLife
   minLevel: 3
   child: Le style de colonne dont le sommet s'enroule en deux spirales.
   text: Style d'architecture aux colonnes élancées et au chapiteau à deux volutes. L'Érechthéion en offre un modèle.
   related: [ordre dorique, ordre corinthien, Érechthéion]
 - headword: ordre corinthien
-  originalName: κορινθιακὸς ῥυθμός
   category: dailyLife
   minLevel: 3
   child: Le style de colonne dont le sommet est décoré de feuilles.
@@ -403,7 +397,6 @@
   related: [triglyphe, ordre dorique, Parthénon]
   words: [μετόπη]
 - headword: kouros
-  originalName: κοῦρος
   category: dailyLife
   minLevel: 4
   child: Une très ancienne statue de jeune homme, debout et bien droit.
@@ -411,7 +404,6 @@
   related: [korè]
   words: [κοῦρος]
 - headword: korè
-  originalName: κόρη
   category: dailyLife
   minLevel: 4
   child: Une très ancienne statue de jeune fille souriante, offerte aux dieux.

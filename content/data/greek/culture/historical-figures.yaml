@@ -479,21 +479,18 @@
   text: Stratège de la Confédération achéenne, surnommé « le dernier des Grecs ». Vainqueur de Sparte, il mourut prisonnier des Messéniens vers 183 av. J.-C.
   related: [Achaïe, Sparte]
 - headword: Heinrich Schliemann
-  originalName: Ερρίκος Σλήμαν
   category: person
   minLevel: 3
   child: Le riche marchand allemand qui creusa la terre pour retrouver Troie.
   text: Négociant allemand devenu archéologue, qui fouilla Troie et Mycènes dans les années 1870. Ses méthodes hâtives détruisirent une partie des vestiges.
   related: [masque d'Agamemnon, Troie, Mycènes]
 - headword: Arthur Evans
-  originalName: Άρθουρ Έβανς
   category: person
   minLevel: 4
   child: L'archéologue anglais qui dégagea le grand palais de la Crète.
   text: Archéologue britannique, qui dégagea le palais de Cnossos à partir de 1900. Ses reconstitutions en béton restent discutées.
   related: [Minoens, Cnossos, Crète]
 - headword: Michael Ventris
-  originalName: Μάικλ Βέντρις
   category: person
   minLevel: 5
   child: Le jeune architecte anglais qui réussit à lire la plus vieille écriture grecque.

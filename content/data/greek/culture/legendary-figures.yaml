@@ -598,24 +598,22 @@
   category: people
   minLevel: 4
   child: La grande famille de Grecs dont font partie les Athéniens.
-  text: Branche du peuple grec à laquelle appartenaient Athènes, Milet et Éphèse. Leurs cités d'Asie virent naître la philosophie et l'histoire.
+  text: Branche du peuple grec à laquelle appartenaient Athènes, Milet et Éphèse. Ses cités d'Asie virent naître la philosophie et l'histoire.
   related: [Ionie, Athènes, Milet, Éphèse]
 - headword: Éoliens
   originalName: Αἰολεῖς
   category: people
   minLevel: 5
   child: La grande famille de Grecs dont fait partie la poétesse Sappho.
-  text: Branche du peuple grec établie en Thessalie, en Béotie et à Lesbos. Sappho et Alcée composèrent dans leur dialecte.
+  text: Branche du peuple grec établie en Thessalie, en Béotie et à Lesbos. Sappho et Alcée composèrent dans son dialecte.
   related: [Thessalie, Béotie, Lesbos, Sappho, Alcée]
 - headword: Minoens
-  originalName: Μινωίτες
   category: people
   minLevel: 3
   child: Le très ancien peuple qui bâtit les palais de la Crète.
   text: Peuple de la Crète de l'âge du bronze, bâtisseur des palais de Cnossos et de Phaistos. Son écriture, le linéaire A, reste incomprise. Son nom, moderne, est tiré de celui de Minos.
   related: [Arthur Evans, Crète, Cnossos, Minos]
 - headword: Mycéniens
-  originalName: Μυκηναῖοι
   category: people
   minLevel: 3
   child: Les premiers Grecs connus, qui bâtissaient des forteresses aux pierres énormes.
@@ -647,7 +645,7 @@
   category: people
   minLevel: 4
   child: Le peuple guerrier du pays d'Orphée, dans l'actuelle Bulgarie.
-  text: Peuple établi entre le Danube et la mer Égée, patrie légendaire d'Orphée. Il était réputé pour ses cavaliers, ses fantassins légers et ses orfèvres.
+  text: Peuple établi entre le Danube et la mer Égée, dans la patrie légendaire d'Orphée. Il était réputé pour ses cavaliers, ses fantassins légers et ses orfèvres.
   related: [mer Égée, Orphée]
 - headword: Pélasges
   originalName: Πελασγοί

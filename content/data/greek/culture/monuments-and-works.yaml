@@ -37,7 +37,6 @@
   otherNames: [Théséion]
   related: [agora, Athènes, Héphaïstos, Athéna, Thésée]
 - headword: temple d'Athéna Niké
-  originalName: ναὸς Ἀθηνᾶς Νίκης
   category: monument
   minLevel: 4
   child: Le petit bâtiment de la déesse de la victoire, à l'entrée de l'Acropole.
@@ -66,7 +65,6 @@
   text: Tour d'une centaine de mètres, dont le feu guidait les navires vers un grand port d'Égypte. Achevée vers 280 av. J.-C., cette merveille du monde fut ruinée par des séismes au Moyen Âge.
   related: [Alexandrie, Ptolémée II]
 - headword: bibliothèque d'Alexandrie
-  originalName: ἡ ἐν Ἀλεξανδρείᾳ βιβλιοθήκη
   category: monument
   minLevel: 2
   child: Le lieu d'Égypte où des rois voulaient réunir tous les livres du monde.
@@ -102,28 +100,24 @@
   text: Effigie d'or et d'ivoire du roi des dieux assis, œuvre de Phidias. Haute d'environ douze mètres, elle comptait parmi les sept merveilles du monde.
   related: [Zeus, Olympie, Phidias]
 - headword: porte des Lionnes
-  originalName: Πύλη τῶν Λεόντων
   category: monument
   minLevel: 3
   child: L'entrée de Mycènes, gardée par deux fauves de pierre.
   text: Entrée principale de la citadelle de Mycènes, bâtie vers 1250 av. J.-C. Deux fauves dressés y encadrent une colonne. Son nom est moderne.
   related: [Mycènes]
 - headword: trésor d'Atrée
-  originalName: θησαυρὸς Ἀτρέως
   category: monument
   minLevel: 4
   child: La grande tombe de Mycènes, en forme de ruche.
   text: Grande tombe à coupole de Mycènes, haute de plus de treize mètres. Bâtie au XIVe ou au XIIIe siècle av. J.-C., elle abritait un défunt dont on ignore le nom.
   related: [Atrée, tholos, Mycènes]
 - headword: tour des Vents
-  originalName: ὡρολόγιον Ἀνδρονίκου
   category: monument
   minLevel: 5
   child: Le bâtiment à huit côtés qui donnait l'heure aux Athéniens.
   text: Édifice octogonal d'Athènes, qui portait une girouette et des cadrans solaires. Dû à Andronicos de Cyrrhos, il abritait une horloge à eau.
   related: [Athènes]
 - headword: Grand Autel de Pergame
-  originalName: ὁ ἐν Περγάμῳ βωμός
   category: monument
   minLevel: 5
   child: Le monument, exposé à Berlin, où l'on voit les dieux combattre les Géants.
@@ -131,14 +125,12 @@
   related: [Pergame, Gigantomachie, Géants]
   words: [βωμός]
 - headword: Vénus de Milo
-  originalName: Ἀφροδίτη τῆς Μήλου
   category: monument
   minLevel: 2
   child: La célèbre statue sans bras de la déesse de l'amour, au Louvre.
   text: Statue de marbre privée de ses bras, qui représente sans doute Aphrodite. Sculptée au IIe siècle av. J.-C., elle fut trouvée à Mélos en 1820 et se voit au Louvre.
   related: [Aphrodite, Mélos]
 - headword: Victoire de Samothrace
-  originalName: Νίκη τῆς Σαμοθρᾴκης
   category: monument
   minLevel: 2
   child: La statue ailée et sans tête, posée sur l'avant d'un bateau.
@@ -160,21 +152,18 @@
   related: [Polyclète]
   words: [δόρυ, φέρω]
 - headword: Aurige de Delphes
-  originalName: Ἡνίοχος
   category: monument
   minLevel: 4
   child: La statue de bronze d'un conducteur de char, qui tient encore ses rênes.
   text: Statue de bronze d'un conducteur de char, offerte à Apollon vers 475 av. J.-C. Découverte en 1896, elle commémorait une victoire aux Jeux pythiques.
   related: [Delphes, Apollon, Jeux pythiques]
 - headword: masque d'Agamemnon
-  originalName: προσωπεῖον τοῦ Ἀγαμέμνονος
   category: monument
   minLevel: 3
   child: Le visage en or trouvé dans une tombe de Mycènes.
   text: Visage funéraire en feuille d'or, trouvé à Mycènes par Heinrich Schliemann en 1876. Daté du XVIe siècle av. J.-C., il est bien antérieur au roi dont les modernes lui ont donné le nom.
   related: [Agamemnon, Mycènes, Heinrich Schliemann]
 - headword: cratère de Vix
-  originalName: κρατήρ
   category: monument
   minLevel: 3
   child: Le vase de bronze géant trouvé dans la tombe d'une princesse celte.
@@ -182,14 +171,12 @@
   related: [cratère]
   words: [κρατήρ]
 - headword: disque de Phaistos
-  originalName: δίσκος τῆς Φαιστοῦ
   category: monument
   minLevel: 4
   child: La galette d'argile couverte de signes en spirale, que personne ne sait lire.
   text: Galette d'argile couverte de signes imprimés en spirale, trouvée en Crète en 1908. Ce texte de l'âge du bronze n'a jamais été déchiffré.
   related: [Minoens, Crète]
 - headword: machine d'Anticythère
-  originalName: μηχανισμὸς τῶν Ἀντικυθήρων
   category: monument
   minLevel: 4
   child: L'appareil à roues dentées, trouvé dans une épave, qui prévoyait les éclipses.
@@ -546,7 +533,6 @@
   text: Traduction grecque de la Bible hébraïque, commencée à Alexandrie au IIIe siècle av. J.-C. La légende l'attribue à soixante-douze savants réunis par Ptolémée II.
   related: [koinè, Alexandrie, Ptolémée II]
 - headword: Anthologie palatine
-  originalName: Παλατινὴ Ἀνθολογία
   category: work
   minLevel: 6
   child: Un énorme recueil de tout petits poèmes grecs.

@@ -609,7 +609,6 @@
   text: Poète gaulois du Ve siècle, auteur de Sur son retour. Cet ancien préfet de la Ville y fait un éloge ému de Rome.
 
 - headword: abbé Lhomond
-  originalName: Carolus Franciscus Lhomond
   category: author
   minLevel: 4
   child: Un professeur français qui raconta les héros romains en latin facile.

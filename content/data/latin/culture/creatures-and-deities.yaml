@@ -7,7 +7,6 @@
   related: [Romulus, Rémus, Tibre]
 
 - headword: oies du Capitole
-  originalName: anseres
   category: creature
   minLevel: 2
   child: Les oiseaux qui ont sauvé Rome en criant pendant la nuit.
@@ -395,7 +394,6 @@
   text: Déesse gauloise des chevaux. Les cavaliers de l'armée romaine répandent son culte dans l'Empire.
 
 - headword: triade capitoline
-  originalName: Juppiter, Juno, Minerva
   category: deity
   minLevel: 4
   child: Jupiter, Junon et Minerve, honorés dans un même temple.

@@ -158,7 +158,6 @@
   related: [fresque]
 
 - headword: fresque
-  originalName: pictura
   category: dailyLife
   minLevel: 2
   child: Une peinture faite sur un mur encore humide.
@@ -461,7 +460,6 @@
   related: [volumen]
 
 - headword: chiffres romains
-  originalName: numeri
   category: dailyLife
   minLevel: 1
   child: Les lettres I, V ou X, quand elles servent à écrire les nombres.

@@ -215,7 +215,7 @@
   related: [Digeste, Constantinople]
 
 - headword: Agrippine la Jeune
-  originalName: Agrippina Minor
+  originalName: Julia Agrippina
   category: person
   minLevel: 4
   child: La mère de Néron, prête à tout pour le faire régner.
@@ -223,7 +223,7 @@
   related: [Néron, Claude]
 
 - headword: Agrippine l'Aînée
-  originalName: Agrippina Major
+  originalName: Agrippina
   category: person
   minLevel: 6
   child: La courageuse épouse de Germanicus, qui rapporta ses cendres à Rome.
@@ -271,7 +271,7 @@
   related: [préfet du prétoire, Tibère]
 
 - headword: Octavie, sœur d'Auguste
-  originalName: Octavia Minor
+  originalName: Octavia
   category: person
   minLevel: 5
   child: L'épouse fidèle qu'Antoine abandonna pour Cléopâtre.
@@ -486,7 +486,6 @@
   related: [Pannonie, Gaule]
 
 - headword: Julio-Claudiens
-  originalName: Julii Claudiique
   category: person
   minLevel: 4
   child: La famille des cinq premiers empereurs.
@@ -502,7 +501,6 @@
   related: [Vespasien, Titus, Domitien]
 
 - headword: Antonins
-  originalName: Antonini
   category: person
   minLevel: 4
   child: La suite d'empereurs qui, presque tous, adoptèrent leur successeur.
@@ -510,7 +508,6 @@
   related: [Trajan, Hadrien, Nerva, Commode]
 
 - headword: Sévères
-  originalName: Severi
   category: person
   minLevel: 5
   child: La famille d'empereurs venue d'Afrique et de Syrie.

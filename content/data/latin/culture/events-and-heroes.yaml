@@ -23,7 +23,6 @@
   related: [Hannibal, Scipion l'Africain, Carthage]
 
 - headword: siège d'Alésia
-  originalName: obsidio Alesiae
   category: event
   minLevel: 2
   child: César encercle Vercingétorix, qui finit par se rendre.
@@ -31,7 +30,6 @@
   related: [Vercingétorix, Jules César]
 
 - headword: siège de Gergovie
-  originalName: oppugnatio Gergoviae
   category: event
   minLevel: 2
   child: Vercingétorix repousse César devant une ville d'Auvergne.
@@ -47,7 +45,6 @@
   related: [Brutus, Jules César, Cassius, Sénat]
 
 - headword: bataille d'Actium
-  originalName: pugna Actiaca
   category: event
   minLevel: 3
   child: Le combat sur mer perdu par Antoine et Cléopâtre.
@@ -63,7 +60,6 @@
   related: [guerres puniques, Hannibal]
 
 - headword: bataille de Zama
-  originalName: pugna ad Zamam
   category: event
   minLevel: 4
   child: Scipion bat enfin Hannibal, en Afrique.
@@ -95,7 +91,6 @@
   related: [Brutus, Marc Antoine, Auguste, Cassius]
 
 - headword: bataille de Carrhes
-  originalName: pugna ad Carrhas
   category: event
   minLevel: 5
   child: Des archers à cheval écrasent l'armée de Crassus.
@@ -111,7 +106,6 @@
   related: [Arminius, Varus, Germanie, Rhin]
 
 - headword: bataille du pont Milvius
-  originalName: pugna ad pontem Milvium
   category: event
   minLevel: 5
   child: Constantin bat son rival, qui se noie dans le Tibre.
@@ -119,7 +113,6 @@
   related: [Constantin, Maxence]
 
 - headword: bataille d'Andrinople
-  originalName: pugna ad Hadrianopolim
   category: event
   minLevel: 6
   child: Les Goths écrasent l'armée de l'empereur Valens.
@@ -127,7 +120,6 @@
   related: [Wisigoths, Ammien Marcellin]
 
 - headword: bataille des champs Catalauniques
-  originalName: pugna in campis Catalaunicis
   category: event
   minLevel: 4
   child: Les Romains et leurs alliés arrêtent Attila en Champagne.
@@ -175,7 +167,6 @@
   related: [Néron, Sénèque, Lucain]
 
 - headword: grand incendie de Rome
-  originalName: incendium Urbis
   category: event
   minLevel: 2
   child: Sous Néron, le feu ravage la ville pendant des jours.
@@ -183,7 +174,6 @@
   related: [Maison dorée, Néron]
 
 - headword: année des quatre empereurs
-  originalName: annus quattuor imperatorum (latin moderne)
   category: event
   minLevel: 5
   child: Après la mort de Néron, plusieurs chefs se disputent le pouvoir.
@@ -199,7 +189,6 @@
   related: [Caracalla, citoyen, pérégrin]
 
 - headword: édit de Milan
-  originalName: edictum Mediolanense (latin moderne)
   category: event
   minLevel: 3
   child: Deux empereurs permettent à chacun de choisir sa religion.
@@ -207,7 +196,6 @@
   related: [Constantin]
 
 - headword: Grandes Invasions
-  originalName: migratio gentium (latin moderne)
   category: event
   minLevel: 3
   child: Des peuples entiers franchissent les frontières et s'installent dans l'Empire.
@@ -215,7 +203,6 @@
   related: [Wisigoths, Vandales, Burgondes, Francs]
 
 - headword: chute de l'Empire d'Occident
-  originalName: occasus imperii Romani (latin moderne)
   category: event
   minLevel: 3
   child: En 476, un chef barbare renverse le dernier empereur d'Italie.
@@ -231,7 +218,6 @@
   related: [Auguste, Marc Aurèle]
 
 - headword: scandale des Bacchanales
-  originalName: Bacchanalia
   category: event
   minLevel: 6
   child: Le Sénat punit ceux qui fêtent en secret le dieu du vin.

@@ -127,7 +127,6 @@
   related: [Auguste]
 
 - headword: tétrarchie
-  originalName: tetrarchia (latin moderne)
   category: institution
   minLevel: 5
   child: Le gouvernement de l'Empire par quatre chefs à la fois.
@@ -367,7 +366,6 @@
   related: [Sylla, Cicéron]
 
 - headword: damnatio memoriae
-  originalName: damnatio memoriae
   category: institution
   minLevel: 4
   child: La punition qui efface partout le nom et le portrait d'un mort.
@@ -550,7 +548,6 @@
   related: [culte impérial, Sénat]
 
 - headword: culte impérial
-  originalName: cultus imperatorum (latin moderne)
   category: institution
   minLevel: 4
   child: Les honneurs religieux que toutes les provinces rendent au maître de Rome.
@@ -598,7 +595,6 @@
   related: [Horace, Auguste]
 
 - headword: calendrier julien
-  originalName: fasti anni Juliani (latin moderne)
   category: institution
   minLevel: 3
   child: L'année de 365 jours voulue par César, avec ses années bissextiles.
@@ -622,7 +618,6 @@
   related: [calendes]
 
 - headword: évergétisme
-  originalName: munificentia
   category: institution
   minLevel: 6
   child: L'habitude des riches d'offrir des monuments et des fêtes à leur ville.

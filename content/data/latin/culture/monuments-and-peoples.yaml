@@ -7,7 +7,6 @@
   related: [Agrippa, Hadrien]
 
 - headword: pont du Gard
-  originalName: aquae ductus Nemausensis (latin moderne)
   category: monument
   minLevel: 1
   child: Ses trois étages d'arches portaient l'eau vers Nîmes.
@@ -15,7 +14,6 @@
   related: [aqueduc, Nîmes]
 
 - headword: Maison carrée
-  originalName: templum Gai et Luci Caesarum (latin moderne)
   category: monument
   minLevel: 3
   child: Le temple romain de Nîmes, resté presque intact.
@@ -23,7 +21,6 @@
   related: [Nîmes, Auguste]
 
 - headword: arènes de Nîmes
-  originalName: amphitheatrum Nemausense (latin moderne)
   category: monument
   minLevel: 2
   child: Le grand amphithéâtre du Gard, qui accueille encore des spectacles.
@@ -31,7 +28,6 @@
   related: [Nîmes, amphithéâtre]
 
 - headword: théâtre d'Orange
-  originalName: theatrum Arausionis (latin moderne)
   category: monument
   minLevel: 3
   child: Dans le Vaucluse, on y chante encore devant un immense mur romain.
@@ -39,7 +35,6 @@
   related: [Narbonnaise]
 
 - headword: colonne Trajane
-  originalName: columna Trajani
   category: monument
   minLevel: 3
   child: Une guerre y est sculptée en spirale, comme une bande dessinée.
@@ -47,7 +42,6 @@
   related: [Daces, Trajan]
 
 - headword: mur d'Hadrien
-  originalName: vallum Hadriani
   category: monument
   minLevel: 2
   child: Le long rempart qui traverse le nord de l'Angleterre.
@@ -55,7 +49,6 @@
   related: [Hadrien, limes, Bretagne]
 
 - headword: arc de Titus
-  originalName: arcus Titi
   category: monument
   minLevel: 4
   child: La porte de marbre où est sculpté le chandelier à sept branches.
@@ -63,7 +56,6 @@
   related: [Titus, Voie sacrée]
 
 - headword: arc de Constantin
-  originalName: arcus Constantini
   category: monument
   minLevel: 4
   child: La grande porte à trois passages dressée près du Colisée.
@@ -159,7 +151,6 @@
   related: [Auguste, Champ de Mars, Res gestae]
 
 - headword: mausolée d'Hadrien
-  originalName: moles Hadriani
   category: monument
   minLevel: 4
   child: Le tombeau d'empereur devenu le château Saint-Ange.
@@ -175,7 +166,6 @@
   related: [Hadrien, Tibur, Égypte]
 
 - headword: villa des Mystères
-  originalName: villa Mysteriorum (latin moderne)
   category: monument
   minLevel: 4
   child: Une demeure de Pompéi où une cérémonie secrète est peinte sur fond rouge.
@@ -183,7 +173,6 @@
   related: [fresque, Pompéi, Bacchus]
 
 - headword: maison du Faune
-  originalName: domus Fauni (latin moderne)
   category: monument
   minLevel: 5
   child: La demeure de Pompéi où l'on a trouvé la mosaïque d'Alexandre.
@@ -191,7 +180,6 @@
   related: [mosaïque, domus, Pompéi]
 
 - headword: forums impériaux
-  originalName: fora imperatorum (latin moderne)
   category: monument
   minLevel: 4
   child: Les grandes places ajoutées au centre de Rome par César et les empereurs.
@@ -199,7 +187,6 @@
   related: [Jules César, Auguste, Vespasien, Nerva]
 
 - headword: marchés de Trajan
-  originalName: mercatus Trajani (latin moderne)
   category: monument
   minLevel: 5
   child: Un grand ensemble de briques en demi-cercle, adossé à une colline de Rome.
@@ -207,7 +194,6 @@
   related: [Trajan, Quirinal]
 
 - headword: muraille Servienne
-  originalName: murus Servii Tullii
   category: monument
   minLevel: 6
   child: Le vieux rempart de Rome, en gros blocs de pierre.
@@ -215,7 +201,6 @@
   related: [Servius Tullius]
 
 - headword: mur d'Aurélien
-  originalName: muri Aureliani
   category: monument
   minLevel: 5
   child: Le rempart de briques bâti pour protéger Rome des invasions.
@@ -231,7 +216,6 @@
   related: [Capitole, Jugurtha, Catilina]
 
 - headword: catacombes
-  originalName: catacumbae
   category: monument
   minLevel: 3
   child: Les longs couloirs souterrains où les premiers chrétiens enterraient leurs morts.
@@ -255,7 +239,6 @@
   related: [Alpes, Auguste]
 
 - headword: thermes de Cluny
-  originalName: thermae Lutetiae (latin moderne)
   category: monument
   minLevel: 3
   child: Les bains romains que l'on visite en plein Paris.
@@ -263,7 +246,6 @@
   related: [thermes, frigidarium, Lutèce]
 
 - headword: Auguste de Prima Porta
-  originalName: statua Augusti (latin moderne)
   category: monument
   minLevel: 4
   child: La statue du premier empereur, en cuirasse et le bras levé.
@@ -271,7 +253,6 @@
   related: [Auguste, Livie, Parthes]
 
 - headword: pilier des Nautes
-  originalName: pila nautarum (latin moderne)
   category: monument
   minLevel: 5
   child: Les pierres sculptées offertes à Jupiter par les bateliers de Paris.

@@ -597,7 +597,6 @@
   related: [Alaric, saint Augustin]
 
 - headword: Vulgate
-  originalName: Vulgata
   category: work
   minLevel: 4
   child: La Bible traduite en latin.
@@ -629,7 +628,6 @@
   related: [mausolée d'Auguste, Auguste]
 
 - headword: Histoire Auguste
-  originalName: Historia Augusta
   category: work
   minLevel: 6
   child: Des vies d'empereurs pleines d'inventions, signées de six faux noms.
@@ -653,7 +651,6 @@
   related: [Trajan, Pline le Jeune, Domitien]
 
 - headword: table de Peutinger
-  originalName: Tabula Peutingeriana
   category: work
   minLevel: 4
   child: La très longue carte des routes de l'Empire romain.
@@ -661,7 +658,6 @@
   related: [voie romaine]
 
 - headword: Table claudienne
-  originalName: tabula Lugdunensis (latin moderne)
   category: work
   minLevel: 5
   child: La plaque de bronze où un empereur parle en faveur des Gaulois.
