@@ -641,7 +641,7 @@
   text: Lac de Srinagar, bordé de jardins moghols et couvert de potagers flottants. Il se trouve dans la partie du Cachemire administrée par l'Inde et revendiquée par le Pakistan.
   elevation: 1583
   countries: [Inde]
-  related: [Inde, Pakistan, Pakistan]
+  related: [Inde, Pakistan]
 - headword: lac Tuz
   domain: lakes
   kind: lac salé

@@ -307,7 +307,7 @@
   text: Extrémité sud de l'Anti-Liban, à la frontière syro-libanaise. Ses pentes méridionales, occupées par Israël depuis 1967 avec le Golan, sont revendiquées par la Syrie.
   elevation: 2814
   countries: [Syrie, Liban]
-  related: [Jourdain, Israël, Syrie, Israël]
+  related: [Jourdain, Israël, Syrie]
 - headword: mont Sinaï
   domain: mountains
   kind: sommet

@@ -83,7 +83,7 @@
   text: Pyramide de roche et de glace du Karakoram, gravie en 1954 par une expédition italienne. Elle se dresse entre la Chine et la partie du Cachemire administrée par le Pakistan et revendiquée par l'Inde.
   elevation: 8611
   countries: [Pakistan, Chine]
-  related: [Everest, Inde, Inde]
+  related: [Everest, Inde]
   otherNames: [Chogori]
 - headword: cordillère des Andes
   domain: mountains

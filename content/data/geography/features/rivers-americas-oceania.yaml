@@ -311,7 +311,7 @@
   text: Il traverse la forêt du sud au nord jusqu'à l'Atlantique. La région située à l'ouest de son cours, administrée par le Guyana, est revendiquée par le Venezuela.
   length: 1010
   countries: [Guyana]
-  related: [Guyana, Venezuela, Venezuela]
+  related: [Guyana, Venezuela]
 - headword: Biobío
   domain: rivers
   kind: fleuve

@@ -217,7 +217,7 @@
   child: Abri pour les bateaux, dans le sud-est de Cuba.
   text: Les États-Unis y administrent une base navale en vertu d'un bail de 1903, que Cuba conteste. Ils y ont ouvert un camp de détention en 2002.
   countries: [Cuba]
-  related: [Cuba, États-Unis, États-Unis]
+  related: [Cuba, États-Unis]
 - headword: baie de Fort-de-France
   domain: seas
   kind: baie
