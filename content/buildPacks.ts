@@ -1,14 +1,9 @@
-import { createHash } from "node:crypto";
-import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
-
 import type { DictId } from "../domain/dictionary";
 import { parseEntryId } from "../domain/entryId";
-import type { PackDescriptor } from "../domain/packMetadata";
 import { DICTIONARY_BUILDERS } from "./dictionaryBuilders";
 import { memoize } from "./memoize";
-import { verifyPack } from "./pack/verifyPack";
-import { type PackInput, writePack } from "./pack/writePack";
-import { getDescriptorFile, getPackFile } from "./paths";
+import { buildPack } from "./pack/buildPack";
+import type { PackInput } from "./pack/writePack";
 import type { BuildContext, PackContent } from "./types";
 
 export type BuildOptions = BuildContext & { outputDirectory: string; version: number };
@@ -35,29 +30,6 @@ function startRendering(content: PackContent): PackContent {
   // The pack that awaits `images` reports the failure.
   images.catch(() => undefined);
   return { ...content, renderImages: () => images };
-}
-
-/** Replaces the previous pack only once the new one is written and verified. */
-export async function buildPack(
-  input: PackInput,
-  outputDirectory: string
-): Promise<PackDescriptor> {
-  const { dictId, version, content } = input;
-  const packFile = getPackFile(outputDirectory, dictId);
-  const temporaryFile = `${packFile}.${process.pid}.tmp`;
-  mkdirSync(outputDirectory, { recursive: true });
-  try {
-    await writePack(temporaryFile, input);
-    await verifyPack(temporaryFile, dictId, content.entries);
-    const bytes = readFileSync(temporaryFile);
-    const sha256 = createHash("sha256").update(bytes).digest("hex");
-    const descriptor = { dictId, version, sizeBytes: bytes.length, sha256 };
-    renameSync(temporaryFile, packFile);
-    writeFileSync(getDescriptorFile(outputDirectory, dictId), `${JSON.stringify(descriptor)}\n`);
-    return descriptor;
-  } finally {
-    rmSync(temporaryFile, { force: true });
-  }
 }
 
 /**

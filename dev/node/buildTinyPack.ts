@@ -1,7 +1,7 @@
 import { mkdtempSync } from "node:fs";
 import path from "node:path";
 
-import { buildPack } from "../../content/buildPacks";
+import { buildPack } from "../../content/pack/buildPack";
 import { getPackFile } from "../../content/paths";
 import type { EntryDraft, QuizItemDraft } from "../../content/types";
 import type { DictId } from "../../domain/dictionary";

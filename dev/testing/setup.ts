@@ -29,9 +29,6 @@ jest.mock("react-native-screens", () => ({
   Tabs: jest.requireActual("./fakeTabViews"),
 }));
 
-// buildTinyPack uses none of the six builders, whose imports (sharp, d3-geo) need Node's resolution.
-jest.mock("../../content/dictionaryBuilders", () => ({}));
-
 const CONSOLE_METHODS = ["error", "warn"] as const;
 
 beforeEach(() => {
