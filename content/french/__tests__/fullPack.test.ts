@@ -110,3 +110,8 @@ describe("a child's profile", () => {
     expect((await findWord("vagin", 3))?.senses).toHaveLength(1);
   });
 });
+
+it("hides from a child the ordinary words that nickname an intimate organ", async () => {
+  expect((await findEntry(pack, "french:vagin", 3))?.synonyms).toEqual([]);
+  expect((await findEntry(pack, "french:vagin", 4))?.synonyms).toEqual(["lampe"]);
+});

@@ -43,7 +43,9 @@ const CORE_WORDS = [
   createNoun("appendice", [{ d: "Partie qui en prolonge une autre." }]),
   createNoun("traîne", [{ d: "Bas d’une robe." }], { e: 0 }, { et: [["D’un mot pour putain."]] }),
   createNoun("zob", [{ d: "Rien du tout." }]),
-  createNoun("vagin", [{ d: "Organe génital qui sert au coït.", r: ["anatomie"] }]),
+  createNoun("vagin", [{ d: "Organe génital qui sert au coït.", r: ["anatomie"] }], {
+    syn: [["lampe"]],
+  }),
 ];
 
 const EXTENDED_FILES = {

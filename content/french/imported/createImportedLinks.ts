@@ -12,6 +12,14 @@ const MAX_LINKS_PER_RELATION = 8;
 /** Rare words only fill a family up to this size. */
 const MIN_FAMILY_SIZE = 3;
 
+/** The source lists insults, unlabelled, among the synonyms of these names. */
+const GROUP_NAMES = new Set(["asiatique", "lesbienne"]);
+
+/** The nicknames of an intimate organ are ordinary words, which no other signal hides. */
+function hasSlangSynonyms(headword: string): boolean {
+  return GROUP_NAMES.has(headword) || hasIntimateTerm(`${headword} ${headword}s`);
+}
+
 function compareFrequencies({ findFrequency }: ImportContext, left: string, right: string): number {
   return (findFrequency(right) ?? -1) - (findFrequency(left) ?? -1);
 }
@@ -38,6 +46,7 @@ function createSenseLinks(
     .map(({ word, note, labels }) => {
       // Two harmless words can be synonyms through their crude senses: « queue » and « verge ».
       const isRestricted =
+        hasSlangSynonyms(headword) ||
         hasRestrictedLabel([note, ...labels]) ||
         context.filter.isCrudeText(note) ||
         (isAmbiguous && (hasIntimateTerm(`${word} ${note}`) || hasCrudeSense(context, word)));
