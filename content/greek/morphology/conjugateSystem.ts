@@ -62,7 +62,9 @@ function listInfinitives(system: TenseSystem, preverbs: string[]): Inflection[] 
   const cells = parseCells(endings.infinitive ?? "-").map((cell) =>
     cell.map((ending) => {
       const word = attachPreverbs(preverbs, stem + ending);
-      return placeAccent(word, isPenultAccented ? listNuclei(word).length - 2 : 0);
+      // The accent of an infinitive never recedes to a preverb: προσθέσθαι.
+      const syllableCount = isPenultAccented ? 2 : listNuclei(stem + ending).length;
+      return placeAccent(word, listNuclei(word).length - syllableCount);
     })
   );
   return labelCells(cells, [], ["infinitive", tense, voice]);

@@ -4,7 +4,7 @@ import { createEntryId } from "../../../domain/entryId";
 import { LATIN_SEARCH_RULES } from "../../../domain/search/latinRules";
 import { getRankLevel } from "../../classical/createWordEntry";
 import { isCrudeText } from "../../classical/crudeText";
-import { createMeaningAliases, formatGloss } from "../../classical/glosses";
+import { createMeaningAliases, formatGloss, listTranslations } from "../../classical/glosses";
 import { formatGrammar } from "../../classical/grammar";
 import type { LatinWord } from "../authoredWords";
 import { formatInflectionClass, formatPrincipalParts } from "../morphology/describeLemma";
@@ -25,13 +25,30 @@ const MAX_RARE_FREQUENCY = 2;
 const ABBREVIATION = /^[A-Z][^aeiouy]?$/;
 
 /**
- * `sourceLemmas` are in frequency order. The most frequent of several homographs has no suffix in its
- * id, so that a link by headword leads to it.
+ * Returns the homograph whose id has no suffix, so that a link by headword leads to it: the one that
+ * `authoredWord` translates and will replace, otherwise the most frequent.
  */
+function findMainHomograph(
+  homographs: CollatinusLemma[],
+  authoredWord?: LatinWord
+): CollatinusLemma | undefined {
+  const authoredGloss = authoredWord?.entry.senses[0]?.textByLevel[3] ?? "";
+  const meanings = listTranslations(authoredGloss.toLowerCase());
+  const translatedHomograph =
+    authoredWord &&
+    homographs.find(({ gloss }) =>
+      meanings.includes(parseGloss(gloss).flatMap(listTranslations)[0] ?? "")
+    );
+  return translatedHomograph ?? homographs[0];
+}
+
+/** `sourceLemmas` are in frequency order. */
 export function createImportedWords(
   sourceLemmas: CollatinusLemma[],
-  tokens: CorpusToken[]
+  tokens: CorpusToken[],
+  authoredWords: LatinWord[]
 ): LatinWord[] {
+  const authoredById = new Map(authoredWords.map((word) => [word.entry.id, word]));
   const homographs = groupBy(sourceLemmas, ({ headword }) => headword);
   const tokensByLemma = groupBy(tokens, ({ lemmaKey }) => lemmaKey);
 
@@ -45,7 +62,10 @@ export function createImportedWords(
     }
     const lemmaTokens = tokensByLemma.get(LATIN_SEARCH_RULES.normalize(headword)) ?? [];
     const lemma = applyCorpusEvidence(convertedLemma, partOfSpeech, lemmaTokens);
-    const isMostFrequent = homographs.get(headword)?.[0] === source;
+    const mainHomograph = findMainHomograph(
+      homographs.get(headword) ?? [],
+      authoredById.get(createEntryId("latin", headword))
+    );
     const isNoun = partOfSpeech === "noun" || partOfSpeech === "properNoun";
     const senses = glosses.map((gloss) => ({
       textByLevel: { 3: formatGloss(gloss) },
@@ -56,7 +76,7 @@ export function createImportedWords(
       id: createEntryId(
         "latin",
         headword,
-        isMostFrequent ? undefined : String(source.homographNumber)
+        source === mainHomograph ? undefined : String(source.homographNumber)
       ),
       domain: VOCABULARY_DOMAIN,
       minLevel: getRankLevel(rank),

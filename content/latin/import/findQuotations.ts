@@ -28,7 +28,7 @@ function splitSentences(tokens: CorpusToken[]): CorpusToken[][] {
  */
 export function findQuotations(texts: CorpusText[], listWords: FormIndex): Map<string, Quote> {
   const quotations = new Map<string, Quote>();
-  for (const { author, title, tokens } of texts) {
+  for (const { author, authorByBook, title, tokens } of texts) {
     for (const sentence of splitSentences(tokens)) {
       const text = sentence
         .map((token) => token.text)
@@ -37,8 +37,9 @@ export function findQuotations(texts: CorpusText[], listWords: FormIndex): Map<s
       if (!SHORT_SENTENCE.test(text)) {
         continue;
       }
+      const [book = ""] = sentence[0]?.passage.split(".") ?? [];
       const quotation = {
-        author,
+        author: authorByBook?.[book] ?? author,
         text: capitalizeText(text),
         passage: `${title}, ${sentence[0]?.passage}`,
       };

@@ -84,7 +84,7 @@ export function importWords(sourcesDirectory: string, authoredWords: LatinWord[]
   const tokens = texts.flatMap((text) =>
     text.tokens.filter((token) => token.lemmaKey && !token.hasEnclitic)
   );
-  const words = mergeWords(authoredWords, createImportedWords(sourceLemmas, tokens));
+  const words = mergeWords(authoredWords, createImportedWords(sourceLemmas, tokens, authoredWords));
 
   const formIndex = createFormIndex(words, tokens);
   const attestedVariants = findAttestedVariants(words, tokens, formIndex);

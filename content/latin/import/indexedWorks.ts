@@ -1,11 +1,22 @@
-export type CorpusWork = { edition: string; author: string; title: string };
+export type CorpusWork = {
+  edition: string;
+  author: string;
+  title: string;
+  /** The books that someone else wrote. */
+  authorByBook?: Record<string, string>;
+};
 
 /**
  * The works that give quotations and attested forms, the most read at school first. The coverage
  * benchmark reads other works.
  */
 export const INDEXED_WORKS: CorpusWork[] = [
-  { edition: "phi0448.phi001.perseus-lat2", author: "César", title: "Guerre des Gaules" },
+  {
+    edition: "phi0448.phi001.perseus-lat2",
+    author: "César",
+    title: "Guerre des Gaules",
+    authorByBook: { 8: "Hirtius" },
+  },
   { edition: "phi0474.phi013.perseus-lat2", author: "Cicéron", title: "Catilinaires" },
   { edition: "phi0474.phi052.perseus-lat2", author: "Cicéron", title: "De l’amitié" },
   { edition: "phi0474.phi051.perseus-lat1", author: "Cicéron", title: "De la vieillesse" },
