@@ -41,7 +41,7 @@ const CULTURE = [
     headword,
     text,
     child: text,
-    originalName: headword,
+    originalName: headword === "Diane" ? "Diana" : undefined,
     category: "deity",
     minLevel: 1,
   };
@@ -116,6 +116,14 @@ it("opposes a goddess to other goddesses", () => {
     "Vesta",
     "Vénus",
   ]);
+});
+
+it("explains a culture item with originalName", () => {
+  expect(listItems("culture", "Diane#culture")[0]?.explanation).toContain("Diana");
+});
+
+it("explains a culture item with its definition when originalName is absent", () => {
+  expect(listItems("culture", "Cérès#culture")[0]?.explanation).toBe("Déesse des moissons.");
 });
 
 it("emits no culture item whose text names the answer", () => {

@@ -41,6 +41,7 @@ export function createCultureItems(entries: EntryDraft[], languageName: string):
     if (!distractors || isNamed(entry)) {
       return [];
     }
+    const originalName = entry.extras?.originalName;
     return [
       {
         type: "culture",
@@ -50,7 +51,9 @@ export function createCultureItems(entries: EntryDraft[], languageName: string):
         instruction: "De qui ou de quoi s’agit-il ?",
         prompt,
         ...createChoices(getHeadword(entry), distractors.map(getHeadword), random),
-        explanation: `« ${getHeadword(entry)} » se dit en ${languageName} « ${entry.extras?.originalName} ».`,
+        explanation: originalName
+          ? `« ${getHeadword(entry)} » se dit en ${languageName} « ${originalName} ».`
+          : getFirstSenseText(entry, MAX_LEVEL),
       },
     ];
   }
