@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 
 import type { PackStorage } from "../packs/packStorage";
 import { BUNDLED_PACK, BUNDLED_PACK_ASSET_ID } from "./bundledPack";
+import { deferClose } from "./deferClose";
 
 const READ_CHUNK_BYTES = 4 * 1024 * 1024;
 
@@ -67,6 +68,8 @@ export const DEVICE_PACK_STORAGE: PackStorage = {
   },
   calculateSha256: async (fileName) =>
     digest(CryptoDigestAlgorithm.SHA256, readInChunks(getPackFile(fileName))),
-  openDatabase: (fileName) =>
-    openDatabaseAsync(fileName, { useNewConnection: true }, getPackDirectory().uri),
+  openDatabase: async (fileName) =>
+    deferClose(
+      await openDatabaseAsync(fileName, { useNewConnection: true }, getPackDirectory().uri)
+    ),
 };
