@@ -19,6 +19,8 @@ export function AppStack({ children }: PropsWithChildren): ReactNode {
       <Stack
         screenOptions={{
           title: "",
+          // iOS 26 swipes back from anywhere by default, which competes with the level selector's drag.
+          fullScreenGestureEnabled: false,
           headerShadowVisible: false,
           headerTintColor: text,
           headerBackButtonDisplayMode: "minimal",

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import type { Edge } from "react-native-safe-area-context";
 
 import { SPACING } from "../../constants/layout";
 import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
@@ -15,6 +16,9 @@ import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { Touchable } from "../ui/Touchable";
+
+/** On Android, NativeTabs already ends the screen above the tab bar and the system bar. */
+const SAFE_AREA_EDGES: Edge[] = Platform.OS === "android" ? ["top"] : ["top", "bottom"];
 
 function StreakButton(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +46,7 @@ export function TabScreen({
   const { t } = useTranslation();
   const { name } = useProfile();
   return (
-    <Screen hasTextField={hasTextField} edges={["top", "bottom"]}>
+    <Screen hasTextField={hasTextField} edges={SAFE_AREA_EDGES}>
       <View style={styles.header}>
         <FittedText
           text={title}

@@ -1,6 +1,6 @@
 import { HeaderHeightContext } from "expo-router/react-navigation";
 import { type PropsWithChildren, type ReactNode, type Ref, use } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { type Edge, SafeAreaView } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "../../constants/layout";
@@ -20,17 +20,18 @@ export function Screen({
   const styles = useStyles();
   const headerHeight = use(HeaderHeightContext);
   return (
-    // Android draws edge to edge, so it does not resize the window for the keyboard either.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={hasTextField}
-      keyboardVerticalOffset={headerHeight}
-      style={styles.screen}
-    >
-      <SafeAreaView edges={[...edges, "left", "right"]} style={styles.safeArea}>
-        <View style={styles.column}>{children}</View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+    // The safe area is the outer view, so that the keyboard covers its bottom inset.
+    <SafeAreaView edges={[...edges, "left", "right"]} style={styles.screen}>
+      {/* Android draws edge to edge, so it does not resize the window for the keyboard either. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={hasTextField}
+        keyboardVerticalOffset={headerHeight}
+        style={styles.column}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 
@@ -45,6 +46,8 @@ export function ScreenContent({
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      // The keyboard covers the tab bar. A browser would also dismiss it on a programmatic scroll.
+      keyboardDismissMode={Platform.select({ native: "on-drag" })}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -65,8 +68,7 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  safeArea: { flex: 1, alignItems: "center" },
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, alignItems: "center", backgroundColor: colors.background },
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   content: {
     flexGrow: 1,
