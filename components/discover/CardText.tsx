@@ -2,9 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import { useProfile } from "../../contexts/profile";
 import type { VisibleSense } from "../../domain/entryView";
 import type { Level } from "../../domain/level";
 import { listMainSenses, selectEntryView } from "../../domain/selectEntryView";
+import { useAnnouncement } from "../../hooks/announcement";
 import { openEntry } from "../../hooks/entries";
 import { DICTIONARY_LAYOUTS } from "../entry/dictionaryLayouts";
 import { EntryHeading } from "../entry/EntryHeading";
@@ -43,6 +45,8 @@ export function CardText({ entry, level, isCondensed }: Props): ReactNode {
   const { t } = useTranslation();
   const { KeyFacts } = DICTIONARY_LAYOUTS[entry.dictId];
   const view = selectEntryView(level, entry);
+  const isSimplified = level < useProfile().level;
+  useAnnouncement(isSimplified ? view.senses[0]?.text : undefined);
   return (
     <>
       <Touchable
@@ -53,9 +57,7 @@ export function CardText({ entry, level, isCondensed }: Props): ReactNode {
         <EntryHeading entry={entry} pronunciation={view.pronunciation} />
       </Touchable>
       <Animated.View key={level} entering={FadeIn}>
-        <AppText variant={isCondensed ? "body" : "definition"} aria-live="polite">
-          {view.senses[0]?.text}
-        </AppText>
+        <AppText variant={isCondensed ? "body" : "definition"}>{view.senses[0]?.text}</AppText>
       </Animated.View>
       {!isCondensed && <SenseDetails senses={listMainSenses(view)} />}
       {KeyFacts && <KeyFacts entry={entry} />}

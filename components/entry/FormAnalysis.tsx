@@ -4,6 +4,7 @@ import { SPACING } from "../../constants/layout";
 import { createStyleHook } from "../../contexts/theme";
 import { listMorphs, selectInflections } from "../../domain/formAnalyses";
 import { SEARCH_RULES } from "../../domain/search/searchRules";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useForms } from "../../hooks/entries";
 import { useDescribeMorphs } from "../../hooks/morphology";
 import { AppText } from "../ui/AppText";
@@ -15,15 +16,17 @@ export function FormAnalysis({ entry, form }: EntryProps & { form: string }): Re
   const describeMorphs = useDescribeMorphs();
   const forms = useForms(entry).data ?? [];
   const morphs = listMorphs(selectInflections(form, forms, SEARCH_RULES[entry.dictId]));
+  const analysis = describeMorphs(morphs);
+  useAnnouncement(analysis);
   if (morphs.length === 0) {
     return null;
   }
   return (
-    <Card accessible aria-live="polite" style={styles.card}>
+    <Card accessible style={styles.card}>
       <AppText font="semibold" color="accent">
         {form}
       </AppText>
-      <AppText variant="chip">{describeMorphs(morphs)}</AppText>
+      <AppText variant="chip">{analysis}</AppText>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { COMPACT_MAX_TEXT_SCALE } from "../../constants/typography";
 import { useProfile } from "../../contexts/profile";
 import { createStyleHook } from "../../contexts/theme";
 import { listMainSenses, selectEntryView } from "../../domain/selectEntryView";
+import { useAnnouncement } from "../../hooks/announcement";
 import { openEntry } from "../../hooks/entries";
 import { DICTIONARY_LAYOUTS } from "../entry/dictionaryLayouts";
 import { EntryLoader } from "../entry/EntryLoader";
@@ -33,8 +34,9 @@ function Answer({ entry }: EntryProps): ReactNode {
   const grammar = [principalParts && `${entry.headword}, ${principalParts}`, entry.grammar]
     .filter(Boolean)
     .join(" · ");
+  useAnnouncement(sense?.text);
   return (
-    <Animated.View entering={FadeIn} aria-live="polite" style={styles.answer}>
+    <Animated.View entering={FadeIn} style={styles.answer}>
       <AppText font="italic" color="textMuted" align="center">
         {grammar}
       </AppText>

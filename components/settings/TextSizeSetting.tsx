@@ -11,6 +11,7 @@ import {
   snapTextScale,
   TEXT_SCALE_STEP,
 } from "../../domain/textScale";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useUpdateProfile } from "../../hooks/profiles";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -26,6 +27,8 @@ export function TextSizeSetting(): ReactNode {
   const saveScale = (scale: number): void =>
     updateProfile.mutate({ textScale: snapTextScale(scale) });
   const isDefault = textScale === DEFAULT_TEXT_SCALE;
+  const percentage = t("common.percentage", { value: textScale });
+  useAnnouncement(updateProfile.isSuccess ? percentage : undefined);
 
   return (
     <ScreenSection title={t("settings.textSize")}>
@@ -39,14 +42,8 @@ export function TextSizeSetting(): ReactNode {
             disabled={textScale <= MIN_TEXT_SCALE}
             onPress={() => saveScale(textScale - TEXT_SCALE_STEP)}
           />
-          <AppText
-            font="semibold"
-            align="center"
-            maxScale={1}
-            aria-live="polite"
-            style={styles.value}
-          >
-            {t("common.percentage", { value: textScale })}
+          <AppText font="semibold" align="center" maxScale={1} style={styles.value}>
+            {percentage}
           </AppText>
           <IconButton
             icon="add"

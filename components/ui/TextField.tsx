@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { SECONDARY_MAX_TEXT_SCALE } from "../../constants/typography";
 import { createStyleHook, useColors } from "../../contexts/theme";
+import { useAnnouncement } from "../../hooks/announcement";
 import { AppText, useTextStyle } from "./AppText";
 
 type Props = TextInputProps & {
@@ -22,6 +23,7 @@ export function TextField({ label, error, leading, trailing, ...props }: Props):
     variant: "definition",
     maxScale: SECONDARY_MAX_TEXT_SCALE,
   });
+  useAnnouncement(error);
   return (
     <View style={styles.container}>
       <View style={[styles.field, error !== undefined && styles.invalidField]}>
