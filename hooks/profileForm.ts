@@ -4,6 +4,7 @@ import type { Level } from "../domain/level";
 import { type ProfileInput, profileNameSchema } from "../domain/profile";
 
 export type ProfileForm = ProfileInput & {
+  isDirty: boolean;
   isNameRejected: boolean;
   setName: (name: string) => void;
   setLevel: (level: Level) => void;
@@ -28,5 +29,6 @@ export function useProfileForm(
   }
 
   const isNameRejected = !parsedName.success && (wasSubmitted || name.trim() !== "");
-  return { name, level, isNameRejected, setName, setLevel, submitForm };
+  const isDirty = name !== initialInput.name || level !== initialInput.level;
+  return { name, level, isDirty, isNameRejected, setName, setLevel, submitForm };
 }

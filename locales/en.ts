@@ -84,6 +84,10 @@ export const en: typeof fr = {
     delete: "Delete profile",
     deleteTitle: "Delete the profile “{{name}}”?",
     deleteMessage: "Its words, reviews and progress will be erased for good.",
+    discardTitle: "Leave without saving?",
+    discardMessage: "Your changes will be lost.",
+    discard: "Leave",
+    keepEditing: "Stay",
   },
   discover: {
     dailyWord: "Word of the day · {{date}}",

@@ -83,6 +83,10 @@ export const fr = {
     delete: "Supprimer le profil",
     deleteTitle: "Supprimer le profil « {{name}} » ?",
     deleteMessage: "Ses mots, ses révisions et ses progrès seront effacés définitivement.",
+    discardTitle: "Quitter sans enregistrer ?",
+    discardMessage: "Vos modifications seront perdues.",
+    discard: "Quitter",
+    keepEditing: "Rester",
   },
   discover: {
     dailyWord: "Mot du jour · {{date}}",

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ProfileInput } from "../../domain/profile";
+import { useDiscardConfirmation } from "../../hooks/discardConfirmation";
 import { useProfileForm } from "../../hooks/profileForm";
 import { useCreateProfile, useEnterProfile } from "../../hooks/profiles";
 import { useSingleSubmission } from "../../hooks/singleSubmission";
@@ -16,11 +17,13 @@ const INITIAL_INPUT: ProfileInput = { name: "", level: 3 };
 
 export function ProfileCreation({ heading, secondaryAction }: Props): ReactNode {
   const { t } = useTranslation();
-  const createProfile = useSingleSubmission(useCreateProfile());
+  const createProfile = useCreateProfile();
+  const submitProfile = useSingleSubmission(createProfile);
   const enterProfile = useEnterProfile();
   const form = useProfileForm(INITIAL_INPUT, (input) =>
-    createProfile(input, ({ id }) => enterProfile(id))
+    submitProfile(input, ({ id }) => enterProfile(id))
   );
+  useDiscardConfirmation(form.isDirty && !createProfile.isSuccess);
   return (
     <>
       <ScreenContent>

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Profile } from "../../domain/profile";
+import { useDiscardConfirmation } from "../../hooks/discardConfirmation";
 import { useProfileForm } from "../../hooks/profileForm";
 import { useDeleteProfile, useUpdateProfile } from "../../hooks/profiles";
 import { Button } from "../ui/Button";
@@ -14,9 +15,17 @@ export function ProfileEditor({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile(profile.id);
   const deleteProfile = useDeleteProfile();
-  const form = useProfileForm(profile, (input) =>
-    updateProfile.mutate(input, { onSuccess: () => router.back() })
-  );
+  const form = useProfileForm(profile, updateProfile.mutate);
+  const isSaved = updateProfile.isSuccess;
+  useDiscardConfirmation(form.isDirty && !isSaved);
+
+  // An effect, so that the confirmation is disabled before the screen is removed.
+  useEffect(() => {
+    if (isSaved) {
+      router.back();
+    }
+  }, [isSaved]);
+
   return (
     <>
       <ScreenContent>

@@ -49,7 +49,8 @@ export function LevelSelector({ level, onChange }: LevelControlProps): ReactNode
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS maps role="slider" to no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t("levels.selector")}
           aria-valuemin={1}
           aria-valuemax={MAX_LEVEL}

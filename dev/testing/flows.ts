@@ -46,7 +46,7 @@ export async function changeProfileLevel(levelName: string): Promise<void> {
 
 export async function raisePreviewLevel(): Promise<void> {
   await performAccessibilityAction(
-    screen.getByRole("slider", { name: "Reading level" }),
+    screen.getByRole("adjustable", { name: "Reading level" }),
     "increment"
   );
 }

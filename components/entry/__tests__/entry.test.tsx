@@ -117,7 +117,7 @@ describe("restricted content", () => {
 
     for (const level of [4, 5, 6, 7]) {
       await raisePreviewLevel();
-      expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: level });
+      expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: level });
       expect(screen.queryByText(RESTRICTED_TEXT)).not.toBeOnTheScreen();
       expect(screen.queryByText("juron")).not.toBeOnTheScreen();
     }

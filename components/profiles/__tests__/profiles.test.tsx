@@ -178,6 +178,45 @@ describe("editing", () => {
     expect(getButton("Léa")).toHaveTextContent(/active profile/);
   });
 
+  it.each(["Léa", "New profile"])(
+    "keeps the name typed in %j when leaving is not confirmed",
+    async (rowTitle) => {
+      const device = await renderApp();
+      device.shouldConfirm = false;
+      await openProfileEditor(rowTitle);
+
+      await typeText("First name", "Léonie");
+      await navigateBack();
+
+      expect(device.confirmations).toMatchObject([{ title: "Leave without saving?" }]);
+      expect(screen.getByLabelText("First name")).toHaveDisplayValue("Léonie");
+    }
+  );
+
+  it("discards the typed name when leaving is confirmed", async () => {
+    await renderApp();
+    await openProfileEditor("Léa");
+
+    await typeText("First name", "Léonie");
+    await navigateBack();
+
+    expect(getButton("Léa")).toHaveTextContent(/active profile/);
+  });
+
+  it.each([
+    ["Léa", "Save"],
+    ["New profile", "Create profile"],
+  ])("leaves %j without a confirmation after %j", async (rowTitle, submitLabel) => {
+    const device = await renderApp();
+    await openProfileEditor(rowTitle);
+
+    await typeText("First name", "Léonie ");
+    await pressButton(submitLabel);
+
+    expect(device.confirmations).toEqual([]);
+    expect(screen.queryByLabelText("First name")).not.toBeOnTheScreen();
+  });
+
   it("keeps the profile when its deletion is not confirmed", async () => {
     const device = await renderApp();
     device.shouldConfirm = false;
