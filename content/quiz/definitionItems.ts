@@ -6,6 +6,7 @@ import { applyFrenchTypography, capitalizeText } from "../typography";
 import { createChoices, pickDistractors } from "./createChoices";
 import {
   areNearEquivalents,
+  areSimilarStems,
   deduplicateDefinitions,
   listQuizDefinitions,
   maskDefinition,
@@ -14,6 +15,7 @@ import {
 
 const MAX_CHOICE_LENGTH = 220;
 const MAX_CHOICE_LENGTH_RATIO = 1.6;
+const TERM_INSTRUCTION = applyFrenchTypography("Quel terme correspond à cette définition ?");
 
 type Question = Pick<QuizItemDraft, "type" | "instruction" | "prompt"> & {
   getChoice: (definition: QuizDefinition) => string;
@@ -31,7 +33,9 @@ function createMeaningQuestion(definition: QuizDefinition): Question | undefined
   if (text.length > MAX_CHOICE_LENGTH) {
     return undefined;
   }
-  const cognateStems = revealingStems.filter((stem) => textStems.has(stem));
+  const cognateStems = [...textStems].filter((textStem) =>
+    revealingStems.some((stem) => areSimilarStems(stem, textStem))
+  );
   return {
     type: "meaning",
     prompt: applyFrenchTypography(`Que signifie « ${headword} » ?`),
@@ -49,7 +53,7 @@ function createTermQuestion({ text, revealingStems }: QuizDefinition): Question 
   }
   return {
     type: "term",
-    instruction: applyFrenchTypography("Quel terme correspond à cette définition ?"),
+    instruction: TERM_INSTRUCTION,
     prompt,
     getChoice: (choice) => choice.headword,
     // The mask may hide the very word that tells two such terms apart.

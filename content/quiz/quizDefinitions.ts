@@ -34,9 +34,11 @@ const MIN_UNMASKED_STEM_COUNT = 4;
 const MAX_PROMPT_LENGTH = 320;
 const MAX_SHARED_STEM_RATIO = 0.3;
 const MAX_STEM_LENGTH = 6;
+const MIN_PREFIX_LENGTH = 4;
 
 const WORD_PATTERN = /[\p{L}\d]+/gu;
-const SENTENCE_BOUNDARY = /(?<=[\p{L}\d)»]{2}[.!?])\s+(?=\p{Lu})/u;
+/** The period of an initial, as in « John F. Nash », ends no sentence. */
+const SENTENCE_BOUNDARY = /(?<=[.!?])(?<!\s\p{Lu}\.)\s+(?=\p{Lu})/u;
 const SUFFIX_PATTERN =
   /(?<=.{3})(?:(?:at)?(?:ion|eur|rice|aire|oire|if|ive)|e?ment|able|ique|is[mt]e|ite|itude|[ae]nce|ante?|age|elle|el|ale?|aux|[ei]r|ee?)?s?$/;
 const STOP_WORDS = new Set(
@@ -56,6 +58,17 @@ const listStems = memoize((text: string): string[] =>
     .filter((word) => word.length > 1 && !STOP_WORDS.has(word))
     .map(getStem)
 );
+
+/** True when one stem is a prefix of the other (Adam, AdamW), allowing one changed letter. */
+export function areSimilarStems(left: string, right: string): boolean {
+  const commonLength = Math.min(left.length, right.length);
+  if (commonLength < MIN_PREFIX_LENGTH || left[0] !== right[0]) {
+    return left === right;
+  }
+  const letters = left.slice(0, commonLength).split("");
+  const mismatchCount = letters.filter((letter, index) => letter !== right[index]).length;
+  return mismatchCount <= (commonLength > MIN_PREFIX_LENGTH ? 1 : 0);
+}
 
 function createDefinition(entry: EntryDraft, levelText: LevelText): Omit<QuizDefinition, "level"> {
   const { headword } = parseEntryId(entry.id);
@@ -96,7 +109,7 @@ export function listQuizDefinitions(entries: EntryDraft[], maxTextLevel: Level):
       if (definition?.textLevel !== levelText.level) {
         definition = createDefinition(entry, levelText);
       }
-      return { ...definition, level };
+      return { level, ...definition };
     });
   });
 }

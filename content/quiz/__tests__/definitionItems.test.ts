@@ -30,10 +30,29 @@ describe("createDefinitionItems", () => {
     ]);
   });
 
+  it.each(["une somme p.", "une somme en O(N²).", "un livre de John F. Nash."])(
+    "ends the first sentence after %s",
+    (ending) => {
+      const sentence = `Échange définitif d’un objet contre ${ending}`;
+
+      expect(listSaleItems(`${sentence} Il est fréquent.`).at(-1)?.prompt).toBe(sentence);
+    }
+  );
+
   it("masks the headword in a term item, and emits no meaning item that it would reveal", () => {
     expect(listSaleItems("Échange d’un objet, comme les ventes du marché.")).toMatchObject([
       { type: "term", prompt: "Échange d’un objet, comme les […] du marché." },
     ]);
+  });
+
+  it.each([
+    ["AdamW", "Adam"],
+    ["Mixtral", "Mistral"],
+  ])("emits no meaning item for %s when only its text names %s", (headword, similarName) => {
+    const entry = createEntry(headword, `Variante récente et très répandue de ${similarName}.`);
+    const items = createDefinitionItems([entry, ...OTHER_ENTRIES], 5);
+
+    expect(items.filter(({ entryId }) => entryId === entry.id)).toMatchObject([{ type: "term" }]);
   });
 
   it("asks each text up to maxTextLevel at its own level", () => {
