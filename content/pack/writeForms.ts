@@ -1,13 +1,17 @@
 import type { Database } from "better-sqlite3";
 
-import { deduplicateBy } from "../../domain/collections";
+import { deduplicateBy, groupBy } from "../../domain/collections";
 import type { Inflection } from "../../domain/form";
 import type { SearchRules } from "../../domain/search/types";
 import type { EntryDraft } from "../types";
 
-type Ending = { key: string; text: string; morph: string };
+/** A whole form, or what remains of it after its stem. `position` is its index in its group. */
+type Ending = { key: string; text: string; morph: string; position: number };
 
 type FormGroup = { stemKey: string; stem: string; endings: Ending[] };
+
+/** A search visits every stem that starts its query, so short stems must be few. */
+const MIN_STEM_KEY_LENGTH = 3;
 
 function findCommonPrefix([firstText = "", ...otherTexts]: string[]): string {
   let prefix = firstText;
@@ -20,18 +24,26 @@ function findCommonPrefix([firstText = "", ...otherTexts]: string[]): string {
 }
 
 /** Keys and spellings are split separately, because folding can change the length of a text. */
-function splitForms(inflections: Inflection[], rules: SearchRules): FormGroup {
-  const forms = deduplicateBy(inflections, ({ form, morph }) => `${form} ${morph}`).map(
-    ({ form, morph }) => ({ key: rules.normalize(form), form, morph })
-  );
+function extractStem(forms: Ending[]): FormGroup {
   const stemKey = findCommonPrefix(forms.map(({ key }) => key));
-  const stem = findCommonPrefix(forms.map(({ form }) => form));
-  const endings = forms.map(({ key, form, morph }) => ({
+  const stem = findCommonPrefix(forms.map(({ text }) => text));
+  const endings = forms.map(({ key, text, morph, position }) => ({
     key: key.slice(stemKey.length),
-    text: form.slice(stem.length),
+    text: text.slice(stem.length),
     morph,
+    position,
   }));
   return { stemKey, stem, endings };
+}
+
+function splitForms(inflections: Inflection[], rules: SearchRules): FormGroup[] {
+  const forms = deduplicateBy(inflections, ({ form, morph }) => `${form} ${morph}`).map(
+    ({ form, morph }, position) => ({ key: rules.normalize(form), text: form, morph, position })
+  );
+  return Array.from(
+    groupBy(forms, ({ key }) => key.slice(0, MIN_STEM_KEY_LENGTH)).values(),
+    extractStem
+  );
 }
 
 /** Stores each group of forms as a stem and a shared paradigm, and returns the number of forms. */
@@ -55,7 +67,7 @@ export function writeForms(
 
   function storeParadigm(endings: Ending[]): number {
     const signature = endings
-      .map(({ key, text, morph }) => `${key}|${text}|${storeMorph(morph)}`)
+      .map(({ key, text, morph, position }) => `${key}|${text}|${storeMorph(morph)}|${position}`)
       .join();
     const existingId = paradigmIds.get(signature);
     if (existingId !== undefined) {
@@ -63,7 +75,7 @@ export function writeForms(
     }
     const paradigmId = paradigmIds.size + 1;
     paradigmIds.set(signature, paradigmId);
-    endings.forEach(({ key, text, morph }, position) => {
+    endings.forEach(({ key, text, morph, position }) => {
       insertEnding.run(paradigmId, key, position, text, storeMorph(morph));
     });
     return paradigmId;
@@ -71,11 +83,11 @@ export function writeForms(
 
   let formCount = 0;
   entries.forEach((entry, index) => {
-    const groups = listFormGroups(entry).filter((forms) => forms.length > 0);
-    groups.forEach((forms, position) => {
-      const { stemKey, stem, endings } = splitForms(forms, rules);
-      insertStem.run(index + 1, position, stemKey, stem, storeParadigm(endings));
-      formCount += endings.length;
+    listFormGroups(entry).forEach((forms, position) => {
+      for (const { stemKey, stem, endings } of splitForms(forms, rules)) {
+        insertStem.run(index + 1, position, stemKey, stem, storeParadigm(endings));
+        formCount += endings.length;
+      }
     });
   });
   return formCount;

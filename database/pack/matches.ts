@@ -23,7 +23,7 @@ const MAX_CHARACTER = "\u{10FFFF}";
 /** Shorter queries match an alias only as a whole. */
 const MIN_ALIAS_PREFIX_LENGTH = 3;
 
-// A prefix with a wide key range has its best ranks in `prefixes`; any other range is short.
+// A prefix with a wide key range has its best ranks in `prefixes`, and that range is made empty.
 const HEADWORD_SQL = `
   SELECT ${REFERENCE_COLUMNS}, 0 AS is_prefix
   FROM search_keys CROSS JOIN entries USING (rank)
@@ -35,7 +35,8 @@ const HEADWORD_SQL = `
       SELECT rank FROM prefixes WHERE key = $key
       UNION ALL
       SELECT rank FROM search_keys
-      WHERE key > $key AND key < $endKey AND NOT EXISTS (SELECT 1 FROM prefixes WHERE key = $key)
+      WHERE key > $key
+        AND key < iif(EXISTS (SELECT 1 FROM prefixes WHERE key = $key), $key, $endKey)
     )
     ORDER BY rank LIMIT ${MAX_SEARCH_RESULTS}
   )`;

@@ -57,7 +57,7 @@ export const PACK_SCHEMA = `
     key TEXT NOT NULL,
     stem TEXT NOT NULL,
     paradigm_id INTEGER NOT NULL,
-    PRIMARY KEY (rank, position)
+    PRIMARY KEY (rank, position, key)
   ) WITHOUT ROWID;
   CREATE INDEX stems_by_key ON stems (key, paradigm_id);
 
