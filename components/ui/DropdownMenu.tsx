@@ -40,6 +40,13 @@ export function DropdownMenu<Value>({
     dropdownRef.current.open();
   }
 
+  function selectByLabel(optionLabel: string): void {
+    const option = options.find((candidate) => candidate.label === optionLabel);
+    if (option) {
+      onChange(option.value);
+    }
+  }
+
   function renderOption(option: SelectorOption<Value>): ReactElement {
     const isSelected = option.value === value;
     return (
@@ -60,7 +67,17 @@ export function DropdownMenu<Value>({
 
   return (
     <View>
-      <Touchable aria-label={label} onPress={openMenu} style={triggerStyle}>
+      <Touchable
+        aria-label={label}
+        // The library's backdrop hides the list from VoiceOver, so each option is also an action.
+        accessibilityActions={options.map((option) => ({
+          name: option.label,
+          label: option.label,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) => selectByLabel(nativeEvent.actionName)}
+        onPress={openMenu}
+        style={triggerStyle}
+      >
         {children}
       </Touchable>
       {/* The library's own button has no accessibility role, so only its list is shown. */}
@@ -72,6 +89,7 @@ export function DropdownMenu<Value>({
         valueField="label"
         placeholder=""
         autoScroll={false}
+        flatListProps={{ role: "radiogroup", accessibilityLabel: label }}
         onChange={(option) => onChange(option.value)}
         renderItem={renderOption}
         renderRightIcon={() => null}
