@@ -7,6 +7,21 @@ import { createPhraseCollection, createPhraseEntry } from "../phrases";
 import { createClassicalQuizItems } from "../quiz/createQuizItems";
 import { createWordCollection } from "../wordCollection";
 
+function createNoun(
+  dictId: "latin" | "greek",
+  [headword, sense, descendant, transliteration]: string[]
+) {
+  const record = {
+    headword,
+    rank: 1,
+    partOfSpeech: "noun",
+    senses: [sense],
+    descendants: [descendant],
+  };
+  const word = createWordCollection(dictId, z.never()).schema.parse(record);
+  return { ...createWordEntry(dictId, word, {}), extras: { transliteration } };
+}
+
 const WORDS = [
   ["bellum", "guerre, combat", "belliqueux"],
   ["pugna", "bataille, combat", "pugnace"],
@@ -15,20 +30,14 @@ const WORDS = [
   ["nox", "nuit", "nocturne"],
   ["hortus", "jardin", "horticulture"],
   ["fortuna", "fortune", "fortuné"],
-].map(([headword, sense, descendant]) => {
-  const record = {
-    headword,
-    rank: 1,
-    partOfSpeech: "noun",
-    senses: [sense],
-    descendants: [descendant],
-  };
-  return createWordEntry(
-    "latin",
-    createWordCollection("latin", z.never()).schema.parse(record),
-    {}
-  );
-});
+].map((fields) => createNoun("latin", fields));
+
+const GREEK_WORDS = [
+  ["σφαῖρα", "balle", "sphère", "sphaira"],
+  ["αἷμα", "sang", "leucémie", "haima"],
+  ["ὁδός", "route", "méthode", "hodos"],
+  ["βίος", "vie", "microbe", "bios"],
+].map((fields) => createNoun("greek", fields));
 
 const CULTURE = [
   ["Diane", "Déesse de la chasse."],
@@ -77,6 +86,21 @@ function listItems(type: QuizItemDraft["type"], headword: string) {
   return createItems().filter((item) => item.type === type && item.entryId === `latin:${headword}`);
 }
 
+function listGreekItems(type: QuizItemDraft["type"], headword: string) {
+  return createClassicalQuizItems("greek", GREEK_WORDS, () => []).filter(
+    (item) => item.type === type && item.entryId === `greek:${headword}`
+  );
+}
+
+/** Returns the items of the first row, in a vocabulary of `rows` and `peerCount` unrelated nouns. */
+function listNounItems(type: QuizItemDraft["type"], rows: string[][], peerCount = 3) {
+  const nouns = rows.map((fields) => createNoun("latin", fields));
+  const entries = [...nouns, ...WORDS.slice(-peerCount)];
+  return createClassicalQuizItems("latin", entries, () => []).filter(
+    (item) => item.type === type && item.entryId === nouns[0]?.id
+  );
+}
+
 it("creates the same items on every run", () => {
   expect(createItems()).toEqual(createItems());
 });
@@ -100,6 +124,50 @@ it("asks for a derivative by meaning when the headword would give it away", () =
   expect(item?.prompt).toContain("guerre");
   expect(item?.prompt).not.toContain("bellum");
 });
+
+it("compares a Greek word with its descendant by transliteration", () => {
+  expect(listGreekItems("etymon", "σφαῖρα")).toEqual([]);
+  expect(listGreekItems("derivative", "σφαῖρα")[0]?.prompt).toContain("balle");
+});
+
+it("sets minLevel to Licence for a Greek root with one descendant", () => {
+  expect(listGreekItems("etymon", "αἷμα")[0]?.minLevel).toBe(5);
+});
+
+it("rejects a distractor that a third word's gloss makes a synonym", () => {
+  const rows = [
+    ["via", "route", "voie"],
+    ["semita", "chemin", "sente"],
+  ];
+  expect(listNounItems("meaning", rows, 2)).toHaveLength(1);
+  expect(listNounItems("meaning", [...rows, ["iter", "route, chemin", "itinéraire"]], 2)).toEqual(
+    []
+  );
+});
+
+it.each([
+  ["chemin", 1],
+  ["lavé", 0],
+  ["par la route", 0],
+  ["chemin de qqn", 0],
+])("emits, for the noun gloss « %s », %i meaning item", (gloss, expectedCount) => {
+  expect(listNounItems("meaning", [["via", gloss, "voie"]])).toHaveLength(expectedCount);
+});
+
+it("emits no etymon item whose answer alone has the initial of the prompt", () => {
+  expect(listNounItems("etymon", [["pax", "calme", "paix"]])).toEqual([]);
+});
+
+it.each([
+  ["paix", 1],
+  ["apaiser", 0],
+  ["votre", 0],
+])(
+  "emits, for « %s » among nouns and adjectives, %i derivative item",
+  (descendant, expectedCount) => {
+    expect(listNounItems("derivative", [["pax", "calme", descendant]])).toHaveLength(expectedCount);
+  }
+);
 
 it("offers exactly one valid analysis of an ambiguous form", () => {
   const validCounts = listItems("formAnalysis", "aqua").map(

@@ -3,12 +3,14 @@ import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { PHRASES_DOMAIN } from "../phrases";
 import {
-  COGNATE_PREFIX_LENGTH,
   getFirstSenseText,
   getHeadword,
+  getRomanizedHeadword,
   hasCommonItem,
+  listSignificantWords,
   listWordStems,
 } from "./quizEntry";
+import { resemblesText } from "./resemblance";
 
 type Phrase = {
   entry: EntryDraft;
@@ -44,10 +46,10 @@ function createPhrase(entry: EntryDraft): Phrase[] {
 }
 
 /** « note bien » gives away « nota bene ». */
-function isTransparent(headword: string, text: string): boolean {
-  const listPrefixes = (words: string): string[] =>
-    listWordStems(words).map((stem) => stem.slice(0, COGNATE_PREFIX_LENGTH));
-  return hasCommonItem(listPrefixes(headword), listPrefixes(text));
+function isTransparent(entry: EntryDraft, text: string): boolean {
+  return listSignificantWords(getRomanizedHeadword(entry)).some((word) =>
+    resemblesText(word, text)
+  );
 }
 
 export function createPhraseItems(entries: EntryDraft[]): QuizItemDraft[] {
@@ -65,7 +67,7 @@ export function createPhraseItems(entries: EntryDraft[]): QuizItemDraft[] {
           ),
         random
       );
-      if (!distractors || isTransparent(headword, phrase[variant])) {
+      if (!distractors || isTransparent(entry, phrase[variant])) {
         return [];
       }
       return {

@@ -4,9 +4,6 @@ import { type Level, selectLevelText } from "../../../domain/level";
 import { foldText } from "../../../domain/search/foldText";
 import type { EntryDraft } from "../../types";
 
-/** A reader matches two words that start with this many equal letters. */
-export const COGNATE_PREFIX_LENGTH = 3;
-
 const STEM_LENGTH = 5;
 const FUNCTION_WORDS = new Set(
   `les des une qui que quoi est son ses aux par pour sur dans avec sans sous etre faire avoir mettre
@@ -17,15 +14,23 @@ export function getHeadword(entry: EntryDraft): string {
   return parseEntryId(entry.id).headword;
 }
 
+export function getRomanizedHeadword(entry: EntryDraft): string {
+  return foldText(entry.extras?.transliteration ?? getHeadword(entry));
+}
+
 export function getFirstSenseText(entry: EntryDraft, level: Level): string {
   return selectLevelText(entry.senses[0]?.textByLevel ?? {}, level).text;
 }
 
+export function listSignificantWords(text: string): string[] {
+  return (foldText(text).match(/\p{L}{3,}/gu) ?? []).filter((word) => !FUNCTION_WORDS.has(word));
+}
+
 /** Returns the start of each significant word, so that « combat » matches « combattre ». */
 export function listWordStems(text: string): string[] {
-  return (foldText(text).match(/\p{L}{3,}/gu) ?? [])
-    .filter((word) => !FUNCTION_WORDS.has(word))
-    .map((word) => word.replace(/(?<=...)[sx]$/, "").slice(0, STEM_LENGTH));
+  return listSignificantWords(text).map((word) =>
+    word.replace(/(?<=...)[sx]$/, "").slice(0, STEM_LENGTH)
+  );
 }
 
 export function hasCommonItem(left: readonly string[], right: readonly string[]): boolean {

@@ -1,7 +1,8 @@
 import { createRandom } from "../../../domain/random";
 import { createChoices } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
-import { type QuizVocabulary, type QuizWord, resemblesGloss } from "./quizWord";
+import type { QuizVocabulary, QuizWord } from "./quizWord";
+import { resemblesText } from "./resemblance";
 
 function createTranslationItems(
   vocabulary: QuizVocabulary,
@@ -12,7 +13,7 @@ function createTranslationItems(
   return vocabulary.words.flatMap((word) => {
     const random = createRandom(word.entry.id + type);
     const distractors =
-      !resemblesGloss(word.spelling, word.gloss) &&
+      !resemblesText(word.spelling, word.gloss) &&
       vocabulary.pickUnrelatedWords(word, random, ({ gloss, spelling }) => gloss !== spelling);
     if (!distractors) {
       return [];
