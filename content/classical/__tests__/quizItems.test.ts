@@ -169,6 +169,10 @@ it.each([
   }
 );
 
+it("emits no derivative item whose gloss has the first two letters of the answer", () => {
+  expect(listNounItems("derivative", [["pax", "pacte", "paix"]])).toEqual([]);
+});
+
 it("offers exactly one valid analysis of an ambiguous form", () => {
   const validCounts = listItems("formAnalysis", "aqua").map(
     ({ variant, choices }) =>

@@ -21,7 +21,7 @@ const MIN_LEVEL_BY_DESCENDANT_INDEX = [1, 3, 5];
 const LATIN_LEVEL_RULE = { minDescendantCount: 2, levelOffset: 0 };
 const GREEK_LEVEL_RULE = { minDescendantCount: 3, levelOffset: 2 };
 const MIN_LEVEL_OF_TECHNICAL_TERMS = 5;
-const GLOSS_PREFIX_LENGTH = 2;
+const REVEALING_PREFIX_LENGTH = 2;
 const INFINITIVE_ENDING = /(?:(?<!i)er|fier|(?<!o)ir)$/;
 /** Verbs share these endings with nouns, so the part of speech of the etymon decides. */
 const AMBIGUOUS_ENDING =
@@ -38,7 +38,7 @@ function isInfinitive(descendant: string, etymon: QuizWord): boolean {
 function isRevealedByGloss(descendant: string, gloss: string): boolean {
   return (
     resemblesText(descendant, gloss) ||
-    gloss.split(/\P{L}+/u).some((word) => sharesPrefix(word, descendant, GLOSS_PREFIX_LENGTH))
+    gloss.split(/\P{L}+/u).some((word) => sharesPrefix(word, descendant, REVEALING_PREFIX_LENGTH))
   );
 }
 
@@ -128,7 +128,10 @@ export function createEtymonItems(
     { headword, spelling }: QuizWord,
     descendant: string
   ): Question | undefined {
-    if (sharesRoot(spelling, descendant)) {
+    if (
+      sharesRoot(spelling, descendant) ||
+      sharesPrefix(spelling, descendant, REVEALING_PREFIX_LENGTH)
+    ) {
       return undefined;
     }
     const hasSameInitial = sharesPrefix(spelling, descendant, 1);

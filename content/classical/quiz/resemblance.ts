@@ -28,8 +28,12 @@ const getSpellingKey = memoize((word: string): SpellingKey => {
   return { text, rootNgrams };
 });
 
+/** Tests whether the first `letterCount` letters are equal, before or after normalization. */
 export function sharesPrefix(left: string, right: string, letterCount: number): boolean {
-  return getSpellingKey(left).text.startsWith(getSpellingKey(right).text.slice(0, letterCount + 1));
+  return (
+    left.startsWith(right.slice(0, letterCount)) ||
+    getSpellingKey(left).text.startsWith(getSpellingKey(right).text.slice(0, letterCount + 1))
+  );
 }
 
 /** Tests whether the start of one word occurs in the other: « porto » and « déporter ». */
