@@ -1,6 +1,5 @@
-import { sumBy } from "../domain/collections";
-import { DICT_IDS, type DictId } from "../domain/dictionary";
-import { createRandom, shuffleItems } from "../domain/random";
+import type { DictId } from "../domain/dictionary";
+import { createRandom, pickIndex, shuffleItems } from "../domain/random";
 import type { ProfileScope } from "./user/profileScope";
 import { countWordsByDictionary, listWordIds, type WordFilter } from "./user/wordLists";
 
@@ -10,20 +9,25 @@ export type ReviewQueue = {
   skippedCount: number;
 };
 
+/** A longer list gives each session a random part of this size, which is hours of work. */
+const MAX_WORDS_PER_DICTIONARY = 2000;
+
 export async function drawReviewQueue(
   scope: ProfileScope,
   filter: WordFilter,
   installedDictIds: DictId[]
 ): Promise<ReviewQueue> {
-  let entryIds: string[] = [];
+  const random = createRandom(scope.now.toISOString());
+  const entryIds: string[] = [];
   let skippedCount = 0;
-  for (const dictId of filter.dictId ? [filter.dictId] : DICT_IDS) {
+  for (const { dictId, count } of await countWordsByDictionary(scope, filter)) {
     if (installedDictIds.includes(dictId)) {
-      entryIds = entryIds.concat(await listWordIds(scope, { ...filter, dictId }));
+      const limit = MAX_WORDS_PER_DICTIONARY;
+      const offset = pickIndex(Math.max(0, count - limit) + 1, random);
+      entryIds.push(...(await listWordIds(scope, { ...filter, dictId }, { offset, limit })));
     } else {
-      const counts = await countWordsByDictionary(scope, { ...filter, dictId });
-      skippedCount += sumBy(counts, ({ count }) => count);
+      skippedCount += count;
     }
   }
-  return { entryIds: shuffleItems(entryIds, createRandom(scope.now.toISOString())), skippedCount };
+  return { entryIds: shuffleItems(entryIds, random), skippedCount };
 }

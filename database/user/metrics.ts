@@ -33,7 +33,7 @@ async function countDictionariesRead({ connection, profileId }: ProfileScope): P
 export const METRIC_READERS: Record<BadgeMetric, MetricReader> = {
   bestStreak: async (scope) => calculateBestStreak(await listActivityDates(scope)),
   wordsSeen: createAggregateReader("count(*)", "entry_views"),
-  favourites: createAggregateReader("count(*)", "favourites"),
+  favourites: createAggregateReader("sum(word_count)", "word_totals", "list = 'favourites'"),
   quizAnswers: createAggregateReader("sum(answer_count)", "quiz_totals"),
   correctFlagAnswers: createAggregateReader("sum(correct_count)", "quiz_totals", "type = 'flags'"),
   // Only a card that was never graded has an interval of 0.

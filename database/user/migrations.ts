@@ -44,6 +44,31 @@ export const MIGRATIONS = [
   CREATE INDEX review_cards_by_dictionary ON review_cards (profile_id, dict_id, due);
   CREATE INDEX review_cards_by_interval ON review_cards (profile_id, interval);
 
+  -- Keeps the number of words of each list readable without counting its rows.
+  CREATE TABLE word_totals (
+    profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    list TEXT NOT NULL,
+    dict_id TEXT NOT NULL,
+    word_count INTEGER NOT NULL,
+    PRIMARY KEY (profile_id, list, dict_id)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER count_inserted_favourite AFTER INSERT ON favourites BEGIN
+    INSERT INTO word_totals VALUES (new.profile_id, 'favourites', new.dict_id, 1)
+    ON CONFLICT DO UPDATE SET word_count = word_count + 1;
+  END;
+  CREATE TRIGGER count_deleted_favourite AFTER DELETE ON favourites BEGIN
+    UPDATE word_totals SET word_count = word_count - 1
+    WHERE profile_id = old.profile_id AND list = 'favourites' AND dict_id = old.dict_id;
+  END;
+  CREATE TRIGGER count_inserted_review_card AFTER INSERT ON review_cards BEGIN
+    INSERT INTO word_totals VALUES (new.profile_id, 'learning', new.dict_id, 1)
+    ON CONFLICT DO UPDATE SET word_count = word_count + 1;
+  END;
+  CREATE TRIGGER count_deleted_review_card AFTER DELETE ON review_cards BEGIN
+    UPDATE word_totals SET word_count = word_count - 1
+    WHERE profile_id = old.profile_id AND list = 'learning' AND dict_id = old.dict_id;
+  END;
+
   CREATE TABLE card_feedback (
     profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
     verdict TEXT NOT NULL CHECK (verdict IN ('tooEasy', 'tooHard')),

@@ -63,9 +63,17 @@ export function listWords(
   );
 }
 
-export function listWordIds(scope: ProfileScope, filter: WordFilter): Promise<string[]> {
+export function listWordIds(
+  scope: ProfileScope,
+  filter: WordFilter,
+  { offset, limit }: { offset: number; limit: number }
+): Promise<string[]> {
   const { clauses, parameters } = buildSelection(scope, filter);
-  return readLongColumn(scope.connection, `SELECT entry_id AS value ${clauses}`, parameters);
+  return readLongColumn(scope.connection, `SELECT entry_id AS value ${clauses} LIMIT ? OFFSET ?`, [
+    ...parameters,
+    limit,
+    offset,
+  ]);
 }
 
 /** Leaves out the dictionaries that have no word. */
@@ -74,11 +82,17 @@ export async function countWordsByDictionary(
   { list, dictId }: WordFilter
 ): Promise<WordCount[]> {
   const { clauses, parameters } = buildSelection(scope, { list });
-  // One index range per dictionary is faster than GROUP BY, which compares every row.
+  // The due words change with the date, so they have no stored total.
+  const [countSql, countParameters] =
+    list === "due"
+      ? [`SELECT count(*) ${clauses}`, parameters]
+      : [
+          "SELECT word_count FROM word_totals WHERE profile_id = ? AND list = ?",
+          [scope.profileId, list],
+        ];
   const counts = await scope.connection.getAllAsync<WordCount>(
-    `SELECT value AS dictId, (SELECT count(*) ${clauses} AND dict_id = value) AS count
-     FROM json_each(?)`,
-    [...parameters, JSON.stringify(dictId ? [dictId] : DICT_IDS)]
+    `SELECT value AS dictId, ifnull((${countSql} AND dict_id = value), 0) AS count FROM json_each(?)`,
+    [...countParameters, JSON.stringify(dictId ? [dictId] : DICT_IDS)]
   );
   return counts.filter(({ count }) => count > 0);
 }

@@ -57,9 +57,9 @@ it("covers every table and column of a profile", async () => {
   const listColumns = database
     .prepare<[string], string>("SELECT name FROM pragma_table_info(?) WHERE name <> 'profile_id'")
     .pluck();
-  // A trigger derives quiz_totals, and dict_installs is saved as usedDictIds.
+  // Triggers derive the totals, and dict_installs is saved as usedDictIds.
   const databaseFields = listTableNames(database)
-    .filter((table) => table !== "quiz_totals" && table !== "dict_installs")
+    .filter((table) => !table.endsWith("_totals") && table !== "dict_installs")
     .flatMap((table) => listColumns.all(table).map((column) => `${table}.${column}`));
   const backupFields = Object.entries({
     profiles: profileSchema.array(),
