@@ -1,3 +1,4 @@
+import { selectDefinition } from "./definition";
 import type { VocabularyWord } from "./vocabulary";
 
 /** One word may belong to several categories of a `group`: « café » is a fruit, a tree and a drink. */
@@ -5,6 +6,8 @@ export type Category = { name: string; group: string; genusPattern: RegExp };
 
 /** With more senses, the first is no longer the one that a reader thinks of: « navette ». */
 const MAX_SENSE_COUNT = 5;
+/** Other levels may open with a metaphor: « Jeu de poète » for « hypallage ». */
+const LITERAL_TEXT_LEVEL = 3;
 
 const QUALIFIERS =
   "(?:(?:(?:sorte|espèce|genre|variété) d(?:e |’))|(?:une?|petite?s?|grande?s?|gros(?:se)?|ancien(?:ne)?) )*";
@@ -68,9 +71,8 @@ export function findCategory({
   senses,
 }: VocabularyWord): Category | undefined {
   const hasClearMeaning = isAuthored || entry.senses.length <= MAX_SENSE_COUNT;
-  const definitions =
-    hasClearMeaning && grammar.startsWith("nom") ? (senses[0]?.definitions ?? []) : [];
-  return CATEGORIES.find(({ genusPattern }) =>
-    definitions.some(({ text }) => genusPattern.test(text))
-  );
+  const definition = selectDefinition(senses[0]?.definitions ?? [], LITERAL_TEXT_LEVEL);
+  return definition && hasClearMeaning && grammar.startsWith("nom")
+    ? CATEGORIES.find(({ genusPattern }) => genusPattern.test(definition.text))
+    : undefined;
 }

@@ -3,14 +3,23 @@ import type { QuizItemDraft } from "../../types";
 import { getWordClass } from "../grammar";
 import { createItemRandom, formatDefinition, getHighestLevel } from "./createWordItem";
 import type { Definition } from "./definition";
+import { isInfrequentWord } from "./quizWord";
 import { containsRoot, shareInitials, shareRoot } from "./roots";
 import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 const MIN_DISTINCTIVE_STEM_COUNT = 2;
 const MAX_LEVEL_GAP = 2;
 const COMPOUND = /[ -]/;
+const EPONYM_ETYMOLOGY = /^(?:\([^)]*\) )?Du nom (?:propre|d[eu’])/;
 const NEGATIVE_PREFIX = /^(?:des?|i[lmnr]|anti|mal|me)$/;
 const AGENT_SUFFIX = /(?:eur|euse|rice|i?er|i?ere|iste|ante?|ien|ienne|oire?|aire|arde?)$/;
+const AGENT_DEFINITION =
+  /^(?:personne|celui|celle|homme|femme|dispositif|instrument|appareil|outil|machine|objet) /;
+
+/** An eponym has the family links of a homograph only: « carter » is no relative of « carte ». */
+function isEponym({ entry }: VocabularyWord): boolean {
+  return EPONYM_ETYMOLOGY.test(entry.etymology ?? "");
+}
 
 function listRelatives(vocabulary: Vocabulary, word: VocabularyWord): VocabularyWord[] {
   // A compound belongs to two families, and would mix them.
@@ -29,12 +38,17 @@ function listRelatives(vocabulary: Vocabulary, word: VocabularyWord): Vocabulary
       relative.canBeDistractor &&
       hasIntersection(word.originStems, relative.originStems) &&
       getWordClass(relative.grammar) === getWordClass(word.grammar) &&
-      shareRoot(word, relative)
+      shareRoot(word, relative) &&
+      ![word, relative].some(isEponym)
   );
 }
 
 function isClipping({ key, isFamiliar }: VocabularyWord, word: VocabularyWord): boolean {
   return isFamiliar && word.key.startsWith(key);
+}
+
+function isDefinedAsAgent({ senses: [sense] }: VocabularyWord): boolean {
+  return (sense?.definitions ?? []).some(({ foldedText }) => AGENT_DEFINITION.test(foldedText));
 }
 
 /** Rival suffixes make near synonyms: « lavage » and « lavement », « laveur » and « laveuse ». */
@@ -44,6 +58,7 @@ function areRivalDerivatives(left: VocabularyWord, right: VocabularyWord): boole
     (getWordClass(left.grammar) !== "noun" ||
       isClipping(left, right) ||
       isClipping(right, left) ||
+      [left, right].every((word) => AGENT_SUFFIX.test(word.key) || isDefinedAsAgent(word)) ||
       AGENT_SUFFIX.test(left.key) === AGENT_SUFFIX.test(right.key))
   );
 }
@@ -65,7 +80,7 @@ function isDistinctive({ stems, foldedText }: Definition, word: VocabularyWord):
 
 function createItem(vocabulary: Vocabulary, word: VocabularyWord): QuizItemDraft | undefined {
   const definition = word.senses[0]?.definitions.find((text) => isDistinctive(text, word));
-  if (!definition) {
+  if (!definition || isInfrequentWord(word)) {
     return undefined;
   }
   const key = { type: "families", entryId: word.entry.id } as const;

@@ -3,6 +3,7 @@ import { createChoices, pickDistractors } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
 import { createItemRandom, createWordItem, getHighestLevel, quoteText } from "./createWordItem";
 import { getFirstSentence } from "./definition";
+import { revealsWord } from "./quizWord";
 import { containsRoot, shareInitials } from "./roots";
 import { listTextStems } from "./stems";
 import { hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
@@ -11,6 +12,8 @@ type Etymon = { language: string; spelling: string; gloss: string };
 
 const MIN_ETYMOLOGY_LEVEL = 3;
 const MAX_EXPLANATION_LENGTH = 140;
+/** A shorter loanword often has a more common homograph: « ben ». */
+const MIN_LOANWORD_LENGTH = 4;
 
 /** Latin and Greek stand behind too many loanwords to be wrong choices. */
 const LOAN_LANGUAGES =
@@ -28,20 +31,23 @@ const ETYMON_PATTERN = new RegExp(
     "([\\p{L}\\p{M}]+)(?:, ([\\p{L}\\p{M}]+))?(?:, | \\()«\\s([^»;().[]{3,45})\\s»",
   "u"
 );
+const PLACEHOLDER_GLOSS = /même sens|sens identique|^id(?:em)?$/;
 const INFINITIVE_GLOSS = /^(?:se |s’)?\p{L}+(?:er|ir|[dt]re|[au]ire|[dlr]ire)(?![\p{L}-])/u;
 /** Several languages coined such words from the same Latin or Greek parts. */
-const LEARNED_ENDING = /(?:on|ome|ène|ine|is[mt]e|ique|iser|ité|ie|el|al|if|[ae]nce)$/;
+const LEARNED_ENDING = /(?:on|um|ome|ène|ine|is[mt]e|ique|iser|ité|ie|el|al|if|[ae]nce)$/;
 const UNCERTAIN_ORIGIN =
   /peut-être|probabl|incertain|obscur|hypoth|discuté|controvers|\bou (?:bien |plutôt )?d[ue’]/i;
 
 function parseEtymon(word: VocabularyWord): Etymon | undefined {
   const [, language, spelling, transliteration, gloss] =
     ETYMON_PATTERN.exec(word.entry.etymology ?? "") ?? [];
-  if (!language || !spelling || !gloss) {
+  if (!language || !spelling || !gloss || PLACEHOLDER_GLOSS.test(gloss)) {
     return undefined;
   }
   const foldedGloss = foldText(gloss);
-  const isRevealing = containsRoot(foldedGloss, word) || shareInitials(foldedGloss, word.key);
+  const isRevealing =
+    revealsWord({ text: gloss, foldedText: foldedGloss, stems: listTextStems(gloss) }, word) ||
+    shareInitials(foldedGloss, word.key);
   // Such a gloss would stand out among those of the peers of the word.
   const hasOtherPartOfSpeech = INFINITIVE_GLOSS.test(gloss) !== word.grammar.startsWith("verbe");
   // The first Latin word of an imported etymology may be that of one component only.
@@ -60,6 +66,7 @@ function createLanguageItem(word: VocabularyWord): QuizItemDraft | undefined {
     !language ||
     explanation.length > MAX_EXPLANATION_LENGTH ||
     containsRoot(foldText(language), word) ||
+    word.headword.length < MIN_LOANWORD_LENGTH ||
     LEARNED_ENDING.test(word.headword)
   ) {
     return undefined;
@@ -95,6 +102,10 @@ function createEtymonItems(
   }
   const { language, spelling, gloss } = etymon;
   const glossStems = listTextStems(gloss);
+  // No distractor can be checked against a gloss without stems: « vin ».
+  if (glossStems.size === 0) {
+    return [];
+  }
   const origin = `Le mot ${quoteText(word.headword)} vient du ${language} ${spelling}`;
   const question = {
     type: "etymology",

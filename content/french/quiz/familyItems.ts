@@ -4,6 +4,7 @@ import { capitalizeText } from "../../typography";
 import { getWordClass } from "../grammar";
 import { createWordItem, getHighestLevel, quoteText } from "./createWordItem";
 import { getFirstSentence } from "./definition";
+import { isInfrequentWord } from "./quizWord";
 import { containsRoot, listTokens, shareRoot } from "./roots";
 import { areRelated, hasIntersection, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
@@ -70,7 +71,7 @@ export function createFamilyItems(vocabulary: Vocabulary): QuizItemDraft[] {
 
   function createItem(word: VocabularyWord, relative: VocabularyWord): QuizItemDraft | undefined {
     const explanation = !shareRoot(word, relative) && explainKinship(word, relative);
-    if (!explanation) {
+    if (!explanation || [word, relative].some(isInfrequentWord)) {
       return undefined;
     }
     const minLevel = getHighestLevel(word, relative);

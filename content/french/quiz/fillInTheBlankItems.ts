@@ -1,13 +1,20 @@
 import { foldText } from "../../../domain/search/foldText";
 import type { QuizItemDraft } from "../../types";
 import { createWordItem, getHighestLevel } from "./createWordItem";
-import { selectDefinition } from "./definition";
+import { type Definition, selectDefinition } from "./definition";
 import type { QuizSense } from "./quizWord";
 import { containsRoot } from "./roots";
 import { type FormLookup, HEADWORD_MORPH_KEY, listOccurrences, type Occurrence } from "./sentences";
 import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./vocabulary";
 
 export const BLANK = "_____";
+
+/** Higher level texts describe a figurative or technical use, which the sentence does not show. */
+const MAX_HINT_LEVEL = 4;
+/** The only stem of an imported definition is often the base of the word: « Qui détruit. » */
+const MIN_MAIN_HINT_STEM_COUNT = 2;
+/** A shorter imported secondary sense is often a fragment or a genus: « Discipline sportive. » */
+const MIN_SECONDARY_HINT_STEM_COUNT = 3;
 
 const VOWEL_INITIAL = /^[aeiou]/;
 /** Leaves out h and y, before which elision depends on the word. */
@@ -38,16 +45,24 @@ function fitsBlank(
   );
 }
 
+function listHints({ isAuthored }: VocabularyWord, { index, clues }: QuizSense): Definition[] {
+  const minStemCount = index === 0 ? MIN_MAIN_HINT_STEM_COUNT : MIN_SECONDARY_HINT_STEM_COUNT;
+  return clues.filter(
+    ({ level, stems }) => level <= MAX_HINT_LEVEL && (isAuthored || stems.size >= minStemCount)
+  );
+}
+
 function createSenseItems(
   vocabulary: Vocabulary,
   getForms: FormLookup,
   word: VocabularyWord,
   sense: QuizSense
 ): QuizItemDraft[] {
+  const hints = listHints(word, sense);
   return listOccurrences(word, sense, getForms).flatMap((occurrence) => {
     const { before, after, morphKey } = occurrence;
     // Many words fit a bare blank. The definition leaves one.
-    const hint = selectDefinition(sense.clues, getHighestLevel(word, occurrence));
+    const hint = selectDefinition(hints, getHighestLevel(word, occurrence));
     if (!hint || containsRoot(foldText(before + after), word)) {
       return [];
     }

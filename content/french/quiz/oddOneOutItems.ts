@@ -4,6 +4,7 @@ import type { QuizItemDraft } from "../../types";
 import { capitalizeText } from "../../typography";
 import { type Category, findCategory } from "./categories";
 import { createItemRandom, getHighestLevel } from "./createWordItem";
+import { isInfrequentWord } from "./quizWord";
 import { shareRoot } from "./roots";
 import type { SynonymLookup } from "./synonyms";
 import { areRelated, type Vocabulary, type VocabularyWord } from "./vocabulary";
@@ -20,6 +21,8 @@ type WordGroup = {
 type CategoryMember = { word: VocabularyWord; category: Category };
 
 const COMPANION_COUNT = DISTRACTOR_COUNT - 1;
+const MIN_IMPORTED_HEADWORD_LENGTH = 5;
+const SIMPLIFIED_TEXT_LEVEL = 2;
 const LIST_FORMAT = new Intl.ListFormat("fr");
 
 function createItem({
@@ -97,10 +100,23 @@ function groupByCategory(members: CategoryMember[]): WordGroup[] {
   );
 }
 
+/**
+ * An obscure noun may owe its level to a frequent homograph: « hoc », « coule ». Most such nouns
+ * are short, or have no simplified text.
+ */
+function isWellKnown(word: VocabularyWord): boolean {
+  return (
+    word.isAuthored ||
+    (!isInfrequentWord(word) &&
+      word.headword.length >= MIN_IMPORTED_HEADWORD_LENGTH &&
+      word.senses[0]?.body.textByLevel[SIMPLIFIED_TEXT_LEVEL] !== undefined)
+  );
+}
+
 function listCategoryGroups(vocabulary: Vocabulary): WordGroup[] {
   const members = vocabulary.words.flatMap((word) => {
     const category = findCategory(word);
-    return category ? { word, category } : [];
+    return category && isWellKnown(word) ? { word, category } : [];
   });
   return [...groupBy(members, ({ word }) => `${word.grammar} ${word.level}`).values()].flatMap(
     groupByCategory

@@ -11,7 +11,13 @@ import type { EntryDraft } from "../../types";
 import { REGISTER_LABELS } from "../grammar";
 import { hasRestrictedLabel } from "../imported/contentFilter";
 import { createDefinition, type Definition } from "./definition";
-import { containsRoot, containsShortRoot, listRoots, type Spelling } from "./roots";
+import {
+  containsBaseNoun,
+  containsRoot,
+  containsShortRoot,
+  listRoots,
+  type Spelling,
+} from "./roots";
 
 export type QuizSense = {
   /** The index in `entry.senses`. */
@@ -54,6 +60,7 @@ const MAX_IMPORTED_SENSE_COUNT = 6;
 
 const SECONDARY_SENSE_LEVEL = 4;
 const TECHNICAL_SENSE_LEVEL = 6;
+const INFREQUENT_WORD_LEVEL = 7;
 /** The expert texts of an everyday word comment on it more than they define it. */
 const MAX_TEXT_LEVEL_GAP = 4;
 
@@ -91,10 +98,14 @@ function isSpecific({ text, stems }: Definition): boolean {
   return stems.size > 0 && text.includes(" ");
 }
 
-function revealsWord({ foldedText, stems }: Definition, spelling: Spelling): boolean {
+export function revealsWord(
+  { text, foldedText, stems }: Omit<Definition, "level">,
+  spelling: Spelling
+): boolean {
   return (
     containsRoot(foldedText, spelling) ||
     containsShortRoot(foldedText, spelling) ||
+    containsBaseNoun(text, spelling) ||
     [...stems].some((stem) => spelling.key.includes(stem))
   );
 }
@@ -153,6 +164,11 @@ export function createQuizWord(entry: EntryDraft): QuizWord | undefined {
     isFamiliar: (mainSense.labels ?? []).includes(REGISTER_LABELS.familiar),
     senses: createSenses(entry, spelling),
   };
+}
+
+/** Such a word is too little known for a question on its family or its category. */
+export function isInfrequentWord(word: QuizWord): boolean {
+  return !word.isAuthored && word.level === INFREQUENT_WORD_LEVEL;
 }
 
 export function listLinkedHeadwords(entry: EntryDraft, ...relations: LinkRelation[]): string[] {

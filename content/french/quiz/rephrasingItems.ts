@@ -5,11 +5,17 @@ import { createWordItem, formatDefinition, getHighestLevel, quoteText } from "./
 import type { Definition } from "./definition";
 import type { QuizSense } from "./quizWord";
 import { type FormLookup, listOccurrences } from "./sentences";
-import { mayMatchDefinition, type Vocabulary, type VocabularyWord } from "./vocabulary";
+import { listTextStems } from "./stems";
+import {
+  hasIntersection,
+  mayMatchDefinition,
+  type Vocabulary,
+  type VocabularyWord,
+} from "./vocabulary";
 
 /** Above this, two level texts of a sense make the same question. */
 const MAX_TEXT_SIMILARITY = 0.75;
-const MAX_CHOICE_LENGTH = 110;
+const MAX_CHOICE_LENGTH = 140;
 
 function listDistinctClues({ clues }: QuizSense): Definition[] {
   return clues.filter((clue, index) =>
@@ -45,24 +51,37 @@ function findShortClue(sense: QuizSense | undefined, minLevel: Level = 1): Defin
   );
 }
 
+/** The sentence of a secondary sense may share some stems with `clue`: they identify the sense. */
+function revealsClue(sentence: string, sense: QuizSense, clue: Definition): boolean {
+  const sentenceStems = listTextStems(sentence);
+  return sense.index === 0
+    ? hasIntersection(clue.stems, sentenceStems)
+    : [...clue.stems].every((stem) => sentenceStems.has(stem));
+}
+
 function createMeaningChoiceItem(
   vocabulary: Vocabulary,
   getForms: FormLookup,
   word: VocabularyWord,
   sense: QuizSense
 ): QuizItemDraft | undefined {
-  const [sentence] = listOccurrences(word, sense, getForms);
   // A simplified text may be aligned with the wrong sense, and so contradict its sentence.
-  const sentenceClue =
-    sentence && findShortClue(sense, word.isAuthored ? 1 : MIN_IMPORTED_CONTENT_LEVEL);
-  const occurrence = sentenceClue && sentence;
-  const clue = sentenceClue ?? findShortClue(sense);
+  const sentenceClue = findShortClue(sense, word.isAuthored ? 1 : MIN_IMPORTED_CONTENT_LEVEL);
+  const occurrence =
+    sentenceClue &&
+    listOccurrences(word, sense, getForms).find(
+      ({ text }) => !revealsClue(text, sense, sentenceClue)
+    );
+  const clue = occurrence ? sentenceClue : findShortClue(sense);
   // Without a sentence, a word has its main sense.
   if (!clue || (!occurrence && sense.index > 0)) {
     return undefined;
   }
   const minLevel = getHighestLevel(word, sense, clue, occurrence ?? word);
   const question = `Comment reformuler ${quoteText(word.headword)}\u00A0?`;
+  // Distractors take the text level of `clue`, so that style does not reveal the answer.
+  const findChoiceClue = (choice: VocabularyWord): Definition | undefined =>
+    choice === word ? clue : findShortClue(choice.senses[0], clue.level);
   return createWordItem({
     type: "rephrasing",
     entryId: word.entry.id,
@@ -74,9 +93,9 @@ function createMeaningChoiceItem(
     answerWord: word,
     candidates: vocabulary.listPeers(word),
     isDistractor: (candidate) =>
-      (findShortClue(candidate.senses[0])?.level ?? Infinity) <= minLevel &&
+      (findChoiceClue(candidate)?.level ?? Infinity) <= minLevel &&
       !mayMatchDefinition(candidate, clue),
-    getChoice: (choice) => findShortClue(choice.senses[0])?.text,
+    getChoice: (choice) => findChoiceClue(choice)?.text,
   });
 }
 

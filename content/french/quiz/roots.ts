@@ -1,3 +1,5 @@
+import { foldText } from "../../../domain/search/foldText";
+
 /** `key` is the folded headword, and `roots` is `listRoots(key)`. */
 export type Spelling = { key: string; roots: string[] };
 
@@ -7,6 +9,9 @@ const PREFIX =
   /^(?:anti|contre|entre|inter|super|trans|sous|sur|pre|des?|re?|in|im|ir|il|en|em|a|e)(?=.{4})/;
 const SHORT_ROOT = /\b[a-z]{2}([a-z])(?=\1?e[ers]?\b)/g;
 const SHORT_WORD_ENDING = /(?<=^.{3})(?:e|er|ir|re|eur|age|ement)$/;
+const SHORT_NOUN =
+  /(?:\b(?:les?|la|du|des?|une?|en) |\b[ld]’)(?!une|son|[sc]es|qu[ie]|tous|plus)([a-zà-ÿ]{2})[a-zà-ÿ]s?(?![a-zà-ÿ])/g;
+const PROPER_NAME = /[ ’]([A-ZÉ][a-zà-ÿ]{2})/g;
 
 export function listTokens(text: string): string[] {
   return text.toLowerCase().match(/[a-zà-ÿœ-]+/g) ?? [];
@@ -30,6 +35,13 @@ export function containsRoot(foldedText: string, { roots }: Spelling): boolean {
 export function containsShortRoot(foldedText: string, { roots }: Spelling): boolean {
   return (foldedText.match(SHORT_ROOT) ?? []).some((shortRoot) =>
     roots.some((root) => root.startsWith(shortRoot))
+  );
+}
+
+/** Finds a base too short or too altered to hold a root: « thé » for « théière », « Pérou ». */
+export function containsBaseNoun(text: string, { key }: Spelling): boolean {
+  return [...text.matchAll(SHORT_NOUN), ...text.matchAll(PROPER_NAME)].some(
+    ([, initials]) => initials && key.startsWith(foldText(initials))
   );
 }
 

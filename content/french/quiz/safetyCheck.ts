@@ -12,7 +12,7 @@ const SENSITIVE_TERM = new RegExp(
     "lubri[qc]|lasci[fv]|débauch|caca\\b|excrément|pisso|foutr|(?:la|sa|ta) gueule|ganja|" +
     "nazi|hitl|fleuve à la mer|race (?:blanche|noire|jaune|juive)|mongolien|youp|enjuiv|" +
     "juiverie|judéo-(?:maç|bolch)|négr(?:ill|o|ess)|arbi\\b|bicot|ratonn|moricaud|mou(?:qu|k)ère|" +
-    "squaw|peau-rouge|bamboula|métèque)",
+    "phall|tumesc|coproph|orgiast|génésiq|baiser\\b|déf[éè][cq]|squaw|peau-rouge|bamboula|métèque)",
   "i"
 );
 

@@ -23,6 +23,8 @@ const QUOTATION_LEVEL = 5;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MAX_SENTENCE_LENGTH = 200;
 const WORD_PATTERN = /\p{L}+(?:-\p{L}+)*/gu;
+/** A usage note, or an idiom and its gloss: « Lettres baveuses : Lettres trop chargées d’encre. » */
+const USAGE_NOTE = /\s:(?:\s\p{Lu}|$)|\b(?:[Ii]l se dit|[Oo]n dit (?:aussi|de même))\b/u;
 
 export function createFormLookup(
   listFormGroups: (entry: EntryDraft) => Inflection[][]
@@ -51,6 +53,7 @@ function listSentences(
   const examples = listLevelTexts(body.exampleByLevel ?? {})
     // The adult example of an authored word may illustrate any of its senses.
     .filter(({ level }) => !word.isAuthored || level === 1 || word.senses.length === 1)
+    .filter(({ text }) => !USAGE_NOTE.test(text))
     .map((example) => ({ ...example, sentenceKey: `e${example.level}` }));
   const quotations = (body.quotations ?? []).map(
     ({ text }, index) => ({ level: QUOTATION_LEVEL, text, sentenceKey: `q${index}` }) as const

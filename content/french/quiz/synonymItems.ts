@@ -2,7 +2,7 @@ import type { QuizItemDraft } from "../../types";
 import { createWordItem, formatDefinition, getHighestLevel, quoteText } from "./createWordItem";
 import { selectDefinition } from "./definition";
 import type { SynonymLookup } from "./synonyms";
-import { areRelated, type Vocabulary } from "./vocabulary";
+import { areRelated, mayMatchDefinition, type Vocabulary } from "./vocabulary";
 
 export function createSynonymItems(
   vocabulary: Vocabulary,
@@ -23,7 +23,8 @@ export function createSynonymItems(
           explanation: formatDefinition(word, definition),
           answerWord: synonym,
           candidates: vocabulary.listPeers(synonym),
-          isDistractor: (candidate) => !areRelated(word, candidate),
+          isDistractor: (candidate) =>
+            !areRelated(word, candidate) && !mayMatchDefinition(candidate, definition),
         });
       return item ?? [];
     })

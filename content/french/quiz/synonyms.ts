@@ -24,6 +24,11 @@ function isImportedColloquialism({ isAuthored, isFamiliar }: VocabularyWord): bo
   return !isAuthored && isFamiliar;
 }
 
+/** Only the onset differs, so the spelling reveals the answer: « vouivre » and « guivre ». */
+function areSpellingVariants(left: VocabularyWord, right: VocabularyWord): boolean {
+  return left.key.endsWith(right.key.slice(1)) || right.key.endsWith(left.key.slice(1));
+}
+
 /** Wiktionnaire lists loose synonyms, of any sense: their main senses must confirm the link. */
 function isConfirmedSynonym(word: VocabularyWord, synonym: VocabularyWord): boolean {
   return (
@@ -48,6 +53,7 @@ export function createSynonymLookup(vocabulary: Vocabulary): SynonymLookup {
           (word.isAuthored || ![word, synonym].some(isImportedColloquialism)) &&
           !shareRoot(word, synonym) &&
           !shareInitials(word.key, synonym.key) &&
+          !areSpellingVariants(word, synonym) &&
           isConfirmedSynonym(word, synonym)
       )
       .map((synonym) => ({ word, synonym }))

@@ -1,35 +1,8 @@
 import fc from "fast-check";
 
-import type { QuizType } from "../../../../domain/quizItem";
-import { DATA_DIRECTORY } from "../../../paths";
-import type { EntryDraft } from "../../../types";
-import { createQuizItems } from "../createQuizItems";
 import { listRoots, shareRoot } from "../roots";
-import { createTestEntry, getRightChoice } from "./createTestEntry";
-
-const UNRELATED_ENTRIES = [
-  createTestEntry("tabouret", "Siège sans dossier."),
-  createTestEntry("volcan", "Montagne qui crache de la lave."),
-  createTestEntry("maillet", "Outil à enfoncer les clous."),
-];
-const UNRELATED_HEADWORDS = ["maillet", "tabouret", "volcan"];
-
-/** Returns the items of the first of `entries`. */
-function listItems(type: QuizType, ...entries: [EntryDraft, ...EntryDraft[]]) {
-  const listFormGroups = ({ id }: EntryDraft) => [
-    [{ form: `${id.replace("french:", "")}s`, morph: "plural" }],
-  ];
-  return createQuizItems(
-    { entries: [...entries, ...UNRELATED_ENTRIES], listFormGroups },
-    DATA_DIRECTORY
-  )
-    .filter((item) => item.type === type && item.entryId === entries[0].id)
-    .map((item) => ({
-      ...item,
-      rightChoice: getRightChoice(item),
-      distractors: item.choices.filter((choice) => choice !== getRightChoice(item)).sort(),
-    }));
-}
+import { createTestEntry } from "./createTestEntry";
+import { listItems, UNRELATED_HEADWORDS } from "./listItems";
 
 describe("synonyms", () => {
   const word = createTestEntry("vacarme", "Grand bruit confus.", { synonyms: ["tapage"] });
@@ -48,6 +21,20 @@ describe("synonyms", () => {
     expect(listItems("synonyms", word, createTestEntry("tapage", "Publicité excessive."))).toEqual(
       []
     );
+  });
+
+  it("never offers a distractor with a secondary sense that fits the word", () => {
+    const senses = [
+      { textByLevel: { 4: "Gril à viande." } },
+      { textByLevel: { 4: "Bruit gênant." } },
+    ];
+    const items = listItems("synonyms", word, synonym, createTestEntry("boucan", "", { senses }));
+    expect(items).toMatchObject([{ distractors: UNRELATED_HEADWORDS }]);
+  });
+
+  it("omits a spelling variant", () => {
+    const dao = createTestEntry("dao", "Principe suprême.", { synonyms: ["tao"] });
+    expect(listItems("synonyms", dao, createTestEntry("tao", "Principe suprême."))).toEqual([]);
   });
 
   it("omits a restricted synonym", () => {
@@ -71,6 +58,29 @@ describe("fillInTheBlank", () => {
   });
 
   it.each([
+    ["Conduite morale.", 0],
+    ["Conduite morale suivie avec constance.", 1],
+  ])("requires three stems in the secondary hint %s", (text, expectedCount) => {
+    const senses = [
+      { textByLevel: { 4: "Chemin étroit." } },
+      { textByLevel: { 4: text }, exampleByLevel: { 4: "Il suit le sentier de la gloire." } },
+    ];
+    const word = createTestEntry("sentier", "", { senses });
+    expect(listItems("fillInTheBlank", word)).toHaveLength(expectedCount);
+  });
+
+  it("never takes a technical level text as the hint", () => {
+    const senses = [
+      {
+        textByLevel: { 4: "Chemin étroit.", 6: "Suite d’arêtes distinctes." },
+        exampleByLevel: { 6: "Il suit le sentier du bois." },
+      },
+    ];
+    const [item] = listItems("fillInTheBlank", createTestEntry("sentier", "", { senses }));
+    expect(item?.instruction).toContain("Chemin étroit.");
+  });
+
+  it.each([
     ["only the answer fits the elided article", "Il regagne l’abri en courant."],
     ["the sentence shows the root", "Un bon abri doit abriter du vent."],
   ])("omits the item when %s", (_, example) => {
@@ -82,39 +92,6 @@ describe("fillInTheBlank", () => {
   });
 });
 
-describe("rephrasing", () => {
-  it("asks a definition in both directions", () => {
-    expect(listItems("rephrasing", createTestEntry("sentier", "Chemin étroit."))).toMatchObject([
-      { prompt: "Chemin étroit.", rightChoice: "sentier" },
-      { rightChoice: "Chemin étroit." },
-    ]);
-  });
-
-  it.each([
-    ["shows the root", "Action de laver le linge."],
-    ["depends on the previous sense", "Résultat de cette action."],
-    ["is a cross-reference", "Variante de lessivage."],
-    ["has a sensitive term", "Nettoyage des excréments."],
-    ["has a crude word", "Nettoyage de la merde."],
-  ])("omits a definition that %s", (_, definition) => {
-    expect(listItems("rephrasing", createTestEntry("lavage", definition))).toEqual([]);
-  });
-
-  it("omits a restricted sense and raises a technical one", () => {
-    const senses = [
-      { textByLevel: { 4: "Chemin étroit." } },
-      { textByLevel: { 4: "Emploi grossier." }, isRestricted: true },
-      { textByLevel: { 4: "Suite d’arêtes distinctes." }, labels: ["mathématiques"] },
-    ];
-    const items = listItems("rephrasing", createTestEntry("sentier", "", { senses }));
-    expect(items.map(({ variant, minLevel }) => [variant, minLevel])).toEqual([
-      ["0d4", 4],
-      ["2d4", 6],
-      ["0", 4],
-    ]);
-  });
-});
-
 describe("etymology", () => {
   const createLoanword = (etymology: string) =>
     createTestEntry("kiosque", "Pavillon ouvert.", { etymology });
@@ -123,6 +100,18 @@ describe("etymology", () => {
     const [item] = listItems("etymology", createLoanword("Du turc köşk, venu du persan."));
     expect(item?.rightChoice).toBe("turc");
     expect(item?.distractors).not.toContain("persan");
+  });
+
+  it("omits a learned coinage", () => {
+    const word = createTestEntry("tritium", "Isotope lourd.", {
+      etymology: "De l’anglais tritium.",
+    });
+    expect(listItems("etymology", word)).toEqual([]);
+  });
+
+  it("omits a loanword of three letters", () => {
+    const word = createTestEntry("ben", "Arbre tropical.", { etymology: "De l’arabe ban." });
+    expect(listItems("etymology", word)).toEqual([]);
   });
 
   it("omits an uncertain origin", () => {
@@ -146,6 +135,19 @@ describe("families", () => {
       etymology: "Dérivé de pain.",
     });
     expect(listItems("families", word, relativeEntry, ...lookalikes)).toMatchObject(expectedItems);
+  });
+
+  it.each([
+    ["accepts a derivative", {}, 1],
+    ["rejects an eponym", { etymology: "Du nom de son inventeur." }, 0],
+    ["rejects an infrequent word", { minLevel: 7 as const }, 0],
+  ])("%s as a family member", (_, overrides, expectedCount) => {
+    const family = ["carton", "cartable", "cartel"];
+    const word = createTestEntry("carter", "Enveloppe de moteur.", { ...overrides, family });
+    const relatives = family.map((headword) =>
+      createTestEntry(headword, "Papier épais.", { etymology: "De carte." })
+    );
+    expect(listItems("families", word, ...relatives)).toHaveLength(expectedCount);
   });
 
   it("finds a shared root between any word and its prefixed form", () => {
@@ -172,6 +174,24 @@ describe("oddOneOut", () => {
       createTestEntry("chahut", "Tumulte d’écoliers.")
     );
     expect(items).toMatchObject([{ distractors: ["chahut", "tapage", "vacarme"] }]);
+  });
+
+  it.each([
+    ["accepts a known noun", "tarot", { 2: "Jeu de cartes." }, 1],
+    ["rejects a short noun", "hoc", { 2: "Jeu de cartes." }, 0],
+    ["rejects a noun without a simplified text", "reversi", { 4: "Jeu de cartes." }, 0],
+    ["rejects a figurative genus", "flirt", { 2: "Amour passager.", 4: "Jeu galant." }, 0],
+  ])("%s as a category member", (_, headword, textByLevel, expectedCount) => {
+    const peers = Object.entries({
+      billard: "Jeu de boules.",
+      domino: "Jeu de plaques.",
+      puzzle: "Jeu de patience.",
+      merle: "Oiseau noir.",
+      cygne: "Oiseau blanc.",
+      canari: "Oiseau jaune.",
+    }).map(([peer, text]) => createTestEntry(peer, "", { senses: [{ textByLevel: { 2: text } }] }));
+    const word = createTestEntry(headword, "", { senses: [{ textByLevel }] });
+    expect(listItems("oddOneOut", word, ...peers)).toHaveLength(expectedCount);
   });
 });
 
