@@ -7,7 +7,12 @@ const ROOT_LENGTH = 4;
 export const INITIAL_COUNT = 3;
 const PREFIX =
   /^(?:anti|contre|entre|inter|super|trans|sous|sur|pre|des?|re?|in|im|ir|il|en|em|a|e)(?=.{4})/;
-const SHORT_ROOT = /\b[a-z]{2}([a-z])(?=\1?e[ers]?\b)/g;
+const FUNCTION_WORDS =
+  "[dls]es|une|qu[ie]|par|pour|sur|sous|son|est|pas|dans|avec|sans|plus|tres|dont|tou[ts]|etre|fait|dit";
+const SHORT_ROOT = new RegExp(
+  `\\b(?!(?:${FUNCTION_WORDS})\\b)[a-z]{2}([a-z])(?=(?:\\1?e[ers]?|[a-z])?\\b)`,
+  "g"
+);
 const SHORT_WORD_ENDING = /(?<=^.{3})(?:e|er|ir|re|eur|age|ement)$/;
 const SHORT_NOUN =
   /(?:\b(?:les?|la|du|des?|une?|en) |\b[ld]’)(?!une|son|[sc]es|qu[ie]|tous|plus)([a-zà-ÿ]{2})[a-zà-ÿ]s?(?![a-zà-ÿ])/g;
@@ -31,7 +36,7 @@ export function containsRoot(foldedText: string, { roots }: Spelling): boolean {
   return roots.some((root) => foldedText.includes(root));
 }
 
-/** Finds a root of three letters: « type » for « atypique », « plier » for « pliure ». */
+/** Finds a root of three letters: « type » for « atypique », « dur » for « endurcir ». */
 export function containsShortRoot(foldedText: string, { roots }: Spelling): boolean {
   return (foldedText.match(SHORT_ROOT) ?? []).some((shortRoot) =>
     roots.some((root) => root.startsWith(shortRoot))

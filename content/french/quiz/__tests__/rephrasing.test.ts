@@ -23,8 +23,10 @@ describe("rephrasing", () => {
 
   it.each([
     ["ânier", "Celui qui conduit des ânes."],
+    ["suiveur", "Coureur qui suit le peloton."],
+    ["endossement", "Mention écrite au dos."],
     ["péruvien", "Habitant du Pérou."],
-  ])("omits a definition that names the base noun of %s", (headword, definition) => {
+  ])("omits a definition that contains the base of %s", (headword, definition) => {
     expect(listItems("rephrasing", createTestEntry(headword, definition))).toEqual([]);
   });
 
