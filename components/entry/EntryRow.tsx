@@ -24,6 +24,19 @@ type Props = Pick<TouchableProps, "onPress" | "accessibilityActions" | "onAccess
   note?: string;
 };
 
+function MissingDictionaryLine(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.iconLine}>
+      <Icon name="download" size={16} />
+      <AppText variant="detail" color="textMuted" style={styles.shrinkable}>
+        {t("dictionaries.missing")}
+      </AppText>
+    </View>
+  );
+}
+
 export function EntryRow({
   entryId,
   summary: storedSummary,
@@ -31,7 +44,6 @@ export function EntryRow({
   note,
   ...props
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { level } = useProfile();
   const { dictId, headword } = parseEntryId(entryId);
@@ -65,17 +77,13 @@ export function EntryRow({
             {note}
           </AppText>
         )}
-        <View style={styles.definitionLine}>
-          {!isInstalled && <Icon name="download" size={16} />}
-          <AppText
-            variant="detail"
-            color="textMuted"
-            numberOfLines={isInstalled ? 1 : undefined}
-            style={styles.shrinkable}
-          >
-            {isInstalled ? definition : t("dictionaries.missing")}
+        {isInstalled ? (
+          <AppText variant="detail" color="textMuted" numberOfLines={1}>
+            {definition}
           </AppText>
-        </View>
+        ) : (
+          <MissingDictionaryLine />
+        )}
       </View>
     </Touchable>
   );
@@ -98,6 +106,6 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: "space-between",
     columnGap: SPACING.md,
   },
-  definitionLine: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  iconLine: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   shrinkable: { flexShrink: 1 },
 }));

@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
 import type { DictId } from "../../domain/dictionary";
-import type { SearchResult } from "../../domain/search/types";
 import { useOpenSearchResult, useSearch } from "../../hooks/search";
 import { PackQueryView } from "../dictionaries/PackQueryView";
 import { AppText } from "../ui/AppText";
-import { RowGroup } from "../ui/RowGroup";
 import { ScreenContent } from "../ui/Screen";
 import { ScreenSection } from "../ui/Section";
 import { InlineStateMessage } from "../ui/StateMessage";
 import { OtherDictionaryMatches } from "./OtherDictionaryMatches";
-import { SearchResultRow } from "./SearchResultRow";
+import { ResultRows } from "./ResultRows";
 
 /** With suggestions below it, the message is one line, so that they stay above the keyboard. */
 function NoResult({ hasSuggestions }: { hasSuggestions: boolean }): ReactNode {
@@ -37,28 +35,20 @@ export function SearchResults({ dictId, query }: { dictId: DictId; query: string
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
-  function renderRows(results: SearchResult[]): ReactNode {
-    return (
-      <RowGroup>
-        {results.map((result) => (
-          <SearchResultRow key={result.entryId} result={result} onOpen={openResult} />
-        ))}
-      </RowGroup>
-    );
-  }
-
   return (
     <PackQueryView dictId={dictId} query={searchQuery}>
       {({ results, suggestions, otherMatches }) => (
         <ScreenContent ref={scrollRef}>
           <OtherDictionaryMatches matches={otherMatches} onOpen={openResult} />
           {results.length > 0 ? (
-            renderRows(results)
+            <ResultRows results={results} />
           ) : (
             <NoResult hasSuggestions={suggestions.length > 0} />
           )}
           {suggestions.length > 0 && (
-            <ScreenSection title={t("search.suggestions")}>{renderRows(suggestions)}</ScreenSection>
+            <ScreenSection title={t("search.suggestions")}>
+              <ResultRows results={suggestions} />
+            </ScreenSection>
           )}
         </ScreenContent>
       )}
