@@ -96,7 +96,10 @@ export function useProfileMutation<Variables = void, Result = void>({
         badges: isAction ? await recordAction(scope) : [],
       }));
       celebrateBadges(badges);
-      void queryClient.invalidateQueries({ queryKey: ["profile", profileId] });
+      // Invalidation alone would keep a first read that started before this write.
+      const filters = { queryKey: ["profile", profileId] };
+      await queryClient.cancelQueries(filters);
+      void queryClient.invalidateQueries(filters);
       return result;
     },
     onSuccess,

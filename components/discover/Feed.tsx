@@ -7,7 +7,6 @@ import type { Pack } from "../../database/pack/pack";
 import { useRecordEntryView } from "../../hooks/entries";
 import { useFeed, useSaveDailyWord } from "../../hooks/feed";
 import { PackQueryView } from "../dictionaries/PackQueryView";
-import { LoadingState } from "../ui/LoadingState";
 import { InlineStateMessage } from "../ui/StateMessage";
 import { FeedPager } from "./FeedPager";
 
@@ -67,7 +66,7 @@ export function Feed({ pack }: { pack: Pack }): ReactNode {
           <FeedPager
             entryIds={entryIds}
             pageHeight={pageHeight}
-            lastPage={hasNextPage ? <LoadingState /> : <FeedEnd />}
+            lastPage={!hasNextPage && <FeedEnd />}
             onReachIndex={(index) => setFurthestIndex((current) => Math.max(current, index))}
           />
         )}

@@ -14,8 +14,8 @@ import { FeedCard } from "./FeedCard";
 type Props = {
   entryIds: string[];
   pageHeight: number;
-  /** The page after the last card. */
-  lastPage: ReactNode;
+  /** The page after the last card. Absent while more cards can be drawn. */
+  lastPage?: ReactNode;
   /** Called with the index of the page in view, possibly several times. */
   onReachIndex: (index: number) => void;
 };
@@ -23,6 +23,7 @@ type Props = {
 export function FeedPager({ entryIds, pageHeight, lastPage, onReachIndex }: Props): ReactNode {
   const listRef = useRef<FlatList<string>>(null);
   const currentIndex = useRef(0);
+  const pendingIndex = useRef<number>(undefined);
   const isMotionReduced = useReducedMotion();
   const pageStyle = [styles.page, { height: pageHeight }];
 
@@ -32,6 +33,8 @@ export function FeedPager({ entryIds, pageHeight, lastPage, onReachIndex }: Prop
   }, [pageHeight]);
 
   function scrollToPage(index: number): void {
+    // A page that is still being drawn is reached once it has been laid out.
+    pendingIndex.current = index >= entryIds.length && !lastPage ? index : undefined;
     listRef.current?.scrollToOffset({ offset: index * pageHeight, animated: !isMotionReduced });
     onReachIndex(index);
   }
@@ -57,7 +60,10 @@ export function FeedPager({ entryIds, pageHeight, lastPage, onReachIndex }: Prop
           />
         </View>
       )}
-      ListFooterComponent={<View style={pageStyle}>{lastPage}</View>}
+      ListFooterComponent={lastPage ? <View style={pageStyle}>{lastPage}</View> : undefined}
+      onContentSizeChange={() =>
+        pendingIndex.current !== undefined && scrollToPage(pendingIndex.current)
+      }
       onScroll={trackScroll}
       pagingEnabled
       initialNumToRender={1}
