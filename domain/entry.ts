@@ -9,7 +9,7 @@ import type { Level, TextByLevel } from "./level";
 /** The source id of Palier's own, model-written text. */
 export const AUTHORED_SOURCE_ID = "palier";
 
-export const LINK_RELATIONS = [
+const LINK_RELATIONS = [
   "synonyms",
   "childSynonyms",
   "antonyms",

@@ -8,7 +8,7 @@ import { deletePackFiles, getTemporaryFileName } from "./packFiles";
 import { transferPack } from "./transferPack";
 
 /** SHA-256 is computed over one buffer, so a pack must fit in memory. */
-export const MAX_PACK_BYTES = 192_000_000;
+const MAX_PACK_BYTES = 192_000_000;
 
 export type Refusal = { reason: InstallRefusal; sizeBytes?: number };
 
