@@ -1,7 +1,7 @@
-import { readLexique } from "../french/sources/lexique";
 import { readCoreWords } from "../french/sources/wiktionnaireCore";
 import { memoize } from "../memoize";
 import { isCrudeHeadword } from "./crudeText";
+import { getLexiqueLookup } from "./frenchWords";
 import type { ClassicalDictId } from "./language";
 import { type Etymon, ETYMON_PARSERS } from "./parseEtymons";
 
@@ -14,7 +14,7 @@ const MIN_FREQUENCY = 0.5;
 
 /** Returns the most frequent first. Latin and Greek share one read of the sources. */
 const readCommonWords = memoize((sourcesDirectory: string): CommonWord[] => {
-  const findLexiqueWord = readLexique(sourcesDirectory);
+  const findLexiqueWord = getLexiqueLookup(sourcesDirectory);
   const words: CommonWord[] = [];
   for (const { headword, etymologies } of readCoreWords(sourcesDirectory)) {
     const etymology = etymologies[0]?.[0];

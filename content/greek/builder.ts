@@ -2,6 +2,7 @@ import type { Inflection } from "../../domain/form";
 import { readCollection } from "../authored/readCollection";
 import { sortByRank } from "../classical/createWordEntry";
 import { createCultureCollection, createCultureEntry } from "../classical/culture";
+import { createFrenchWordLookup } from "../classical/frenchWords";
 import { createClassicalLists } from "../classical/lists";
 import { createPhraseCollection, createPhraseEntry } from "../classical/phrases";
 import { createClassicalQuizItems } from "../classical/quiz/createQuizItems";
@@ -49,7 +50,12 @@ function loadContent(context: BuildContext): PackContent {
     lists: [createAlphabetList(lessons), ...createClassicalLists(entries)],
     listFormGroups,
     createQuizItems: () => [
-      ...createClassicalQuizItems("greek", entries, listFormGroups),
+      ...createClassicalQuizItems(
+        "greek",
+        entries,
+        listFormGroups,
+        createFrenchWordLookup(context)
+      ),
       ...createLetterItems(lessons),
     ],
   };

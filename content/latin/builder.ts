@@ -2,6 +2,7 @@ import type { Inflection } from "../../domain/form";
 import { readCollection } from "../authored/readCollection";
 import { sortByRank } from "../classical/createWordEntry";
 import { createCultureCollection, createCultureEntry } from "../classical/culture";
+import { createFrenchWordLookup } from "../classical/frenchWords";
 import { createClassicalLists } from "../classical/lists";
 import { createPhraseCollection, createPhraseEntry } from "../classical/phrases";
 import { createClassicalQuizItems } from "../classical/quiz/createQuizItems";
@@ -14,7 +15,8 @@ import { inflectLemma } from "./morphology/inflectLemma";
 const CULTURE_COLLECTION = createCultureCollection("latin");
 const PHRASE_COLLECTION = createPhraseCollection("latin");
 
-function loadContent({ dataset, dataDirectory, sourcesDirectory }: BuildContext): PackContent {
+function loadContent(context: BuildContext): PackContent {
+  const { dataset, dataDirectory, sourcesDirectory } = context;
   const isFull = dataset === "full";
   const authoredWords = sortByRank(readCollection(WORD_COLLECTION, dataDirectory)).map(
     createLatinWord
@@ -41,7 +43,8 @@ function loadContent({ dataset, dataDirectory, sourcesDirectory }: BuildContext)
     sources: [AUTHORED_SOURCE, ...(isFull ? IMPORTED_SOURCES.map(getPackSource) : [])],
     lists: createClassicalLists(entries),
     listFormGroups,
-    createQuizItems: () => createClassicalQuizItems("latin", entries, listFormGroups),
+    createQuizItems: () =>
+      createClassicalQuizItems("latin", entries, listFormGroups, createFrenchWordLookup(context)),
   };
 }
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { QuizItemDraft } from "../../types";
 import { createWordEntry } from "../createWordEntry";
 import { createCultureCollection, createCultureEntry } from "../culture";
+import type { FrenchWord } from "../frenchWords";
 import { createPhraseCollection, createPhraseEntry } from "../phrases";
 import { createClassicalQuizItems } from "../quiz/createQuizItems";
 import { createWordCollection } from "../wordCollection";
@@ -76,9 +77,26 @@ const AQUA_FORMS = [
   { form: "aquīs", morph: "ablative plural", label: "ablatif pluriel" },
 ];
 
+const FRENCH_WORD_OVERRIDES = new Map<string, FrenchWord | undefined>([
+  ["apaiser", { wordClass: "verb", minLevel: 1 }],
+  ["paisible", { wordClass: "adjective", minLevel: 1 }],
+  ["votre", { wordClass: "other", minLevel: 1 }],
+  ["pacification", { wordClass: "noun", minLevel: 5 }],
+  ["pacage", undefined],
+]);
+
+function findFrenchWord(headword: string): FrenchWord | undefined {
+  return FRENCH_WORD_OVERRIDES.has(headword)
+    ? FRENCH_WORD_OVERRIDES.get(headword)
+    : { wordClass: "noun", minLevel: 1 };
+}
+
 function createItems() {
-  return createClassicalQuizItems("latin", [...WORDS, ...CULTURE, ...PHRASES], ({ id }) =>
-    id === "latin:aqua" ? [AQUA_FORMS] : []
+  return createClassicalQuizItems(
+    "latin",
+    [...WORDS, ...CULTURE, ...PHRASES],
+    ({ id }) => (id === "latin:aqua" ? [AQUA_FORMS] : []),
+    findFrenchWord
   );
 }
 
@@ -87,7 +105,7 @@ function listItems(type: QuizItemDraft["type"], headword: string) {
 }
 
 function listGreekItems(type: QuizItemDraft["type"], headword: string) {
-  return createClassicalQuizItems("greek", GREEK_WORDS, () => []).filter(
+  return createClassicalQuizItems("greek", GREEK_WORDS, () => [], findFrenchWord).filter(
     (item) => item.type === type && item.entryId === `greek:${headword}`
   );
 }
@@ -96,7 +114,7 @@ function listGreekItems(type: QuizItemDraft["type"], headword: string) {
 function listNounItems(type: QuizItemDraft["type"], rows: string[][], peerCount = 3) {
   const nouns = rows.map((fields) => createNoun("latin", fields));
   const entries = [...nouns, ...WORDS.slice(-peerCount)];
-  return createClassicalQuizItems("latin", entries, () => []).filter(
+  return createClassicalQuizItems("latin", entries, () => [], findFrenchWord).filter(
     (item) => item.type === type && item.entryId === nouns[0]?.id
   );
 }
@@ -161,11 +179,28 @@ it("emits no etymon item whose answer alone has the initial of the prompt", () =
 it.each([
   ["paix", 1],
   ["apaiser", 0],
+  ["paisible", 0],
   ["votre", 0],
+  ["pacage", 0],
+])("emits, for « %s » among nouns, %i derivative item", (descendant, expectedCount) => {
+  expect(listNounItems("derivative", [["pax", "calme", descendant]])).toHaveLength(expectedCount);
+});
+
+it("raises the minLevel of a derivative item to that of its answer", () => {
+  expect(listNounItems("derivative", [["pax", "calme", "pacification"]])[0]?.minLevel).toBe(5);
+});
+
+it.each([
+  ["paix", 1],
+  ["pacification", 0],
 ])(
-  "emits, for « %s » among nouns and adjectives, %i derivative item",
-  (descendant, expectedCount) => {
-    expect(listNounItems("derivative", [["pax", "calme", descendant]])).toHaveLength(expectedCount);
+  "emits, with the distractor « %s », %i derivative item at level 1",
+  (distractor, expectedCount) => {
+    const rows = [
+      ["via", "route", "voie"],
+      ["pax", "calme", distractor],
+    ];
+    expect(listNounItems("derivative", rows, 2)).toHaveLength(expectedCount);
   }
 );
 

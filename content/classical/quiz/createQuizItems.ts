@@ -1,6 +1,7 @@
 import type { Inflection } from "../../../domain/form";
 import type { EntryDraft, QuizItemDraft } from "../../types";
 import { applyFrenchTypography } from "../../typography";
+import type { FrenchWordLookup } from "../frenchWords";
 import { type ClassicalDictId, LANGUAGE_NAMES } from "../language";
 import { createCultureItems } from "./cultureItems";
 import { createDerivativeItems, createEtymonItems } from "./descendantItems";
@@ -16,14 +17,15 @@ const MAX_FORM_ANALYSIS_LEVEL = 6;
 export function createClassicalQuizItems(
   dictId: ClassicalDictId,
   entries: EntryDraft[],
-  listFormGroups: (entry: EntryDraft) => Inflection[][]
+  listFormGroups: (entry: EntryDraft) => Inflection[][],
+  findFrenchWord: FrenchWordLookup
 ): QuizItemDraft[] {
   const languageName = LANGUAGE_NAMES[dictId];
   const vocabulary = createQuizVocabulary(entries);
   const items = [
     ...createMeaningItems(vocabulary),
     ...createWordItems(vocabulary, languageName),
-    ...createDerivativeItems(vocabulary, languageName),
+    ...createDerivativeItems(vocabulary, languageName, findFrenchWord),
     ...createEtymonItems(vocabulary, languageName),
     ...vocabulary.words
       .filter(({ entry }) => entry.minLevel <= MAX_FORM_ANALYSIS_LEVEL)

@@ -1,38 +1,32 @@
 import { parseEntryId } from "../../../domain/entryId";
 import { clampLevel, type Level, MAX_LEVEL } from "../../../domain/level";
 import { createRandom } from "../../../domain/random";
+import type { WordClass } from "../../french/grammar";
 import { createChoices } from "../../quiz/createChoices";
 import type { QuizItemDraft } from "../../types";
+import type { FrenchWordLookup } from "../frenchWords";
 import type { QuizVocabulary, QuizWord } from "./quizWord";
 import { resemblesText, sharesPrefix, sharesRoot } from "./resemblance";
 
 type Question = {
   prompt: string;
   rightChoice: string;
-  isAllowedChoice: (candidate: QuizWord) => boolean;
+  minLevel: Level;
+  /** Returns undefined when `candidate` supplies no valid distractor. */
+  findDistractor: (candidate: QuizWord) => string | undefined;
 };
 
 /** Descendants are listed from the most familiar. Those past this array are not asked. */
 const MIN_LEVEL_BY_DESCENDANT_INDEX = [1, 3, 5];
 /**
  * A root with fewer than `minDescendantCount` descendants usually gives only technical terms.
- * `levelOffset` accounts for learned borrowings, which are harder than their etymons.
+ * `levelOffset` and `lowestLevel` account for learned borrowings, harder than their etymons.
  */
-const LATIN_LEVEL_RULE = { minDescendantCount: 2, levelOffset: 0 };
-const GREEK_LEVEL_RULE = { minDescendantCount: 3, levelOffset: 2 };
+const LATIN_LEVEL_RULE = { minDescendantCount: 2, levelOffset: 0, lowestLevel: 1 };
+const GREEK_LEVEL_RULE = { minDescendantCount: 3, levelOffset: 2, lowestLevel: 3 };
 const MIN_LEVEL_OF_TECHNICAL_TERMS = 5;
 const REVEALING_PREFIX_LENGTH = 2;
-const INFINITIVE_ENDING = /(?:(?<!i)er|fier|(?<!o)ir)$/;
-/** Verbs share these endings with nouns, so the part of speech of the etymon decides. */
-const AMBIGUOUS_ENDING =
-  /(?:ier|oir|(?<![âs])[dptv]re|(?<![ao])ire|(?:b|cr)oire|(?:f|pl|tr|^t)aire|cl[ou]re)$/;
-
-function isInfinitive(descendant: string, etymon: QuizWord): boolean {
-  return (
-    INFINITIVE_ENDING.test(descendant) ||
-    (etymon.partOfSpeech === "verbe" && AMBIGUOUS_ENDING.test(descendant))
-  );
-}
+const QUIZ_WORD_CLASSES = new Set<WordClass>(["noun", "verb", "adjective"]);
 
 /** A gloss may itself be a short descendant: « nu » gives away « nudité ». */
 function isRevealedByGloss(descendant: string, gloss: string): boolean {
@@ -42,13 +36,13 @@ function isRevealedByGloss(descendant: string, gloss: string): boolean {
   );
 }
 
-function getFirstDescendant({ descendants }: QuizWord): string {
-  return descendants[0] ?? "";
+function getLevelRule({ entry }: QuizWord): typeof LATIN_LEVEL_RULE {
+  return parseEntryId(entry.id).dictId === "greek" ? GREEK_LEVEL_RULE : LATIN_LEVEL_RULE;
 }
 
-function getDescendantLevel({ entry, descendants }: QuizWord, descendantIndex: number): Level {
-  const { minDescendantCount, levelOffset } =
-    parseEntryId(entry.id).dictId === "greek" ? GREEK_LEVEL_RULE : LATIN_LEVEL_RULE;
+function getDescendantLevel(word: QuizWord, descendantIndex: number): Level {
+  const { entry, descendants } = word;
+  const { minDescendantCount, levelOffset } = getLevelRule(word);
   return clampLevel(
     Math.max(
       entry.minLevel + levelOffset,
@@ -62,25 +56,24 @@ function getDescendantLevel({ entry, descendants }: QuizWord, descendantIndex: n
 function createDescendantItems(
   vocabulary: QuizVocabulary,
   type: "derivative" | "etymon",
-  createQuestion: (word: QuizWord, descendant: string) => Question | undefined,
-  formatDistractor: (word: QuizWord) => string
+  createQuestion: (word: QuizWord, descendant: string, index: number) => Question | undefined
 ): QuizItemDraft[] {
   return vocabulary.words.flatMap((word) =>
     word.descendants.slice(0, MIN_LEVEL_BY_DESCENDANT_INDEX.length).flatMap((descendant, index) => {
-      const question = createQuestion(word, descendant);
+      const question = createQuestion(word, descendant, index);
       if (!question) {
         return [];
       }
       const random = createRandom(word.entry.id + type + descendant);
-      const minLevel = getDescendantLevel(word, index);
       const isAllowed = (candidate: QuizWord): boolean =>
         candidate.descendants.length > 0 &&
-        question.isAllowedChoice(candidate) &&
-        getDescendantLevel(candidate, 0) <= minLevel &&
+        question.findDistractor(candidate) !== undefined &&
         [candidate.spelling, ...candidate.descendants].every(
           (other) => !sharesRoot(other, descendant) && !sharesRoot(other, word.spelling)
         );
-      const distractors = vocabulary.pickUnrelatedWords(word, random, isAllowed);
+      const distractors = vocabulary
+        .pickUnrelatedWords(word, random, isAllowed)
+        ?.flatMap((candidate) => question.findDistractor(candidate) ?? []);
       if (!distractors) {
         return [];
       }
@@ -88,9 +81,9 @@ function createDescendantItems(
         type,
         entryId: word.entry.id,
         variant: descendant,
-        minLevel,
+        minLevel: question.minLevel,
         prompt: question.prompt,
-        ...createChoices(question.rightChoice, distractors.map(formatDistractor), random),
+        ...createChoices(question.rightChoice, distractors, random),
         explanation: `« ${descendant} » remonte à « ${word.headword} », qui signifie « ${word.gloss} ».`,
       };
     })
@@ -99,35 +92,42 @@ function createDescendantItems(
 
 export function createDerivativeItems(
   vocabulary: QuizVocabulary,
-  languageName: string
+  languageName: string,
+  findFrenchWord: FrenchWordLookup
 ): QuizItemDraft[] {
   function createQuestion(word: QuizWord, descendant: string): Question | undefined {
-    const { headword, spelling, gloss, partOfSpeech } = word;
+    const { entry, headword, spelling, gloss } = word;
+    const answer = findFrenchWord(descendant);
     const isTransparent = sharesPrefix(spelling, descendant, 1) || sharesRoot(spelling, descendant);
-    // The descendants of adverbs have no common part of speech.
-    if (partOfSpeech === "adverbe" || (isTransparent && isRevealedByGloss(descendant, gloss))) {
+    const isRevealed = isTransparent && isRevealedByGloss(descendant, gloss);
+    if (!answer || !QUIZ_WORD_CLASSES.has(answer.wordClass) || isRevealed) {
       return undefined;
     }
+    const minLevel = clampLevel(
+      Math.max(entry.minLevel, answer.minLevel, getLevelRule(word).lowestLevel)
+    );
     return {
       prompt: isTransparent
         ? `Quel mot vient du mot ${languageName} qui signifie « ${gloss} » ?`
         : `Quel mot français vient du ${languageName} « ${headword} » ?`,
       rightChoice: descendant,
-      isAllowedChoice: (candidate) =>
-        isInfinitive(getFirstDescendant(candidate), candidate) === isInfinitive(descendant, word),
+      minLevel,
+      findDistractor: ({ descendants }) =>
+        descendants.find((other) => {
+          const distractor = findFrenchWord(other);
+          return distractor?.wordClass === answer.wordClass && distractor.minLevel <= minLevel;
+        }),
     };
   }
-  return createDescendantItems(vocabulary, "derivative", createQuestion, getFirstDescendant);
+  return createDescendantItems(vocabulary, "derivative", createQuestion);
 }
 
 export function createEtymonItems(
   vocabulary: QuizVocabulary,
   languageName: string
 ): QuizItemDraft[] {
-  function createQuestion(
-    { headword, spelling }: QuizWord,
-    descendant: string
-  ): Question | undefined {
+  function createQuestion(word: QuizWord, descendant: string, index: number): Question | undefined {
+    const { headword, spelling } = word;
     if (
       sharesRoot(spelling, descendant) ||
       sharesPrefix(spelling, descendant, REVEALING_PREFIX_LENGTH)
@@ -135,12 +135,17 @@ export function createEtymonItems(
       return undefined;
     }
     const hasSameInitial = sharesPrefix(spelling, descendant, 1);
+    const minLevel = getDescendantLevel(word, index);
     return {
       prompt: `De quel mot ${languageName} vient « ${descendant} » ?`,
       rightChoice: headword,
-      isAllowedChoice: (candidate) =>
-        !hasSameInitial || sharesPrefix(candidate.spelling, descendant, 1),
+      minLevel,
+      findDistractor: (candidate) =>
+        getDescendantLevel(candidate, 0) <= minLevel &&
+        (!hasSameInitial || sharesPrefix(candidate.spelling, descendant, 1))
+          ? candidate.headword
+          : undefined,
     };
   }
-  return createDescendantItems(vocabulary, "etymon", createQuestion, ({ headword }) => headword);
+  return createDescendantItems(vocabulary, "etymon", createQuestion);
 }
