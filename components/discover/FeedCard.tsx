@@ -62,5 +62,5 @@ export function FeedCard({ entryId, isDailyWord, onAdvance, onReturn }: Props): 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   labels: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
-  kind: { flex: 1 },
+  kind: { flex: 1, marginRight: SPACING.md },
 });

@@ -67,7 +67,11 @@ export async function createPackInstaller(
       await userDatabase.write((connection) => saveInstallStatus(connection, dictId, "installed"));
     } else if (failure !== "corrupted" && failure !== "unsupportedFormat") {
       // Those failures would cost a whole download at every network change.
-      await startDownload(dictId);
+      const refusal = await startDownload(dictId);
+      // Nobody asked for this download, so its row has to say why it did not happen.
+      if (refusal?.reason === "insufficientStorage") {
+        store.dispatchEvent(dictId, { type: "failed", failure: "storage" });
+      }
     }
   }
 

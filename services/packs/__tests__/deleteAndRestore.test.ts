@@ -95,6 +95,12 @@ describe("automatic download", () => {
     expect(await findReadableVersion(await launchApp(device), "latin")).toBe(1);
   });
 
+  it("reports a lack of space on the dictionary's row", async () => {
+    const device = await createRestoredDevice();
+    device.packStorage.freeBytes = 0;
+    expect((await launchApp(device)).store.getInstall("latin").failure).toBe("storage");
+  });
+
   it("does not restart a download that the user cancelled", async () => {
     const device = await createRestoredDevice();
     const installer = await createPackInstaller(device, device.userDatabase);
