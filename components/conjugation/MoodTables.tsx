@@ -13,7 +13,7 @@ import { ScreenSection } from "../ui/Section";
 
 type Props = { verb: Verb; mood: Mood; searchedForm?: string };
 
-const CHARACTER_WIDTH = 7.4;
+const CHARACTER_WIDTH = 7;
 /** The margins of the screen, the padding of the card, and the gap between the two columns. */
 const HORIZONTAL_SPACING = 4 * SPACING.lg + SPACING.sm;
 

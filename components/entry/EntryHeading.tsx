@@ -59,6 +59,7 @@ export function EntryHeading({
         <FittedText
           text={principalParts ? `${entry.headword},` : entry.headword}
           variant="headword"
+          maxScale={COMPACT_MAX_TEXT_SCALE}
           containerStyle={styles.headword}
         >
           {principalParts !== undefined && (
