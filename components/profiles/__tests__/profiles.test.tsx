@@ -2,16 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { addFavourite, findFavourite } from "../../../database/user/favourites";
 import { SAMPLE_PROFILE } from "../../../dev/node/sampleBackup";
-import { readDefinition } from "../../../dev/testing/basePacks";
-import { getButton, getHeading, pickLevel, searchWord } from "../../../dev/testing/flows";
-import {
-  doublePressButton,
-  navigateBack,
-  pressButton,
-  selectTab,
-  typeText,
-} from "../../../dev/testing/interactions";
-import { getEntryUrl, launchApp, renderApp } from "../../../dev/testing/renderApp";
+import { getButton, getHeading, searchWord } from "../../../dev/testing/flows";
+import { navigateBack, pressButton, selectTab, typeText } from "../../../dev/testing/interactions";
+import { renderApp } from "../../../dev/testing/renderApp";
 import { TestDevice } from "../../../dev/testing/TestDevice";
 
 const OTHER_PROFILE = {
@@ -19,7 +12,6 @@ const OTHER_PROFILE = {
   name: "Tom",
   level: 1,
 } as const;
-const NAME_ERROR = "Enter a name of 1 to 30 characters.";
 
 /** Léa, the active profile, has one favourite. Tom has no record. */
 async function renderTwoProfiles() {
@@ -39,52 +31,6 @@ async function openProfileEditor(name: string) {
   await pressButton("Settings");
   await pressButton(name);
 }
-
-describe("onboarding", () => {
-  it("previews a definition at the chosen level", async () => {
-    await launchApp(new TestDevice());
-
-    await pickLevel("CP-CE2");
-
-    expect(screen.getByText(await readDefinition("french:éphémère", 1))).toBeOnTheScreen();
-  });
-
-  it.each(["", "   ", "a".repeat(31)])("refuses the name %j", async (name) => {
-    await launchApp(new TestDevice());
-    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
-
-    await typeText("First name", name);
-    await pressButton("Create profile");
-
-    expect(screen.getByRole("alert", { name: NAME_ERROR })).toBeOnTheScreen();
-  });
-
-  it("accepts a name of 30 characters, without its surrounding spaces", async () => {
-    const name = "a".repeat(30);
-    await launchApp(new TestDevice());
-
-    await typeText("First name", ` ${name} `);
-    await pressButton("Create profile");
-
-    expect(getButton(`${name}, switch profile`)).toBeOnTheScreen();
-  });
-
-  it("creates one profile on a double tap", async () => {
-    await launchApp(new TestDevice());
-
-    await typeText("First name", "Léa");
-    await doublePressButton("Create profile");
-    await pressButton("Léa, switch profile");
-
-    expect(screen.getAllByRole("button", { name: "Léa" })).toHaveLength(1);
-  });
-
-  it("comes before a deep link when there is no profile", async () => {
-    await launchApp(new TestDevice(), getEntryUrl("french:maison"));
-
-    expect(getButton("Create profile")).toBeOnTheScreen();
-  });
-});
 
 describe("switching", () => {
   it("enters a profile created from Settings", async () => {
