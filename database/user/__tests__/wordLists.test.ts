@@ -2,8 +2,8 @@ import { addDays } from "date-fns/addDays";
 
 import { drawReviewQueue } from "../../drawReviewQueue";
 import { addFavourite, deleteFavourite } from "../favourites";
-import { addReviewCards } from "../reviewCards";
-import { listWords, readDueForecast, type WordFilter } from "../wordLists";
+import { addReviewCards, deleteReviewCards } from "../reviewCards";
+import { countWordsByDictionary, listWords, readDueForecast, type WordFilter } from "../wordLists";
 import { createTestProfile } from "./testDatabase";
 
 /** The day, relative to today, on which each word is starred and due. */
@@ -50,7 +50,48 @@ it("forecasts seven days, with overdue cards counted today", async () => {
   expect(forecast.map(({ count }) => count)).toEqual([2, 1, 0, 0, 0, 0, 0]);
 });
 
+describe("stored totals", () => {
+  it.each(["favourites", "learning"] as const)(
+    "counts a word added twice to %s once",
+    async (list) => {
+      const scope = await createWords();
+      await addFavourite(scope, "latin:rosa");
+      await addReviewCards(scope, ["latin:rosa"]);
+      expect(await countWordsByDictionary(scope, { list })).toEqual([
+        { dictId: "french", count: 3 },
+        { dictId: "latin", count: 1 },
+      ]);
+    }
+  );
+
+  it("subtracts a removed favourite", async () => {
+    const scope = await createWords();
+    await deleteFavourite(scope, "latin:rosa");
+    expect(await countWordsByDictionary(scope, { list: "favourites" })).toEqual([
+      { dictId: "french", count: 3 },
+    ]);
+  });
+
+  it("subtracts removed review cards", async () => {
+    const scope = await createWords();
+    await deleteReviewCards(scope, ["latin:rosa", "french:hier"]);
+    expect(await countWordsByDictionary(scope, { list: "learning" })).toEqual([
+      { dictId: "french", count: 2 },
+    ]);
+  });
+});
+
 describe("review queue", () => {
+  it("takes 2,000 distinct words of a longer list", async () => {
+    const { scope } = await createTestProfile();
+    await addReviewCards(
+      scope,
+      Array.from({ length: 2500 }, (_, index) => `french:mot ${index}`)
+    );
+    const { entryIds } = await drawReviewQueue(scope, { list: "due" }, ["french"]);
+    expect(new Set(entryIds).size).toBe(2000);
+  });
+
   it("skips and counts the cards of a missing dictionary", async () => {
     expect(await drawReviewQueue(await createWords(), { list: "due" }, ["french"])).toEqual({
       entryIds: ["french:hier"],
